@@ -1,0 +1,24 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const typescript = require('typescript-eslint');
+
+module.exports = [
+  {ignores: ['android', 'ios', 'build', 'coverage', 'screenshots', 'vendor']},
+  ...reactNativeConfig,
+  {
+    linterOptions: {reportUnusedDisableDirectives: 'error'},
+    rules: {'no-empty': 'error', 'no-void': 'off'},
+  },
+  {
+    files: ['**/*.{mjs,mts}'],
+    languageOptions: {parser: typescript.parser, sourceType: 'module'},
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {'@typescript-eslint/no-explicit-any': 'error'},
+  },
+  {
+    files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
+  },
+];
