@@ -1,0 +1,5 @@
+import type {ScenarioOptions} from './options';
+
+export const controlOptions = {
+  volume: {label: 'Volume', values: ['high', 'low']},
+} as const satisfies ScenarioOptions;

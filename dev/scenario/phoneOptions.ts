@@ -1,0 +1,10 @@
+import type {ScenarioOptions} from './options';
+
+export const phoneOptions = {
+  phone: {
+    label: 'Phone',
+    values: ['iphonePro', 'iphone', 'pixel', 'budgetAndroid'],
+  },
+  locale: {label: 'Region', values: ['en-US', 'en-GB', 'de-DE', 'en-IN']},
+  textScale: {label: 'Text size', values: ['1', '1.5', '2']},
+} as const satisfies ScenarioOptions;

@@ -1,0 +1,46 @@
+import type {Scenario} from './scenario';
+
+export interface PhoneProfile {
+  platform: 'ios' | 'android';
+  manufacturer: string;
+  model: string;
+  modelId: string;
+  systemVersion: string;
+  /** File-system size, which is below the marketed capacity. */
+  diskCapacityBytes: number;
+}
+
+export const PHONE_PROFILES: Record<Scenario['phone'], PhoneProfile> = {
+  iphonePro: {
+    platform: 'ios',
+    manufacturer: 'Apple',
+    model: 'iPhone 13 Pro',
+    modelId: 'iPhone14,2',
+    systemVersion: '18.2',
+    diskCapacityBytes: 255_866_785_792,
+  },
+  iphone: {
+    platform: 'ios',
+    manufacturer: 'Apple',
+    model: 'iPhone 15',
+    modelId: 'iPhone15,4',
+    systemVersion: '18.2',
+    diskCapacityBytes: 127_870_980_096,
+  },
+  pixel: {
+    platform: 'android',
+    manufacturer: 'Google',
+    model: 'Pixel 8 Pro',
+    modelId: 'husky',
+    systemVersion: '16',
+    diskCapacityBytes: 118_015_107_072,
+  },
+  budgetAndroid: {
+    platform: 'android',
+    manufacturer: 'motorola',
+    model: 'moto e13',
+    modelId: 'sabahl',
+    systemVersion: '13',
+    diskCapacityBytes: 54_760_833_024,
+  },
+};

@@ -1,0 +1,5 @@
+import type {ScenarioOptions} from './options';
+
+export const sensorOptions = {
+  network: {label: 'Network', values: ['online', 'offline']},
+} as const satisfies ScenarioOptions;
