@@ -1,0 +1,4 @@
+export const MAX_ASKING_PRICE = 100_000;
+export const MAX_TITLE_CHARACTER_COUNT = 60;
+export const MAX_NOTES_CHARACTER_COUNT = 5_000;
+export const MAX_CYCLE_COUNT = 9_999;

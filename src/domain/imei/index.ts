@@ -1,0 +1,4 @@
+export {formatImei} from './formatImei';
+export {calculateLuhnCheckDigit, isLuhnValid} from './luhn';
+export {describeImeiError, IMEI_DIGIT_COUNT, parseImei} from './parseImei';
+export type {ImeiParseResult, InvalidImei} from './parseImei';

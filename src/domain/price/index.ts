@@ -1,0 +1,3 @@
+export {formatPrice, getCurrencySymbol} from './formatPrice';
+export {describePriceError, parsePrice} from './parsePrice';
+export type {PriceErrorReason, PriceParseResult} from './parsePrice';
