@@ -1,0 +1,14 @@
+export type LensType = 'ultrawide' | 'wide' | 'telephoto';
+
+export interface CameraDevice {
+  id: string;
+  position: 'front' | 'back';
+  /** One entry for a single lens; several for a logical camera. */
+  lensTypes: LensType[];
+  hasTorch: boolean;
+  supportsFocus: boolean;
+  minZoom: number;
+  maxZoom: number;
+  /** The zoom factor at which a logical camera uses its wide lens. */
+  neutralZoom: number;
+}
