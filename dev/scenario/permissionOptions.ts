@@ -1,20 +1,18 @@
 import type {ScenarioOptions} from './options';
 
+/** `denied` is one refusal, after which only Android can ask again. */
+const STATES = [
+  'granted',
+  'notAsked',
+  'denied',
+  'blocked',
+  'restricted',
+] as const;
+
 export const permissionOptions = {
-  cameraPermission: {
-    label: 'Camera',
-    values: ['granted', 'notAsked', 'denied', 'blocked'],
-  },
-  microphonePermission: {
-    label: 'Microphone',
-    values: ['granted', 'notAsked', 'denied', 'blocked'],
-  },
-  locationPermission: {
-    label: 'Location',
-    values: ['granted', 'notAsked', 'denied', 'blocked', 'approximate'],
-  },
-  bluetoothPermission: {
-    label: 'Bluetooth',
-    values: ['granted', 'notAsked', 'denied', 'blocked'],
-  },
+  cameraPermission: {label: 'Camera', values: STATES},
+  microphonePermission: {label: 'Microphone', values: STATES},
+  locationPermission: {label: 'Location', values: [...STATES, 'approximate']},
+  bluetoothPermission: {label: 'Bluetooth', values: STATES},
+  permissionDialog: {label: 'Answer when asked', values: ['allow', 'refuse']},
 } as const satisfies ScenarioOptions;

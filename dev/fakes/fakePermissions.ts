@@ -1,0 +1,73 @@
+import type {
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+} from '../../src/services/device/permissions';
+import {PHONE_PROFILES} from '../scenario/phoneProfiles';
+import type {Scenario, ScenarioStore} from '../scenario/scenario';
+
+type SystemState = Scenario['locationPermission'];
+
+export interface FakePermissions extends Permissions {
+  getOpenSettingsCount(): number;
+}
+
+const IOS_STATUSES: Record<SystemState, PermissionStatus> = {
+  granted: 'granted',
+  approximate: 'approximate',
+  notAsked: 'denied',
+  denied: 'blocked',
+  blocked: 'blocked',
+  restricted: 'unavailable',
+};
+
+const ANDROID_REQUEST_STATUSES: Record<SystemState, PermissionStatus> = {
+  ...IOS_STATUSES,
+  denied: 'denied',
+  restricted: 'blocked',
+};
+
+export function createFakePermissions(
+  scenarioStore: ScenarioStore,
+): FakePermissions {
+  let openSettingsCount = 0;
+
+  function getSystemState(name: PermissionName): SystemState {
+    return scenarioStore.getScenario()[`${name}Permission`];
+  }
+
+  function isIos(): boolean {
+    return PHONE_PROFILES[scenarioStore.getScenario().phone].platform === 'ios';
+  }
+
+  function getStatus(name: PermissionName): PermissionStatus {
+    const statuses = isIos() ? IOS_STATUSES : ANDROID_REQUEST_STATUSES;
+    return statuses[getSystemState(name)];
+  }
+
+  function answerDialog(name: PermissionName): void {
+    const refusedState =
+      getSystemState(name) === 'notAsked' ? 'denied' : 'blocked';
+    const isAllowed = scenarioStore.getScenario().permissionDialog === 'allow';
+    scenarioStore.updateScenario({
+      [`${name}Permission`]: isAllowed ? 'granted' : refusedState,
+    });
+  }
+
+  return {
+    async checkPermission(name) {
+      const status = getStatus(name);
+      return status === 'blocked' && !isIos() ? 'denied' : status;
+    },
+    async requestPermission(name) {
+      if (getStatus(name) === 'denied') {
+        answerDialog(name);
+      }
+      return getStatus(name);
+    },
+    async openSettings() {
+      openSettingsCount += 1;
+    },
+    getOpenSettingsCount: () => openSettingsCount,
+  };
+}

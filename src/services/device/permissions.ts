@@ -1,0 +1,26 @@
+export const PERMISSION_NAMES = [
+  'camera',
+  'microphone',
+  'location',
+  'bluetooth',
+] as const;
+
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
+
+/**
+ * - `approximate`: location is granted without precise accuracy.
+ * - `denied`: not granted, and a request can show the system dialog.
+ * - `blocked`: only the system settings can grant it.
+ * - `unavailable`: restricted by Screen Time or device management. It is no
+ *   evidence that the hardware is missing.
+ */
+export type PermissionStatus =
+  'granted' | 'approximate' | 'denied' | 'blocked' | 'unavailable';
+
+export interface Permissions {
+  /** On Android a blocked permission reads as `denied`. */
+  checkPermission(name: PermissionName): Promise<PermissionStatus>;
+  /** On iOS a refusal is always `blocked`. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
