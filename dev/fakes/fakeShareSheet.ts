@@ -1,0 +1,59 @@
+import type {
+  ShareOutcome,
+  ShareSheet,
+} from '../../src/services/device/shareSheet';
+import type {ScenarioStore} from '../scenario/scenario';
+import type {FakeFileSystem} from './fakeFileSystem';
+
+export interface ShareRequest {
+  subject: string;
+  message?: string;
+  file?: {name: string; content: string};
+  /** What the system sheet lists for this content. */
+  targets: string[];
+}
+
+export type PresentShareRequest = (
+  request: ShareRequest,
+) => Promise<ShareOutcome>;
+
+export interface FakeShareSheet extends ShareSheet {
+  /** Returns every sheet that was opened, oldest first. */
+  getRequests(): ShareRequest[];
+}
+
+const TEXT_TARGETS = ['Mail', 'Messages', 'Nearby devices'];
+
+/** Without `presentRequest`, the scenario decides what the user does. */
+export function createFakeShareSheet(
+  scenarioStore: ScenarioStore,
+  fileSystem: FakeFileSystem,
+  presentRequest?: PresentShareRequest,
+): FakeShareSheet {
+  const requests: ShareRequest[] = [];
+
+  async function openSheet(request: ShareRequest): Promise<ShareOutcome> {
+    const {shareOutcome} = scenarioStore.getScenario();
+    if (shareOutcome === 'fails') {
+      throw new Error('No activity found to handle the intent');
+    }
+    requests.push(request);
+    return presentRequest?.(request) ?? {status: shareOutcome};
+  }
+
+  return {
+    getRequests: () => requests,
+    shareText: text => openSheet({...text, targets: TEXT_TARGETS}),
+    async sharePdf({path, ...text}) {
+      const content = fileSystem.readFile(path);
+      if (!path.startsWith(fileSystem.cacheDirectory) || !content) {
+        throw new Error(`path "${path}" is not a file in the cache directory`);
+      }
+      return openSheet({
+        ...text,
+        file: {name: path.slice(path.lastIndexOf('/') + 1), content},
+        targets: [...TEXT_TARGETS, 'Files'],
+      });
+    },
+  };
+}

@@ -1,0 +1,20 @@
+export interface SharedPdf {
+  /** Must be inside the cache directory. Its file name is shown to the recipient. */
+  path: string;
+  subject: string;
+  message?: string;
+}
+
+export interface SharedText {
+  subject: string;
+  message: string;
+}
+
+/** `shared` means that a target was chosen, not that it delivered the content. */
+export type ShareOutcome = {status: 'shared'} | {status: 'cancelled'};
+
+/** The system share sheet. */
+export interface ShareSheet {
+  sharePdf(pdf: SharedPdf): Promise<ShareOutcome>;
+  shareText(text: SharedText): Promise<ShareOutcome>;
+}
