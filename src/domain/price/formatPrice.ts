@@ -15,7 +15,10 @@ export function formatPrice(
   }).format(amount);
 }
 
-export function getCurrencySymbol(currencyCode: string, locale: string): string {
+export function getCurrencySymbol(
+  currencyCode: string,
+  locale: string,
+): string {
   // Hermes on iOS lacks NumberFormat.prototype.formatToParts.
   return normalizeDigits(formatPrice(0, currencyCode, locale))
     .replace('0', '')

@@ -10,10 +10,10 @@ const NAMES = [
   .join(' ')
   .replace(/ /g, '|');
 
-/** A name, or a symbol with an optional country prefix (`US$`, `R$`). */
-const CURRENCY = `(?:[a-z]{0,3}${SYMBOLS}|(?:${NAMES})\\.?(?![a-z]))`;
-const LEADING_CURRENCY = new RegExp(`^${CURRENCY}`, 'i');
-const TRAILING_CURRENCY = new RegExp(`${CURRENCY}$`, 'i');
+const NAME = `(?:${NAMES})\\.?(?![a-z])`;
+/** Only a leading symbol takes a country prefix (`US$`): `4k€` is not 4. */
+const LEADING_CURRENCY = new RegExp(`^(?:[a-z]{0,2}${SYMBOLS}|${NAME})`, 'i');
+const TRAILING_CURRENCY = new RegExp(`(?:${SYMBOLS}|${NAME})$`, 'i');
 
 /** Removes one currency symbol or name from each end of `text`. */
 export function stripCurrency(text: string): string {
