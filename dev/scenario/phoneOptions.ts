@@ -6,5 +6,6 @@ export const phoneOptions = {
     values: ['iphonePro', 'iphone', 'pixel', 'budgetAndroid'],
   },
   locale: {label: 'Region', values: ['en-US', 'en-GB', 'de-DE', 'en-IN']},
+  cable: {label: 'Cable', values: ['unplugged', 'charging']},
   textScale: {label: 'Text size', values: ['1', '1.5', '2']},
 } as const satisfies ScenarioOptions;

@@ -1,0 +1,2 @@
+/** The longest interval between the two taps of a double tap on both platforms. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;

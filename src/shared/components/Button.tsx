@@ -1,0 +1,106 @@
+import type {LucideIcon} from 'lucide-react-native';
+import React from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {fixedColors, radius, sizes, spacing} from '../../config/designTokens';
+import type {ThemeColors, Tone} from '../../config/designTokens';
+import {useTheme} from '../providers/ThemeProvider';
+import {AppText} from './AppText';
+import {SpringPressable} from './SpringPressable';
+
+/** `inverse` is for use on the brand colour. */
+type ButtonVariant = 'solid' | 'tinted' | 'outline' | 'text' | 'inverse';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  tone?: Tone;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'solid',
+  tone = 'accent',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  isDisabled = false,
+  isBusy = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): React.JSX.Element {
+  const {colors} = useTheme();
+  const {color, ...surfaceColors} = isDisabled
+    ? getButtonColors(colors, variant === 'text' ? 'text' : 'tinted', 'neutral')
+    : getButtonColors(colors, variant, tone);
+  return (
+    <SpringPressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        variant === 'text' && styles.textButton,
+        surfaceColors,
+        style,
+      ]}>
+      {isBusy && <ActivityIndicator aria-hidden color={color} />}
+      {!isBusy && Icon && <Icon color={color} size={20} />}
+      <AppText variant="button" isCentered style={[styles.label, {color}]}>
+        {label}
+      </AppText>
+      {TrailingIcon && <TrailingIcon color={color} size={20} />}
+    </SpringPressable>
+  );
+}
+
+function getButtonColors(
+  colors: ThemeColors,
+  variant: ButtonVariant,
+  tone: Tone,
+): {color: string; backgroundColor?: string; borderColor?: string} {
+  switch (variant) {
+    case 'solid':
+      return {color: colors.onAccent, backgroundColor: colors[tone]};
+    case 'tinted':
+      return {color: colors[tone], backgroundColor: colors[`${tone}Tint`]};
+    case 'outline':
+      return {
+        color: tone === 'accent' ? colors.text : colors[tone],
+        backgroundColor: colors.surface,
+        borderColor: colors.border,
+      };
+    case 'text':
+      return {color: colors[tone]};
+    case 'inverse':
+      return {color: fixedColors.brand, backgroundColor: fixedColors.onBrand};
+  }
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.buttonHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  textButton: {minHeight: sizes.touchTarget},
+  label: {flexShrink: 1},
+});

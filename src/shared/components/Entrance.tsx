@@ -1,0 +1,43 @@
+import React, {useEffect} from 'react';
+import type {ReactNode} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import {motion} from '../../config/designTokens';
+
+interface EntranceProps {
+  /** Position among sibling entrances; each starts `staggerDelayMs` later. */
+  index?: number;
+  offsetY?: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** Fades and slides its children in. Reanimated skips it under reduced motion. */
+export function Entrance({
+  index = 0,
+  offsetY = 10,
+  style,
+  children,
+}: EntranceProps): React.JSX.Element {
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(
+      withDelay(
+        index * motion.staggerDelayMs,
+        withTiming(1, {duration: motion.transitionDurationMs}),
+      ),
+    );
+  }, [index, progress]);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.value,
+    transform: [{translateY: offsetY * (1 - progress.value)}],
+  }));
+  return (
+    <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>
+  );
+}
