@@ -1,0 +1,46 @@
+import type {BluetoothState} from '../../src/domain/sensors/types';
+import type {Bluetooth} from '../../src/services/device/bluetooth';
+import type {Scenario, ScenarioStore} from '../scenario/scenario';
+
+export interface FakeBluetooth extends Bluetooth {
+  getOpenHandleCount(): number;
+}
+
+const ADVERTISING_INTERVAL_MS = 200;
+const NEARBY_DEVICE_COUNT = 7;
+
+const STATES: Record<Scenario['bluetooth'], BluetoothState> = {
+  on: 'poweredOn',
+  off: 'poweredOff',
+  noDevices: 'poweredOn',
+  scanError: 'poweredOn',
+  unsupported: 'unsupported',
+};
+
+export function createFakeBluetooth(store: ScenarioStore): FakeBluetooth {
+  const intervals = new Set<ReturnType<typeof setInterval>>();
+  return {
+    startScan({onStateChange, onDeviceCountChange, onScanError}) {
+      let previousCondition: Scenario['bluetooth'] | undefined;
+      let deviceCount = 0;
+      const interval = setInterval(() => {
+        const condition = store.getScenario().bluetooth;
+        if (condition !== previousCondition) {
+          previousCondition = condition;
+          onStateChange(STATES[condition]);
+          if (condition === 'scanError') {
+            onScanError();
+          }
+        } else if (condition === 'on' && deviceCount < NEARBY_DEVICE_COUNT) {
+          onDeviceCountChange(++deviceCount);
+        }
+      }, ADVERTISING_INTERVAL_MS);
+      intervals.add(interval);
+      return () => {
+        clearInterval(interval);
+        intervals.delete(interval);
+      };
+    },
+    getOpenHandleCount: () => intervals.size,
+  };
+}

@@ -1,0 +1,15 @@
+import type {LocationFix} from '../../domain/sensors/types';
+
+export interface LocationObserver {
+  onFix(fix: LocationFix): void;
+  /** Location is switched off for the phone or the app. No fix follows. */
+  onDisabled(): void;
+}
+
+export interface LocationProvider {
+  /**
+   * Starts high-accuracy updates and returns the function that stops them.
+   * Requires the precise location permission, and has no timeout.
+   */
+  watchFixes(observer: LocationObserver): () => void;
+}
