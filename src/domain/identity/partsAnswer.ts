@@ -1,0 +1,21 @@
+import type {IdentityAnswer} from '../inspection/actions';
+import type {Part} from '../inspection/types';
+import type {Provenance} from './provenance';
+
+export function isFlaggedPart({status}: Part): boolean {
+  return status === 'unknown' || status === 'unverified';
+}
+
+/** An empty `parts` list is the user's confirmation of "No repairs listed". */
+export function createPartsAnswer(
+  parts: Part[],
+  provenance: Provenance,
+): IdentityAnswer {
+  return {
+    kind: 'parts',
+    result: parts.some(isFlaggedPart) ? 'warn' : 'pass',
+    value: parts.map(({name, status}) => `${name}: ${status}`).join(', '),
+    details: {parts},
+    ...provenance,
+  };
+}
