@@ -74,17 +74,36 @@ export function getPreviousCheckKey(key: CheckKey): CheckKey | null {
   return CHECKS[getCheckIndex(key) - 1]?.key ?? null;
 }
 
-export function getNextCheckKey(key: CheckKey): CheckKey | null {
-  return CHECKS[getCheckIndex(key) + 1]?.key ?? null;
-}
-
 /** Returns the check at which a draft resumes, or null to resume at the verdict. */
 export function getResumeCheckKey(record: InspectionRecord): CheckKey | null {
-  if (record.inspection.status !== 'draft') {
-    return null;
-  }
-  const pendingCheck = CHECKS.find(
-    check => getCheckResult(record, check.key) === 'pending',
+  return record.inspection.status === 'draft'
+    ? findPendingCheckKey(record, CHECKS)
+    : null;
+}
+
+/**
+ * Returns the check to open once `answeredKey` is answered: the next pending one,
+ * then any earlier pending one, and null when none remains.
+ */
+export function getNextPendingCheckKey(
+  record: InspectionRecord,
+  answeredKey: CheckKey,
+): CheckKey | null {
+  const index = getCheckIndex(answeredKey);
+  const candidates = [...CHECKS.slice(index + 1), ...CHECKS.slice(0, index)];
+  return findPendingCheckKey(record, candidates);
+}
+
+export function hasAnyAnswer(record: InspectionRecord): boolean {
+  return CHECKS.some(check => getCheckResult(record, check.key) !== 'pending');
+}
+
+function findPendingCheckKey(
+  record: InspectionRecord,
+  checks: readonly CheckDefinition[],
+): CheckKey | null {
+  return (
+    checks.find(check => getCheckResult(record, check.key) === 'pending')
+      ?.key ?? null
   );
-  return pendingCheck?.key ?? null;
 }

@@ -1,0 +1,118 @@
+import React, {useEffect} from 'react';
+import type {ReactNode} from 'react';
+import {createTestAnswer} from '../../domain/inspection/createTestAnswer';
+import type {
+  ChosenResult,
+  StepProposal,
+} from '../../domain/inspection/createTestAnswer';
+import {getTestResult} from '../../domain/inspection/progress';
+import {RESULT_LABELS} from '../../domain/inspection/results';
+import type {ComponentResult} from '../../domain/inspection/types';
+import type {ButtonProps} from '../../shared/components/Button';
+import {CheckScaffold} from '../../shared/components/CheckScaffold';
+import {Entrance} from '../../shared/components/Entrance';
+import {EarlierAnswer} from '../../shared/components/EarlierAnswer';
+import {Heading} from '../../shared/components/Heading';
+import {Notice} from '../../shared/components/Notice';
+import {useCheckFlow} from '../../shared/hooks/useCheckFlow';
+import {useServices} from '../../shared/providers/ServicesProvider';
+import {RESULT_APPEARANCE} from '../../shared/theme/resultAppearance';
+import {StepActions} from './StepActions';
+import {useStepAttempt} from './stepContext';
+
+interface StepFrameProps {
+  title?: string;
+  /** May contain `**bold**` spans. */
+  instruction?: string;
+  /** The finished measurement; absent while measuring and when the user judges. */
+  proposal?: StepProposal | null;
+  /** The components measured so far, for an answer given before the proposal. */
+  partialComponents?: ComponentResult[];
+  /** Leads the footer while the step waits for it, such as Start. */
+  primaryAction?: ButtonProps;
+  /** Replaces the default Retry, which remounts the whole step. */
+  onRetry?: () => void;
+  /** The function form receives the callback behind Pass, Fail and Skip. */
+  children:
+    ReactNode | ((chooseResult: (result: ChosenResult) => void) => ReactNode);
+}
+
+/** The frame of a hardware test. It shows the proposal and records the user's choice. */
+export function StepFrame({
+  title,
+  instruction,
+  proposal,
+  partialComponents,
+  primaryAction,
+  onRetry,
+  children,
+}: StepFrameProps): React.JSX.Element {
+  const {testKey, attemptCount, countAttempt, restartStep} = useStepAttempt();
+  const flow = useCheckFlow(testKey);
+  const storedResult = getTestResult(flow.record, testKey).result;
+
+  function chooseResult(chosenResult: ChosenResult): void {
+    flow.submitAnswer({
+      type: 'answerTest',
+      answer: createTestAnswer({
+        key: testKey,
+        attempts: attemptCount,
+        chosenResult,
+        proposal,
+        partialComponents,
+      }),
+    });
+  }
+
+  function retryStep(): void {
+    if (onRetry) {
+      countAttempt();
+      onRetry();
+    } else {
+      restartStep();
+    }
+  }
+
+  return (
+    <CheckScaffold
+      flow={flow}
+      subtitleSuffix={attemptCount > 1 ? `Attempt ${attemptCount}` : undefined}
+      isPinnedToEnd={Boolean(proposal)}
+      footer={
+        <StepActions
+          proposal={proposal}
+          primaryAction={primaryAction}
+          onChoose={chooseResult}
+          onRetry={retryStep}
+        />
+      }>
+      <EarlierAnswer result={storedResult} />
+      {title ? <Heading title={title} description={instruction} /> : null}
+      {typeof children === 'function' ? children(chooseResult) : children}
+      {proposal && <ProposalNotice proposal={proposal} />}
+    </CheckScaffold>
+  );
+}
+
+function ProposalNotice({
+  proposal,
+}: {
+  proposal: StepProposal;
+}): React.JSX.Element {
+  const {haptics} = useServices();
+  useEffect(() => haptics.playFeedback(), [haptics]);
+  return (
+    <Entrance>
+      <Notice
+        {...RESULT_APPEARANCE[proposal.result]}
+        title={
+          proposal.isInconclusive
+            ? 'Could not be confirmed'
+            : `Result: ${RESULT_LABELS[proposal.result]}`
+        }
+        message={proposal.detail}
+        isAnnounced
+      />
+    </Entrance>
+  );
+}

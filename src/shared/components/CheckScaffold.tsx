@@ -1,0 +1,130 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import React, {useState} from 'react';
+import type {ReactNode} from 'react';
+import {getCheck, isIdentityKind} from '../../domain/inspection/checks';
+import {
+  getCheckResult,
+  getPreviousCheckKey,
+  getSectionChecks,
+  getStepNumber,
+  hasAnyAnswer,
+} from '../../domain/inspection/progress';
+import {useBackAction} from '../hooks/useBackAction';
+import type {CheckFlow} from '../hooks/useCheckFlow';
+import {useCheckNavigation} from '../hooks/useCheckNavigation';
+import {CheckOverviewSheet} from './CheckOverviewSheet';
+import {IconButton} from './IconButton';
+import {LeaveQuickCheckSheet} from './LeaveQuickCheckSheet';
+import {Screen} from './Screen';
+import {ScreenHeader} from './ScreenHeader';
+import {SegmentedProgressBar} from './SegmentedProgressBar';
+import {WriteErrorNotice} from './WriteErrorNotice';
+
+interface CheckScaffoldProps {
+  flow: CheckFlow;
+  /** Appended to "Test 9 of 15". */
+  subtitleSuffix?: string;
+  /** Replaces the move to the previous check, for a check that has several pages. */
+  onBack?: () => void;
+  isPinnedToEnd?: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of all 21 checks: progress, Back, the overview sheet and a failed write. */
+export function CheckScaffold({
+  flow,
+  subtitleSuffix,
+  onBack,
+  isPinnedToEnd,
+  footer,
+  children,
+}: CheckScaffoldProps): React.JSX.Element {
+  const {checkKey, record, retryWrite} = flow;
+  const {openCheck, openVerdict, openHome} = useCheckNavigation();
+  const [openSheet, setOpenSheet] = useState<'overview' | 'leave' | null>(null);
+  const sectionChecks = getSectionChecks(checkKey);
+  const stepNumber = getStepNumber(checkKey);
+  const isIdentity = isIdentityKind(checkKey);
+  const position = `${isIdentity ? 'Check' : 'Test'} ${stepNumber} of ${sectionChecks.length}`;
+
+  function closeSheetThen(action: () => void): void {
+    setOpenSheet(null);
+    action();
+  }
+
+  function leaveInspection(): void {
+    if (record.inspection.isQuick && hasAnyAnswer(record)) {
+      setOpenSheet('leave');
+    } else {
+      closeSheetThen(openHome);
+    }
+  }
+
+  function openPreviousScreen(): void {
+    const previousKey = getPreviousCheckKey(checkKey);
+    if (record.inspection.status !== 'draft') {
+      openVerdict();
+    } else if (previousKey) {
+      openCheck(previousKey);
+    } else {
+      leaveInspection();
+    }
+  }
+
+  const goBack = onBack ?? openPreviousScreen;
+  useBackAction(goBack);
+
+  return (
+    <Screen
+      isPinnedToEnd={isPinnedToEnd || retryWrite !== null}
+      header={
+        <>
+          <ScreenHeader
+            title={isIdentity ? 'Identity' : getCheck(checkKey).title}
+            subtitle={
+              subtitleSuffix ? `${position} · ${subtitleSuffix}` : position
+            }
+            onLeadingPress={goBack}
+            trailing={
+              <IconButton
+                icon={ListChecks}
+                label="All checks"
+                onPress={() => setOpenSheet('overview')}
+              />
+            }
+          />
+          <SegmentedProgressBar
+            results={sectionChecks.map(check =>
+              getCheckResult(record, check.key),
+            )}
+            currentIndex={stepNumber - 1}
+          />
+        </>
+      }
+      footer={footer}>
+      {children}
+      {retryWrite && (
+        <WriteErrorNotice
+          title="Your answer was not saved"
+          onRetry={retryWrite}
+        />
+      )}
+      {openSheet === 'overview' && (
+        <CheckOverviewSheet
+          record={record}
+          currentKey={checkKey}
+          onSelectCheck={key => closeSheetThen(() => openCheck(key))}
+          onFinish={() => closeSheetThen(flow.finishInspection)}
+          onLeave={leaveInspection}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      <LeaveQuickCheckSheet
+        isVisible={openSheet === 'leave'}
+        onLeave={() => closeSheetThen(openHome)}
+        onStay={() => setOpenSheet(null)}
+      />
+    </Screen>
+  );
+}

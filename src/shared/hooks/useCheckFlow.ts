@@ -1,0 +1,58 @@
+import type {InspectionAction} from '../../domain/inspection/actions';
+import {getNextPendingCheckKey} from '../../domain/inspection/progress';
+import type {CheckKey, InspectionRecord} from '../../domain/inspection/types';
+import {useActiveInspection} from '../providers/ActiveInspectionProvider';
+import {useAsyncAction} from './useAsyncAction';
+import {useCheckNavigation} from './useCheckNavigation';
+import {useRunningRecord} from './useRunningRecord';
+
+export interface CheckFlow {
+  checkKey: CheckKey;
+  record: InspectionRecord;
+  /**
+   * Stores the answer and opens the next pending check, or the verdict. With
+   * `onStored`, it calls that instead and stays on this check.
+   */
+  submitAnswer(action: InspectionAction, onStored?: () => void): void;
+  /** Leaves a check whose answer is already stored. */
+  continueToNextCheck(): void;
+  /** Completes the inspection with the answers so far. */
+  finishInspection(): void;
+  /** Repeats the write that failed; null when none did. */
+  retryWrite: (() => void) | null;
+}
+
+export function useCheckFlow(checkKey: CheckKey): CheckFlow {
+  const record = useRunningRecord();
+  const {applyAction} = useActiveInspection();
+  const {openCheck, openVerdict} = useCheckNavigation();
+  const {run, retry} = useAsyncAction();
+
+  async function completeInspection(): Promise<void> {
+    if (record.inspection.status === 'draft') {
+      await applyAction({
+        type: 'complete',
+        completedAt: new Date().toISOString(),
+      });
+    }
+    openVerdict();
+  }
+
+  async function openNextCheck(): Promise<void> {
+    const nextKey = getNextPendingCheckKey(record, checkKey);
+    return nextKey ? openCheck(nextKey) : completeInspection();
+  }
+
+  return {
+    checkKey,
+    record,
+    submitAnswer: (action, onStored) =>
+      void run(async () => {
+        await applyAction(action);
+        await (onStored ?? openNextCheck)();
+      }),
+    continueToNextCheck: () => void run(openNextCheck),
+    finishInspection: () => void run(completeInspection),
+    retryWrite: retry,
+  };
+}
