@@ -1,0 +1,35 @@
+import {getAnswerSummary} from '../checklist/answerSummaries';
+import {
+  CHECKLIST_ITEMS,
+  CHECKLIST_TITLES,
+  getChecklistResult,
+  isGuidanceOnly,
+} from '../checklist/checklistItems';
+import {RESULT_LABELS} from '../inspection/results';
+import type {InspectionRecord} from '../inspection/types';
+import {isUnverified} from '../verdict';
+import type {ReportChecklist} from './types';
+
+export function buildChecklist({
+  inspection,
+  checklistAnswers,
+}: InspectionRecord): ReportChecklist {
+  const items = CHECKLIST_ITEMS.map(({key, title, failSeverity}) => {
+    const result = getChecklistResult(checklistAnswers, key);
+    return {
+      key,
+      title,
+      isCritical: failSeverity === 'critical',
+      result,
+      resultLabel: result === 'pending' ? 'To do' : RESULT_LABELS[result],
+      caption: getAnswerSummary(key, result),
+    };
+  });
+  return {
+    title: CHECKLIST_TITLES[inspection.mode],
+    items,
+    answeredCount: items.filter(item => !isUnverified(item.result)).length,
+    answerableCount: items.filter(item => !isGuidanceOnly(item.key, inspection))
+      .length,
+  };
+}

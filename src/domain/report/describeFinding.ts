@@ -1,0 +1,149 @@
+import {MIN_BATTERY_CAPACITY_PERCENT} from '../../config/verdictRules';
+import {getAnswerSummary} from '../checklist/answerSummaries';
+import {getChecklistItem} from '../checklist/checklistItems';
+import {COMPONENT_TITLES, getCheck, isIdentityKind} from '../inspection/checks';
+import {getIdentityCheck, getTestResult} from '../inspection/progress';
+import type {
+  CheckKey,
+  InspectionRecord,
+  ResultSource,
+} from '../inspection/types';
+import {readCapacityPercent} from '../verdict';
+import type {Finding} from '../verdict';
+import {CHECK_SUBJECTS, FAULT_CAPTIONS, FAULT_CLAUSES} from './faultWording';
+
+export interface FindingWording {
+  title: string;
+  caption: string;
+  /** Completes "I found that ...". */
+  clause: string;
+  /** True when no fault was observed: an Unsure answer or an inconclusive test. */
+  isUnconfirmed: boolean;
+}
+
+export type DescribedFinding = Finding & FindingWording;
+
+type FindingOf<Type extends Finding['type']> = Finding & {type: Type};
+
+const SOURCE_CAPTIONS: Record<ResultSource, string> = {
+  measured: 'measured',
+  image: 'read from an image',
+  user: 'checked by hand',
+};
+
+export function describeFinding(
+  finding: Finding,
+  record: InspectionRecord,
+): DescribedFinding {
+  switch (finding.type) {
+    case 'wornBattery':
+      return {...finding, ...describeWornBattery(record)};
+    case 'unknownPart':
+      return {...finding, ...describeUnknownPart(finding)};
+    case 'checklistItem':
+      return {...finding, ...describeChecklistItem(finding)};
+    case 'check':
+      return {...finding, ...describeCheck(finding, record)};
+  }
+}
+
+function describeWornBattery(record: InspectionRecord): FindingWording {
+  const {value} = getIdentityCheck(record, 'battery');
+  const capacityPercent = readCapacityPercent(value);
+  const isBelowMinimum =
+    capacityPercent !== null && capacityPercent < MIN_BATTERY_CAPACITY_PERCENT;
+  const reason = isBelowMinimum
+    ? `Below ${MIN_BATTERY_CAPACITY_PERCENT}%`
+    : 'Service notice in Settings';
+  return {
+    title: isBelowMinimum
+      ? `Battery at ${capacityPercent}%`
+      : 'Battery needs service',
+    caption: appendSource(reason, record, 'battery'),
+    clause: isBelowMinimum
+      ? `the battery is worn to ${capacityPercent}%`
+      : 'the battery needs service',
+    isUnconfirmed: false,
+  };
+}
+
+function describeUnknownPart({
+  key,
+  part,
+}: FindingOf<'unknownPart'>): FindingWording {
+  const caption = `Flagged on the ${key} page in Settings`;
+  if (!part) {
+    const clause = 'a part is not verified as original';
+    return {title: 'Unknown part', caption, clause, isUnconfirmed: false};
+  }
+  // "Face ID" and "Touch ID" are product names and keep their capitals.
+  const name = / ID$/.test(part.name) ? part.name : part.name.toLowerCase();
+  const status = part.status === 'unverified' ? 'Unverified' : 'Unknown';
+  return {
+    title: `${status} part: ${name}`,
+    caption,
+    clause: `the ${name} is not a verified original part`,
+    isUnconfirmed: false,
+  };
+}
+
+function describeChecklistItem({
+  key,
+  result,
+}: FindingOf<'checklistItem'>): FindingWording {
+  const hasLessStorage = key === 'listingMatch' && result === 'warn';
+  return {
+    title: getChecklistItem(key).title,
+    caption: getAnswerSummary(key, result),
+    clause: hasLessStorage
+      ? 'it has less storage than advertised'
+      : FAULT_CLAUSES[key],
+    isUnconfirmed: false,
+  };
+}
+
+function describeCheck(
+  {key, componentKey, result}: FindingOf<'check'>,
+  record: InspectionRecord,
+): FindingWording {
+  const title = componentKey
+    ? COMPONENT_TITLES[componentKey]
+    : getCheck(key).title;
+  if (result === 'warn' && isUnconfirmedWarning(record, key)) {
+    return {
+      title,
+      caption: 'Could not be confirmed',
+      clause: `${CHECK_SUBJECTS[key]} could not be confirmed`,
+      isUnconfirmed: true,
+    };
+  }
+  const isFail = result === 'fail';
+  const reason = isFail ? (FAULT_CAPTIONS[key] ?? 'Failed') : 'Below par';
+  return {
+    title,
+    caption: appendSource(reason, record, key),
+    clause: isFail
+      ? FAULT_CLAUSES[componentKey ?? key]
+      : `${CHECK_SUBJECTS[key]} is below par`,
+    isUnconfirmed: false,
+  };
+}
+
+/** A `warn` on an identity check that is not a major finding is an Unsure answer. */
+function isUnconfirmedWarning(
+  record: InspectionRecord,
+  key: CheckKey,
+): boolean {
+  return isIdentityKind(key) || !!getTestResult(record, key).isInconclusive;
+}
+
+function appendSource(
+  reason: string,
+  record: InspectionRecord,
+  key: CheckKey,
+): string {
+  const {source} = isIdentityKind(key)
+    ? getIdentityCheck(record, key)
+    : getTestResult(record, key);
+  return source ? `${reason} · ${SOURCE_CAPTIONS[source]}` : reason;
+}

@@ -1,0 +1,40 @@
+import {MIN_BATTERY_CAPACITY_PERCENT} from '../../config/verdictRules';
+import type {CheckKey, InspectionTarget} from '../inspection/types';
+
+/** The pass criterion of each check when a person judges it. */
+const GUIDED_THRESHOLDS: Record<CheckKey, string> = {
+  imei: 'Matches an IMEI in Settings',
+  activationLock: "Free of the owner's account",
+  findMy: 'Off, or the owner can turn it off',
+  carrierLock: 'Accepts any SIM',
+  parts: 'No unknown or unverified part',
+  battery: `Capacity of ${MIN_BATTERY_CAPACITY_PERCENT}% or more, no notice`,
+  deadPixels: 'No dots, lines or patches on plain colours',
+  multitouch: 'Responds everywhere, and to several fingers',
+  frontCamera: 'A sharp, clean picture',
+  wideCamera: 'A sharp, clean picture',
+  ultrawideCamera: 'A sharp, clean picture',
+  telephotoCamera: 'A sharp, clean picture',
+  flashlight: 'Lights up steadily',
+  motionSensors: 'Follows tilting and turning',
+  magnetometer: 'The heading follows the phone',
+  gps: 'Finds its position',
+  buttons: 'Every button responds',
+  haptics: 'A clear, even vibration',
+  biometrics: 'Recognises a face or finger',
+  audio: 'Records and plays back clearly',
+  connectivity: 'Wi-Fi, Bluetooth and cellular work',
+};
+
+const MEASURED_THRESHOLDS: Partial<Record<CheckKey, string>> = {
+  motionSensors: '1 g ±0.1 at rest; the gyroscope follows a turn',
+  magnetometer: 'Heading changes by more than 45° within 10 s',
+  gps: 'A fix within 100 m in 30 s',
+  audio: 'Speaker 20 dB and microphone 15 dB above the noise floor',
+};
+
+export function getThreshold(key: CheckKey, target: InspectionTarget): string {
+  const measuredThreshold =
+    target === 'thisPhone' ? MEASURED_THRESHOLDS[key] : undefined;
+  return measuredThreshold ?? GUIDED_THRESHOLDS[key];
+}
