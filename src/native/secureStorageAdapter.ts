@@ -1,0 +1,40 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type {
+  SecureStorage,
+  SecureStorageKey,
+} from '../services/device/secureStorage';
+
+function getServiceName(key: SecureStorageKey): string {
+  return `app.onceover.${key}`;
+}
+
+export function createSecureStorageAdapter(): SecureStorage {
+  return {
+    async getItem(key) {
+      const credentials = await getGenericPassword({
+        service: getServiceName(key),
+      });
+      return credentials ? credentials.password : null;
+    },
+    async setItem(key, value) {
+      // These options need no passcode and never show a biometric prompt.
+      const result = await setGenericPassword(key, value, {
+        service: getServiceName(key),
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      });
+      if (!result) {
+        throw new Error(`The keychain did not store key "${key}"`);
+      }
+    },
+    async removeItem(key) {
+      await resetGenericPassword({service: getServiceName(key)});
+    },
+  };
+}

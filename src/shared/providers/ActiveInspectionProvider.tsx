@@ -1,0 +1,90 @@
+import React, {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import type {ReactNode} from 'react';
+import type {
+  InspectionSession,
+  SaveOutcome,
+  SessionState,
+} from '../../services/inspections/inspectionSession';
+import {useRequiredContext} from '../hooks/useRequiredContext';
+import {useAppStorage} from './StorageProvider';
+import {useSubscription} from './SubscriptionProvider';
+
+export interface ActiveInspection
+  extends
+    Pick<SessionState, 'record' | 'draft'>,
+    Pick<
+      InspectionSession,
+      | 'startInspection'
+      | 'resumeDraft'
+      | 'discardDraft'
+      | 'applyAction'
+      | 'endInspection'
+    > {
+  /** A blocked save completes by itself when the user becomes premium. */
+  saveInspection(): Promise<SaveOutcome>;
+  /** True when that deferred save failed, until the next `saveInspection`. */
+  hasDeferredSaveFailed: boolean;
+}
+
+const ActiveInspectionContext = createContext<ActiveInspection | null>(null);
+
+export function ActiveInspectionProvider({
+  children,
+}: {
+  children: ReactNode;
+}): React.JSX.Element {
+  const {session} = useAppStorage();
+  const {isPremium} = useSubscription();
+  const {record, draft, isSavePending} = useSyncExternalStore(
+    session.subscribe,
+    session.getState,
+  );
+  const inspectionId = record?.inspection.id;
+  const [failedSaveId, setFailedSaveId] = useState<string | null>(null);
+
+  const saveInspection = useCallback(() => {
+    setFailedSaveId(null);
+    return session.saveInspection(isPremium);
+  }, [session, isPremium]);
+
+  useEffect(() => {
+    if (isPremium && isSavePending && inspectionId) {
+      saveInspection().catch(() => setFailedSaveId(inspectionId));
+    }
+  }, [isPremium, isSavePending, inspectionId, saveInspection]);
+
+  const activeInspection = useMemo(
+    () => ({
+      record,
+      draft,
+      saveInspection,
+      hasDeferredSaveFailed: failedSaveId === inspectionId,
+      startInspection: session.startInspection,
+      resumeDraft: session.resumeDraft,
+      discardDraft: session.discardDraft,
+      applyAction: session.applyAction,
+      endInspection: session.endInspection,
+    }),
+    [record, draft, saveInspection, failedSaveId, inspectionId, session],
+  );
+
+  return (
+    <ActiveInspectionContext value={activeInspection}>
+      {children}
+    </ActiveInspectionContext>
+  );
+}
+
+export function useActiveInspection(): ActiveInspection {
+  return useRequiredContext(
+    ActiveInspectionContext,
+    'ActiveInspectionProvider',
+  );
+}
