@@ -1,0 +1,117 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/designTokens';
+import type {PermissionState} from '../../services/permissions/permissionFlow';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useAsyncAction} from '../hooks/useAsyncAction';
+import type {Permission} from '../hooks/usePermission';
+import {useActiveInspection} from '../providers/ActiveInspectionProvider';
+import {PERMISSION_APPEARANCE} from '../theme/permissionAppearance';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {Card} from './Card';
+import {IconTile} from './IconTile';
+import {Notice} from './Notice';
+
+interface PermissionPromptProps {
+  permission: Permission;
+  /** One sentence that says what the step does with the permission. */
+  reason: string;
+  /** Omit it on a screen that has its own Skip button. */
+  onSkip?: () => void;
+}
+
+type PromptState = Exclude<PermissionState, 'granted'>;
+
+const INSTRUCTIONS: Record<PromptState, string> = {
+  notAsked: '',
+  denied: '',
+  blocked: 'Turn it on in Settings, then come back.',
+  restricted:
+    'Screen Time or a work profile limits it on this phone. That is not a hardware fault.',
+  approximate: 'Turn on precise location in Settings, then come back.',
+};
+
+function getTitle(label: string, state: PromptState): string {
+  return {
+    notAsked: `${label} access needed`,
+    denied: `${label} access is off`,
+    blocked: `${label} access is off`,
+    restricted: `${label} access is restricted`,
+    approximate: 'Precise location is off',
+  }[state];
+}
+
+/** Explains a permission that is not fully granted and offers the way forward. */
+export function PermissionPrompt({
+  permission,
+  reason,
+  onSkip,
+}: PermissionPromptProps): React.JSX.Element | null {
+  const {record} = useActiveInspection();
+  const {run} = useAsyncAction();
+  const {state} = permission;
+  const {icon, label} = PERMISSION_APPEARANCE[permission.name];
+  const isHidden = state === 'checking' || state === 'granted';
+  const title = isHidden ? null : getTitle(label, state);
+  useAnnouncement(title);
+  if (isHidden) {
+    return null;
+  }
+
+  const isFirstRequest = state === 'notAsked';
+  const requestPermission = () => void run(permission.request);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summary}>
+        <IconTile
+          icon={icon}
+          tone={isFirstRequest ? 'accent' : 'warn'}
+          size={56}
+        />
+        <AppText role="heading" variant="button" isCentered>
+          {title}
+        </AppText>
+        <AppText color="secondaryText" isCentered>
+          {`${reason} ${INSTRUCTIONS[state]}`.trim()}
+        </AppText>
+      </View>
+      {!isFirstRequest && record?.inspection.isQuick && (
+        <Notice
+          tone="warn"
+          message="A change in Settings can restart the app, which ends this Quick Check."
+        />
+      )}
+      <View style={styles.actions}>
+        {isFirstRequest ? (
+          // App Review refuses "Allow" on a button that precedes the system dialog.
+          <Button
+            label="Continue"
+            accessibilityLabel={`Continue to the ${permission.name} permission`}
+            onPress={requestPermission}
+          />
+        ) : (
+          <Button
+            label="Open Settings"
+            variant="tinted"
+            onPress={permission.openSettings}
+          />
+        )}
+        {state === 'denied' && (
+          <Button
+            label="Ask again"
+            variant="text"
+            onPress={requestPermission}
+          />
+        )}
+        {onSkip && <Button label="Skip" variant="text" onPress={onSkip} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.lg},
+  summary: {alignItems: 'center', gap: spacing.sm},
+  actions: {gap: spacing.xs},
+});

@@ -1,0 +1,74 @@
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import type {PermissionName} from '../../services/device/permissions';
+import {
+  createPermissionFlow,
+  type PermissionState,
+} from '../../services/permissions/permissionFlow';
+import {useServices} from '../providers/ServicesProvider';
+import {useInspectionStore} from '../providers/StorageProvider';
+import {useIsScreenActive} from './useIsScreenActive';
+
+export interface Permission {
+  name: PermissionName;
+  state: PermissionState | 'checking';
+  /** True for approximate location too. */
+  isGranted: boolean;
+  /** Shows the system dialog, if the system still allows one. Never rejects. */
+  request(): Promise<void>;
+  /** Never rejects. */
+  openSettings(): Promise<void>;
+}
+
+/** The live state of one permission, checked whenever the screen becomes active. */
+export function usePermission(name: PermissionName): Permission {
+  const {permissions, deviceInfo} = useServices();
+  const preferences = useInspectionStore();
+  const isScreenActive = useIsScreenActive();
+  const [state, setState] = useState<Permission['state']>('checking');
+  const flow = useMemo(
+    () =>
+      createPermissionFlow(name, {
+        permissions,
+        platform: deviceInfo.platform,
+        preferences,
+      }),
+    [name, permissions, deviceInfo, preferences],
+  );
+
+  // Android's dialog backgrounds the app, so a check follows each request. The
+  // queue makes that check wait for the request's result.
+  const queueRef = useRef(Promise.resolve());
+  const enqueueUpdate = useCallback(
+    (getState: () => Promise<PermissionState>) => {
+      queueRef.current = queueRef.current
+        .then(getState)
+        .then(setState, error => {
+          console.warn(`Reading the ${name} permission failed`, error);
+          // This state offers both the request and Open Settings.
+          setState('denied');
+        });
+      return queueRef.current;
+    },
+    [name],
+  );
+
+  useEffect(() => {
+    if (isScreenActive) {
+      void enqueueUpdate(flow.readState);
+    }
+  }, [enqueueUpdate, flow, isScreenActive]);
+
+  return useMemo(
+    () => ({
+      name,
+      state,
+      isGranted: state === 'granted' || state === 'approximate',
+      request: () => enqueueUpdate(flow.request),
+      openSettings: () =>
+        flow
+          .openSettings()
+          .catch(error => console.warn('Opening Settings failed', error)),
+    }),
+    [enqueueUpdate, flow, name, state],
+  );
+}
