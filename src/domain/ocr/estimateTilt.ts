@@ -1,0 +1,83 @@
+import {PAGE_LAYOUT} from '../../config/ocr';
+import {measureGap, removeTilt} from './geometry';
+import type {PositionedLine} from './geometry';
+import type {TextLine} from './types';
+
+/** Lets the margins decide on a page without side-by-side lines. */
+const BASE_ROW_SCORE = 0.1;
+/** Straight margins outweigh an angle that pairs labels with the adjacent row. */
+const MARGIN_WEIGHT = 2;
+/** Any two lines are level at some angle, so one pair is no evidence of tilt. */
+const UPRIGHT_BONUS = 1.05;
+
+const CANDIDATE_DEGREES = Array.from(
+  {length: 2 * PAGE_LAYOUT.maxTiltDegrees + 1},
+  (_, index) => index - PAGE_LAYOUT.maxTiltDegrees,
+);
+
+/** Adds up to 1 for each pair of side-by-side lines, by how level it is. */
+function scoreRows(lines: PositionedLine[], textHeight: number): number {
+  const tolerance = PAGE_LAYOUT.rowTolerance * textHeight;
+  let score = 0;
+  for (let index = 1; index < lines.length; index++) {
+    const offset = lines[index].centerY - lines[index - 1].centerY;
+    if (offset < tolerance && measureGap(lines[index], lines[index - 1]) > 0) {
+      score += 1 - offset / tolerance;
+    }
+  }
+  return score;
+}
+
+/** Counts the pairs of `edges` that lie on one margin. */
+function countAlignedPairs(edges: number[], textHeight: number): number {
+  const tolerance = PAGE_LAYOUT.marginTolerance * textHeight;
+  const sortedEdges = new Float64Array(edges).sort();
+  let pairCount = 0;
+  let startIndex = 0;
+  for (let index = 1; index < sortedEdges.length; index++) {
+    while (sortedEdges[index] - sortedEdges[startIndex] > tolerance) {
+      startIndex++;
+    }
+    pairCount += index - startIndex;
+  }
+  return pairCount;
+}
+
+function scoreMargins(lines: PositionedLine[], textHeight: number): number {
+  const leftEdges = lines.map(line => line.left);
+  const rightEdges = lines.map(line => line.right);
+  return (
+    countAlignedPairs(leftEdges, textHeight) +
+    countAlignedPairs(rightEdges, textHeight)
+  );
+}
+
+/**
+ * Returns the clockwise tilt in degrees at which the rows of `lines` are most
+ * level and their margins straightest. Each candidate angle costs O(n log n).
+ */
+export function estimateTilt(
+  lines: readonly TextLine[],
+  textHeight: number,
+): number {
+  const candidates = CANDIDATE_DEGREES.map(degrees => {
+    const positionedLines = removeTilt(lines, degrees);
+    return {
+      degrees,
+      rowScore: scoreRows(positionedLines, textHeight),
+      marginScore: scoreMargins(positionedLines, textHeight),
+    };
+  });
+  const marginScores = candidates.map(({marginScore}) => marginScore);
+  const minMarginScore = Math.min(...marginScores);
+  const marginRange = Math.max(...marginScores) - minMarginScore || 1;
+
+  const scores = candidates.map(({degrees, rowScore, marginScore}) => {
+    const straightness = (marginScore - minMarginScore) / marginRange;
+    const bonus = degrees === 0 ? UPRIGHT_BONUS : 0;
+    return (
+      (rowScore + BASE_ROW_SCORE) * (1 + MARGIN_WEIGHT * straightness) + bonus
+    );
+  });
+  return CANDIDATE_DEGREES[scores.indexOf(Math.max(...scores))] ?? 0;
+}

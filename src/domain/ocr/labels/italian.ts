@@ -1,0 +1,67 @@
+import type {PageLabels} from './types';
+
+export const italian: PageLabels = {
+  capacity: [
+    'Capacità massima',
+    'Capacità della batteria',
+    'Integrità della batteria',
+    'Integrità',
+  ],
+  batteryStatus: ['Stato batteria'],
+  capacitySuffix: ['della capacità originale'],
+  cycleCount: ['Numero di cicli', 'Conteggio dei cicli', 'Conteggio cicli'],
+  serviceStatus: ['Assistenza', 'Ridotta'],
+  serviceNotice: [
+    'notevolmente deteriorat',
+    'notevolmente degradat',
+    'significativamente degradat',
+    'notevolmente peggiorat',
+    'spento inaspettatamente',
+    'applicata la gestione delle prestazioni',
+    'determinare lo stato della batteria',
+  ],
+  batteryMessageHeading: [
+    'Messaggio importante sulla batteria',
+    'Messaggio importante relativo alla batteria',
+  ],
+  unknownPartNotice: [
+    'impossibile verificare',
+    'non è possibile verificare',
+    'impossibile determinare se',
+    'impossibile stabilire se',
+  ],
+  partsHeading: [
+    "Parti e cronologia dell'assistenza",
+    'Cronologia parti e assistenza',
+    "Cronologia delle parti e dell'assistenza",
+  ],
+  batteryPartStatus: ['Stato parte'],
+  serialNumber: ['Numero di serie'],
+  modelRow: [
+    'Versione iOS',
+    'Versione software',
+    'Nome modello',
+    'Numero modello',
+  ],
+  unknownPart: ['Parte sconosciuta', 'Componente sconosciuto'],
+  unknownStems: ['sconosciut'],
+  unverifiedStems: ['verificat', 'completa', 'termina', 'sostituit'],
+  usedStems: ['usat'],
+  genuineStems: ['original'],
+  negations: ['non'],
+  partNames: {
+    Battery: ['Batteria'],
+    Display: ['Display', 'Schermo'],
+    Camera: ['Fotocamera'],
+    'Front Camera': [
+      'Fotocamera anteriore',
+      'Fotocamera frontale',
+      'Fotocamera TrueDepth',
+    ],
+    'Rear Camera': ['Fotocamera posteriore'],
+    'Face ID': ['Face ID'],
+    'Logic Board': ['Scheda logica'],
+    'Back Glass': ['Vetro posteriore'],
+    Enclosure: ['Scocca'],
+  },
+};
