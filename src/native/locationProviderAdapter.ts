@@ -1,0 +1,47 @@
+import Geolocation from '@react-native-community/geolocation';
+import type {
+  GeolocationError,
+  GeolocationResponse,
+} from '@react-native-community/geolocation';
+import type {LocationProvider} from '../services/device/locationProvider';
+
+/** Both platforms send `mocked`, which the library's type omits. */
+type Position = GeolocationResponse & {mocked?: boolean};
+
+const PERMISSION_DENIED_CODE = 1;
+const ANDROID_LOCATION_OFF_MESSAGE = 'No location provider available.';
+
+/** Any other error is transient: the platform keeps searching. */
+function isLocationDisabled({code, message}: GeolocationError): boolean {
+  return (
+    code === PERMISSION_DENIED_CODE || message === ANDROID_LOCATION_OFF_MESSAGE
+  );
+}
+
+export function createLocationProviderAdapter(): LocationProvider {
+  return {
+    watchFixes({onFix, onDisabled}) {
+      Geolocation.setRNConfiguration({
+        skipPermissionRequests: true,
+        authorizationLevel: 'whenInUse',
+        locationProvider: 'android',
+        enableBackgroundLocationUpdates: false,
+      });
+      const watchId = Geolocation.watchPosition(
+        (position: Position) =>
+          onFix({
+            accuracyMeters: position.coords.accuracy,
+            timestampMs: position.timestamp,
+            isMocked: position.mocked === true,
+          }),
+        error => {
+          if (isLocationDisabled(error)) {
+            onDisabled();
+          }
+        },
+        {enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0},
+      );
+      return () => Geolocation.clearWatch(watchId);
+    },
+  };
+}
