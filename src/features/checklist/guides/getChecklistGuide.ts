@@ -1,0 +1,35 @@
+import type {ChecklistKey, Inspection} from '../../../domain/inspection/types';
+import {
+  getCallGuide,
+  getChargingGuide,
+  getConditionGuide,
+} from './conditionGuides';
+import {
+  getBlacklistGuide,
+  getEraseGuide,
+  getListingGuide,
+  getManagementGuide,
+  getProofGuide,
+} from './ownershipGuides';
+import type {ChecklistGuide, GuideAudience} from './types';
+
+const GUIDE_FACTORIES: Record<
+  ChecklistKey,
+  (audience: GuideAudience) => ChecklistGuide
+> = {
+  listingMatch: getListingGuide,
+  deviceManagement: getManagementGuide,
+  imeiBlacklist: getBlacklistGuide,
+  voiceCall: getCallGuide,
+  wiredCharging: getChargingGuide,
+  physicalCondition: getConditionGuide,
+  proofOfPurchase: getProofGuide,
+  eraseAndActivate: getEraseGuide,
+};
+
+export function getChecklistGuide(
+  key: ChecklistKey,
+  {mode, phoneFamily}: Inspection,
+): ChecklistGuide {
+  return GUIDE_FACTORIES[key]({isBuying: mode === 'buying', phoneFamily});
+}
