@@ -47,6 +47,7 @@ async function createStorage({
     files: createInspectionFiles(fileSystem),
     freeSave: await loadFreeSave(database, secureStorage),
     enqueueWrite: createTaskQueue(),
+    enqueueExport: createTaskQueue(),
     notifyListChanged: () => listChanges.updateState({}),
   };
   const session = createInspectionSession(context, draft);

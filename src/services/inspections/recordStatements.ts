@@ -114,7 +114,7 @@ function buildChildWrites(
 }
 
 /** Forgets the stored PDF, so that the next export renders a new one. */
-function buildReportFileDelete(inspectionId: string): SqlStatement {
+export function buildReportFileDelete(inspectionId: string): SqlStatement {
   return {
     sql: 'DELETE FROM report_files WHERE inspection_id = ?',
     parameters: [inspectionId],

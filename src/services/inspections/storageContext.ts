@@ -10,5 +10,7 @@ export interface StorageContext {
   freeSave: FreeSave;
   /** Serializes every operation that changes an inspection's rows or files. */
   enqueueWrite: EnqueueTask;
+  /** Serializes PDF exports, because the renderer handles one at a time. */
+  enqueueExport: EnqueueTask;
   notifyListChanged(): void;
 }
