@@ -1,0 +1,110 @@
+import {useIsFocused} from '@react-navigation/native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import UserRound from 'lucide-react-native/icons/user-round';
+import React, {useEffect, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
+import {spacing} from '../../config/designTokens';
+import type {PlanId} from '../../domain/entitlement';
+import {Button} from '../../shared/components/Button';
+import {Notice} from '../../shared/components/Notice';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {StoreNotice} from '../../shared/components/StoreNotice';
+import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
+import {useServices} from '../../shared/providers/ServicesProvider';
+import {useSubscription} from '../../shared/providers/SubscriptionProvider';
+import type {ScreenProps} from '../../shared/routes';
+import {PlanList} from './PlanList';
+import {getPurchaseLabel} from './planText';
+import {PremiumBenefits} from './PremiumBenefits';
+import {PurchaseTerms} from './PurchaseTerms';
+import {useCheckout} from './useCheckout';
+import {usePlans} from './usePlans';
+
+/** Below this height, in points at the font scale, the terms scroll with the plans. */
+const COMPACT_HEIGHT = 700;
+
+export function PaywallScreen({
+  navigation,
+}: ScreenProps<'Paywall'>): React.JSX.Element {
+  const {haptics} = useServices();
+  const {isPremium} = useSubscription();
+  const {record} = useActiveInspection();
+  const {plans, reloadPlans} = usePlans();
+  const checkout = useCheckout();
+  const isFocused = useIsFocused();
+  const {height, fontScale} = useWindowDimensions();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
+
+  // Covers a purchase, a restore and an approval that arrives later.
+  useEffect(() => {
+    if (isPremium && isFocused) {
+      haptics.playFeedback();
+      AccessibilityInfo.announceForAccessibility('Premium is active');
+      navigation.goBack();
+    }
+  }, [haptics, isFocused, isPremium, navigation]);
+
+  const products = plans.status === 'loaded' ? plans.products : [];
+  const product =
+    products.find(({planId}) => planId === selectedPlanId) ?? products[0];
+  const hasLoadFailed = plans.status !== 'loading' && !product;
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const isSellersPhone =
+    record?.inspection.mode === 'buying' &&
+    record.inspection.target === 'thisPhone';
+
+  return (
+    <Screen
+      isPinnedToEnd={checkout.noticeKey !== null || hasLoadFailed}
+      header={
+        <ScreenHeader
+          leadingAction="close"
+          onLeadingPress={navigation.goBack}
+          trailing={
+            <Button
+              label="Restore"
+              variant="text"
+              isBusy={checkout.runningOperation === 'restore'}
+              onPress={checkout.startRestore}
+              style={styles.restore}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          {product && (
+            <Button
+              label={getPurchaseLabel(product)}
+              isBusy={checkout.runningOperation === 'purchase'}
+              onPress={() => checkout.startPurchase(product.planId)}
+            />
+          )}
+          {hasLoadFailed && (
+            <Button label="Retry" icon={RotateCw} onPress={reloadPlans} />
+          )}
+          {!isCompact && <PurchaseTerms product={product} />}
+        </>
+      }>
+      {isSellersPhone && (
+        <Notice
+          tone="warn"
+          icon={UserRound}
+          title="Is this the seller's phone?"
+          message="The store account signed in here would pay. Close this and send the PDF to yourself."
+        />
+      )}
+      <PremiumBenefits hasLogo={!isCompact && !isSellersPhone} />
+      <PlanList
+        plans={plans}
+        selectedPlanId={product?.planId}
+        onSelect={setSelectedPlanId}
+      />
+      {checkout.noticeKey && <StoreNotice noticeKey={checkout.noticeKey} />}
+      {isCompact && <PurchaseTerms product={product} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({restore: {marginRight: -spacing.md}});

@@ -1,0 +1,64 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/designTokens';
+import {AppText} from '../../shared/components/AppText';
+import {Card} from '../../shared/components/Card';
+import {Heading} from '../../shared/components/Heading';
+import {IconTile} from '../../shared/components/IconTile';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import type {ScreenProps} from '../../shared/routes';
+import {LEGAL_DOCUMENTS, LEGAL_TITLES} from './legalText';
+import {LicenceList} from './LicenceList';
+
+export function LegalScreen({
+  navigation,
+  route,
+}: ScreenProps<'Legal'>): React.JSX.Element {
+  const {document} = route.params;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={LEGAL_TITLES[document]}
+          onLeadingPress={navigation.goBack}
+        />
+      }>
+      {document === 'licences' ? (
+        <LicenceList />
+      ) : (
+        <LegalSections document={document} />
+      )}
+    </Screen>
+  );
+}
+
+function LegalSections({
+  document,
+}: {
+  document: keyof typeof LEGAL_DOCUMENTS;
+}): React.JSX.Element {
+  const {headline, introduction, sections} = LEGAL_DOCUMENTS[document];
+  return (
+    <>
+      <Heading title={headline} description={introduction} />
+      {sections.map(({icon, title, body}) => (
+        <Card key={title} style={styles.section}>
+          <View style={styles.titleRow}>
+            <IconTile icon={icon} size={36} />
+            <AppText role="heading" variant="button" style={styles.title}>
+              {title}
+            </AppText>
+          </View>
+          <AppText color="secondaryText">{body}</AppText>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
+});
