@@ -12,3 +12,18 @@ export interface CameraDevice {
   /** The zoom factor at which a logical camera uses its wide lens. */
   neutralZoom: number;
 }
+
+export type Lens = 'front' | LensType;
+
+export interface CameraSelection {
+  device: CameraDevice;
+  zoom: number;
+  /** True when only `zoom` asks a logical camera for the lens, which it may ignore. */
+  isReachedByZoom: boolean;
+}
+
+export interface CameraPhone {
+  platform: 'ios' | 'android';
+  model: string;
+  modelId: string;
+}

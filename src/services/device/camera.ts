@@ -35,7 +35,7 @@ export interface CameraViewProps {
   photoResolution: 'full' | 'reduced';
   /** Enables the scanner; receives the values of all barcodes in one frame. */
   onBarcodesScanned?: (values: string[]) => void;
-  /** Called each time that the preview starts to receive frames. */
+  /** Called each time that the capture session starts. */
   onStarted: () => void;
   onError: (reason: CameraErrorReason) => void;
   style?: StyleProp<ViewStyle>;
