@@ -1,5 +1,6 @@
 import {STORE_QUERY_TIMEOUT_MS} from '../../config/subscription';
 import type {Entitlement, PlanId} from '../../domain/entitlement';
+import {applyTimeout, type Timeout} from '../applyTimeout';
 import type {
   BillingService,
   ProductsOutcome,
@@ -8,8 +9,6 @@ import type {
 } from '../device/billing';
 import type {Network} from '../device/network';
 import type {EntitlementStore} from './entitlementStore';
-
-type Timeout = {status: 'timeout'};
 
 export type PlansOutcome = ProductsOutcome | Timeout;
 
@@ -32,19 +31,6 @@ interface Dependencies {
   network: Pick<Network, 'isConnected'>;
   entitlementStore: EntitlementStore;
   onEntitlementChange: (entitlement: Entitlement) => void;
-}
-
-async function applyTimeout<Outcome>(
-  query: Promise<Outcome>,
-): Promise<Outcome | Timeout> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<Timeout>(resolve => {
-    timer = setTimeout(
-      () => resolve({status: 'timeout'}),
-      STORE_QUERY_TIMEOUT_MS,
-    );
-  });
-  return Promise.race([query, timeout]).finally(() => clearTimeout(timer));
 }
 
 export function createSubscriptionService({
@@ -81,7 +67,10 @@ export function createSubscriptionService({
   }
 
   function loadPlans(): Promise<PlansOutcome> {
-    return applyTimeout(callStore(() => billing.getProducts()));
+    return applyTimeout(
+      callStore(() => billing.getProducts()),
+      STORE_QUERY_TIMEOUT_MS,
+    );
   }
 
   /**
@@ -117,7 +106,7 @@ export function createSubscriptionService({
     async refreshEntitlement() {
       const sequence = ++lastSequence;
       const outcome = await callReachableStore(() =>
-        applyTimeout(billing.getEntitlement()),
+        applyTimeout(billing.getEntitlement(), STORE_QUERY_TIMEOUT_MS),
       );
       if (outcome.status === 'answered') {
         await commitEntitlement(outcome.entitlement, sequence);

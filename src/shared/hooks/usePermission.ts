@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {createTaskQueue} from '../../services/createTaskQueue';
 import type {PermissionName} from '../../services/device/permissions';
 import {
   createPermissionFlow,
@@ -37,19 +38,15 @@ export function usePermission(name: PermissionName): Permission {
 
   // Android's dialog backgrounds the app, so a check follows each request. The
   // queue makes that check wait for the request's result.
-  const queueRef = useRef(Promise.resolve());
+  const [enqueueTask] = useState(createTaskQueue);
   const enqueueUpdate = useCallback(
-    (getState: () => Promise<PermissionState>) => {
-      queueRef.current = queueRef.current
-        .then(getState)
-        .then(setState, error => {
-          console.warn(`Reading the ${name} permission failed`, error);
-          // This state offers both the request and Open Settings.
-          setState('denied');
-        });
-      return queueRef.current;
-    },
-    [name],
+    (getState: () => Promise<PermissionState>) =>
+      enqueueTask(getState).then(setState, error => {
+        console.warn(`Reading the ${name} permission failed`, error);
+        // This state offers both the request and Open Settings.
+        setState('denied');
+      }),
+    [enqueueTask, name],
   );
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import {
   createSubscriptionService,
   type SubscriptionService,
 } from '../../services/subscription/subscriptionService';
+import {LaunchScreen} from '../components/LaunchScreen';
 import {useIsEntitlementActive} from '../hooks/useIsEntitlementActive';
 import {useIsForeground} from '../hooks/useIsForeground';
 import {useRequiredContext} from '../hooks/useRequiredContext';
@@ -67,7 +68,7 @@ export function SubscriptionProvider({
   );
   return (
     <SubscriptionContext value={subscription}>
-      {isCacheRead && children}
+      {isCacheRead ? children : <LaunchScreen />}
     </SubscriptionContext>
   );
 }
