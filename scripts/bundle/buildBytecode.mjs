@@ -1,0 +1,74 @@
+import {mkdir, stat} from 'node:fs/promises';
+import path from 'node:path';
+import {
+  assertNoProblems,
+  OUTPUT_DIRECTORY,
+  readJson,
+  runCommand,
+  runReactNativeCli,
+} from './project.mjs';
+
+const BYTES_PER_MB = 1_000_000;
+const MAX_BYTECODE_MB = 4;
+
+/** Every bundled module is a dependency or a release source; fakes and tests are neither. */
+const RELEASE_SOURCE_PATTERN =
+  /^(node_modules\/|src\/(?!.*__tests__)|(App\.tsx|index\.js|app\.json)$)/;
+
+const HERMESC_PATHS = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+/** Builds the release bundle with the flags that the Gradle and Xcode builds use. */
+export async function buildBytecode(platform) {
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, platform);
+  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = path.join(outputDirectory, 'index.hbc');
+  await mkdir(outputDirectory, {recursive: true});
+
+  await runReactNativeCli([
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${outputDirectory}`,
+  ]);
+  const modulePaths = readModulePaths(sourceMapPath);
+  assertNoProblems(
+    modulePaths
+      .filter(modulePath => !RELEASE_SOURCE_PATTERN.test(modulePath))
+      .map(modulePath => `${modulePath} is not a release source`),
+  );
+
+  await runCommand(
+    `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`,
+    [
+      '-emit-binary',
+      '-O',
+      '-output-source-map',
+      '-w',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
+  );
+  const sizeMb = (await stat(bytecodePath)).size / BYTES_PER_MB;
+  const summary = `${sizeMb.toFixed(2)} MB from ${modulePaths.length} modules (limit ${MAX_BYTECODE_MB} MB)`;
+  if (sizeMb > MAX_BYTECODE_MB) {
+    throw new Error(summary);
+  }
+  return summary;
+}
+
+/** Metro's generated modules, such as `__prelude__`, have no absolute path and are omitted. */
+function readModulePaths(sourceMapPath) {
+  return readJson(sourceMapPath)
+    .sources.filter(source => path.isAbsolute(source))
+    .map(source => path.relative('.', source).replaceAll(path.sep, '/'));
+}
