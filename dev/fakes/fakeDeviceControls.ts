@@ -1,8 +1,8 @@
 import type {
-  DeviceControls,
   HardwareButton,
   VolumeButton,
-} from '../../src/services/device/deviceControls';
+} from '../../src/domain/buttons/gradeButtons';
+import type {DeviceControls} from '../../src/services/device/deviceControls';
 import {PHONE_PROFILES} from '../scenario/phoneProfiles';
 import type {Scenario, ScenarioStore} from '../scenario/scenario';
 

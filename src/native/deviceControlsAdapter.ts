@@ -1,8 +1,6 @@
 import type {CodegenTypes} from 'react-native';
-import type {
-  DeviceControls,
-  VolumeButton,
-} from '../services/device/deviceControls';
+import type {VolumeButton} from '../domain/buttons/gradeButtons';
+import type {DeviceControls} from '../services/device/deviceControls';
 import NativeDeviceControls from './specs/NativeDeviceControls';
 
 /** Keeps the native event source enabled while it has at least one listener. */

@@ -1,5 +1,4 @@
-export type VolumeButton = 'volumeUp' | 'volumeDown';
-export type HardwareButton = VolumeButton | 'power';
+import type {VolumeButton} from '../../domain/buttons/gradeButtons';
 
 /** Screen, volume and button access. Each `subscribe` returns its unsubscribe function. */
 export interface DeviceControls {
@@ -7,7 +6,7 @@ export interface DeviceControls {
   setFullBrightness(isEnabled: boolean): void;
   /** `true` suspends the screen timeout while the app is in the foreground. */
   setKeepAwake(isEnabled: boolean): void;
-  /** The media volume, from 0 to 1. */
+  /** The media volume, from 0 to 1. On iOS it is current only while an audio session is active. */
   getVolumeLevel(): Promise<number>;
   /**
    * Android reports key events and leaves the volume unchanged. iOS reports
