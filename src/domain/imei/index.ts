@@ -1,4 +1,9 @@
 export {formatImei} from './formatImei';
 export {calculateLuhnCheckDigit, isLuhnValid} from './luhn';
-export {describeImeiError, IMEI_DIGIT_COUNT, parseImei} from './parseImei';
+export {
+  describeImeiError,
+  IMEI_DIGIT_COUNT,
+  parseImei,
+  selectValidImeis,
+} from './parseImei';
 export type {ImeiParseResult, InvalidImei} from './parseImei';

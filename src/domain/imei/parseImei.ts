@@ -39,6 +39,13 @@ export function parseImei(input: string): ImeiParseResult {
   return {status: 'valid', imei: digits};
 }
 
+/** Returns the IMEI of each valid input, in order. */
+export function selectValidImeis(inputs: readonly string[]): string[] {
+  return inputs
+    .map(parseImei)
+    .flatMap(result => (result.status === 'valid' ? [result.imei] : []));
+}
+
 /** Returns the user-facing message for a refused IMEI. */
 export function describeImeiError(error: InvalidImei): string {
   switch (error.reason) {

@@ -1,6 +1,7 @@
 import type {PhoneFamily} from '../../../domain/inspection/types';
+import type {ExampleScreen} from '../illustrations/exampleScreen';
 import {SECURITY_DELAY_NOTE} from './lockGuide';
-import type {ExampleScreen, LockGuideBuilder} from './lockGuide';
+import type {LockGuideBuilder} from './lockGuide';
 
 interface AccountPage {
   settingsPath: string[];

@@ -2,15 +2,7 @@ import type {
   InspectionMode,
   PhoneFamily,
 } from '../../../domain/inspection/types';
-
-/** The highlighted row of a drawn screen, and the caption below the drawing. */
-export interface ExampleScreen {
-  title: string;
-  /** Up to about 17 characters each, to fit the drawing. */
-  rowTitle: string;
-  rowValue: string;
-  caption: string;
-}
+import type {ExampleScreen} from '../illustrations/exampleScreen';
 
 export interface LockGuide {
   /** Worded so that Yes means `pass`. */

@@ -1,0 +1,96 @@
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import React, {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radius, spacing, verdictColors} from '../../config/designTokens';
+import {getCheck} from '../../domain/inspection/checks';
+import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
+import {CheckScaffold} from '../../shared/components/CheckScaffold';
+import {Entrance} from '../../shared/components/Entrance';
+import {InstructionList} from '../../shared/components/InstructionList';
+import {SectionLabel} from '../../shared/components/SectionLabel';
+import {WrappingRow} from '../../shared/components/WrappingRow';
+import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
+import type {CheckFlow} from '../../shared/hooks/useCheckFlow';
+import {useServices} from '../../shared/providers/ServicesProvider';
+
+const TITLE = 'Walk away now';
+
+const ADVICE = {
+  buying: [
+    "**Don't pay**, not even a deposit. No discount makes up for this.",
+    "Don't accept a promise to **sort it out later**.",
+    'Hand the phone back and **leave politely**.',
+  ],
+  own: [
+    '**Fix this first**, before you sell the phone or trade it in.',
+    'Take your **proof of purchase** to the maker or the shop that sold it.',
+  ],
+};
+
+interface WalkAwayPageProps {
+  flow: CheckFlow;
+  consequence: string;
+  onChangeAnswer: () => void;
+}
+
+/** Shown as soon as a critical identity check is stored as `fail`. */
+export function WalkAwayPage({
+  flow,
+  consequence,
+  onChangeAnswer,
+}: WalkAwayPageProps): React.JSX.Element {
+  const {haptics} = useServices();
+  const {mode} = flow.record.inspection;
+  useEffect(() => haptics.playFeedback(), [haptics]);
+  useAnnouncement(`${TITLE}. ${consequence}`);
+  return (
+    <CheckScaffold
+      flow={flow}
+      onBack={onChangeAnswer}
+      footer={
+        <>
+          <Button label="See verdict" onPress={flow.finishInspection} />
+          <WrappingRow>
+            <Button
+              label="Change my answer"
+              variant="text"
+              onPress={onChangeAnswer}
+            />
+            <Button
+              label="Keep testing"
+              variant="text"
+              onPress={flow.continueToNextCheck}
+            />
+          </WrappingRow>
+        </>
+      }>
+      <Entrance>
+        <View style={styles.card}>
+          <OctagonX color={verdictColors.red.text} size={56} />
+          <AppText variant="label" style={styles.text}>
+            {mode === 'own'
+              ? 'What a buyer would be told'
+              : `${getCheck(flow.checkKey).title} failed`}
+          </AppText>
+          <AppText role="heading" variant="verdict" style={styles.text}>
+            {TITLE}
+          </AppText>
+          <AppText style={styles.text}>{consequence}</AppText>
+        </View>
+      </Entrance>
+      <SectionLabel>What to do</SectionLabel>
+      <InstructionList instructions={ADVICE[mode]} />
+    </CheckScaffold>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radius.hero,
+    backgroundColor: verdictColors.red.background,
+  },
+  text: {color: verdictColors.red.text},
+});

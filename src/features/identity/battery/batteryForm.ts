@@ -1,0 +1,87 @@
+import {parseCapacity, parseCycleCount} from '../../../domain/identity';
+import type {BatteryReading, Provenance} from '../../../domain/identity';
+import type {IdentityCheckOfKind} from '../../../domain/inspection/progress';
+import type {BatteryNotice} from '../../../domain/inspection/types';
+import {parseBatteryPage} from '../../../domain/ocr';
+import type {TextLine} from '../../../domain/ocr/types';
+import {readCapacityPercent} from '../../../domain/verdict';
+
+export interface BatteryForm extends Provenance {
+  capacityText: string;
+  cycleCountText: string;
+  notices: BatteryNotice[];
+}
+
+export function createBatteryForm({
+  value,
+  details,
+  source = 'user',
+  sourceImagePath,
+}: IdentityCheckOfKind<'battery'>): BatteryForm {
+  return {
+    capacityText: String(readCapacityPercent(value) ?? ''),
+    cycleCountText: String(details?.cycleCount ?? ''),
+    notices: details?.notices ?? [],
+    source,
+    sourceImagePath,
+  };
+}
+
+export function hasHealthValue(reading: BatteryReading): boolean {
+  return reading.capacityPercent !== null || reading.notices.length > 0;
+}
+
+export function readBatteryPage(lines: TextLine[]): BatteryReading | null {
+  const page = parseBatteryPage(lines);
+  const reading: BatteryReading = {
+    capacityPercent: page.capacityPercent,
+    cycleCount: page.cycleCount,
+    notices: [
+      ...(page.hasServiceNotice ? (['service'] as const) : []),
+      ...(page.hasUnknownPartNotice ? (['unknownPart'] as const) : []),
+    ],
+  };
+  return hasHealthValue(reading) || reading.cycleCount !== null
+    ? reading
+    : null;
+}
+
+/** Some phones show the cycle count on a page of its own, which changes only that field. */
+export function applyBatteryPage(
+  form: BatteryForm,
+  reading: BatteryReading,
+  imagePath: string | null,
+): BatteryForm {
+  const cycleCountText = String(reading.cycleCount ?? form.cycleCountText);
+  if (!hasHealthValue(reading)) {
+    const sourceImagePath = form.sourceImagePath ?? imagePath;
+    return {...form, cycleCountText, sourceImagePath};
+  }
+  return {
+    capacityText: String(reading.capacityPercent ?? ''),
+    cycleCountText,
+    notices: reading.notices,
+    source: 'image',
+    sourceImagePath: imagePath,
+  };
+}
+
+/** A field with an error reads as null in `reading`. */
+export function parseBatteryForm(form: BatteryForm): {
+  reading: BatteryReading;
+  capacityError: string | null;
+  cycleCountError: string | null;
+} {
+  const capacity = parseCapacity(form.capacityText);
+  const cycleCount = parseCycleCount(form.cycleCountText);
+  return {
+    reading: {
+      capacityPercent: capacity.status === 'valid' ? capacity.value : null,
+      cycleCount: cycleCount.status === 'valid' ? cycleCount.value : null,
+      notices: form.notices,
+    },
+    capacityError: capacity.status === 'invalid' ? capacity.message : null,
+    cycleCountError:
+      cycleCount.status === 'invalid' ? cycleCount.message : null,
+  };
+}

@@ -1,0 +1,66 @@
+import Camera from 'lucide-react-native/icons/camera';
+import React from 'react';
+import {Button} from '../../../shared/components/Button';
+import {CameraFrame} from '../../../shared/components/CameraFrame';
+import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {Heading} from '../../../shared/components/Heading';
+import {PermissionPrompt} from '../../../shared/components/PermissionPrompt';
+import type {CheckFlow} from '../../../shared/hooks/useCheckFlow';
+import {usePermission} from '../../../shared/hooks/usePermission';
+import type {PageCapture} from './usePageCapture';
+import {useShutter} from './useShutter';
+
+export const MANUAL_ENTRY_LABEL = 'Enter it by hand';
+
+export interface CaptureSubject {
+  title: string;
+  /** What the image must show. May contain `**bold**` spans. */
+  instruction: string;
+}
+
+interface PhotoPageProps {
+  flow: CheckFlow;
+  capture: PageCapture;
+  subject: CaptureSubject;
+}
+
+export function PhotoPage({
+  flow,
+  capture,
+  subject,
+}: PhotoPageProps): React.JSX.Element {
+  const permission = usePermission('camera');
+  const {frameProps, buttonProps} = useShutter(capture);
+  return (
+    <CheckScaffold
+      flow={flow}
+      onBack={capture.cancelCapture}
+      footer={
+        <>
+          {permission.isGranted && (
+            <Button label="Take photo" icon={Camera} {...buttonProps} />
+          )}
+          <Button
+            label={MANUAL_ENTRY_LABEL}
+            variant="text"
+            onPress={capture.cancelCapture}
+          />
+        </>
+      }>
+      <Heading title={subject.title} description={subject.instruction} />
+      {permission.isGranted ? (
+        <CameraFrame
+          purpose="text"
+          label="Camera"
+          height={420}
+          {...frameProps}
+        />
+      ) : (
+        <PermissionPrompt
+          permission={permission}
+          reason="The camera reads the text for you, so you don't have to type."
+        />
+      )}
+    </CheckScaffold>
+  );
+}

@@ -1,0 +1,94 @@
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import X from 'lucide-react-native/icons/x';
+import React, {useState} from 'react';
+import {createLockAnswer} from '../../../domain/identity';
+import type {LockKind, LockResult} from '../../../domain/identity';
+import {getCheck} from '../../../domain/inspection/checks';
+import {Button} from '../../../shared/components/Button';
+import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {EarlierAnswer} from '../../../shared/components/EarlierAnswer';
+import {Heading} from '../../../shared/components/Heading';
+import {InstructionList} from '../../../shared/components/InstructionList';
+import {Notice} from '../../../shared/components/Notice';
+import {Pill} from '../../../shared/components/Pill';
+import {SettingsPath} from '../../../shared/components/SettingsPath';
+import {WrappingRow} from '../../../shared/components/WrappingRow';
+import {ExampleComparison} from '../illustrations/ExampleComparison';
+import {SkipActions} from '../SkipActions';
+import {useIdentityFlow} from '../useIdentityFlow';
+import {WalkAwayPage} from '../WalkAwayPage';
+import {getLockGuide} from './getLockGuide';
+
+export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
+  const flow = useIdentityFlow(kind);
+  const [isWalkAwayShown, setIsWalkAwayShown] = useState(false);
+  const {inspection} = flow.record;
+  const guide = getLockGuide(kind, inspection);
+  const {title} = getCheck(kind);
+
+  function answerLock(result: LockResult): void {
+    flow.answerCheck(createLockAnswer(kind, result), () =>
+      setIsWalkAwayShown(true),
+    );
+  }
+
+  if (isWalkAwayShown) {
+    return (
+      <WalkAwayPage
+        flow={flow}
+        consequence={guide.consequence}
+        onChangeAnswer={() => setIsWalkAwayShown(false)}
+      />
+    );
+  }
+  return (
+    <CheckScaffold
+      flow={flow}
+      footer={
+        <>
+          <WrappingRow>
+            <Button
+              label="Yes"
+              icon={Check}
+              variant="tinted"
+              tone="pass"
+              onPress={() => answerLock('pass')}
+            />
+            <Button
+              label="No"
+              icon={X}
+              variant="tinted"
+              tone="fail"
+              onPress={() => answerLock('fail')}
+            />
+            <Button
+              label="Unsure"
+              variant="outline"
+              onPress={() => answerLock('warn')}
+            />
+          </WrappingRow>
+          <SkipActions onSkip={flow.skipCheck} />
+        </>
+      }>
+      <EarlierAnswer result={flow.storedCheck.result} />
+      <Pill
+        icon={Lock}
+        tone={flow.isCritical ? 'fail' : 'neutral'}
+        label={flow.isCritical ? `${title} · Deal-breaker` : title}
+      />
+      <Heading title={guide.question} />
+      <SettingsPath segments={guide.settingsPath} />
+      <ExampleComparison
+        motifName={kind}
+        phoneFamily={inspection.phoneFamily}
+        examples={[
+          {screen: guide.passExample, result: 'pass'},
+          {screen: guide.failExample, result: 'fail'},
+        ]}
+      />
+      <InstructionList instructions={guide.instructions} />
+      {guide.note ? <Notice message={guide.note} /> : null}
+    </CheckScaffold>
+  );
+}
