@@ -10,8 +10,8 @@ import {
   buildCompactFindingsSection,
   buildFindingsSection,
   buildNotVerifiedSection,
-  buildOverviewSection,
 } from './sections/findingSections';
+import {buildOverviewSections} from './sections/overviewSections';
 import {buildSpeakerSection} from './sections/speakerSection';
 import {
   buildChecklistSection,
@@ -47,7 +47,7 @@ function renderStyleSheet(): string {
     renderFontFace(400, reportFonts.regular.woff2Base64),
     renderFontFace(700, reportFonts.bold.woff2Base64),
     '@page{margin:0}',
-    'body{margin:0;font-family:ReportInter,-apple-system,sans-serif;text-rendering:geometricPrecision;-webkit-text-size-adjust:none}',
+    'body{margin:0;font-family:ReportInter,-apple-system,sans-serif;font-kerning:none;text-rendering:geometricPrecision;-webkit-text-size-adjust:none}',
     'section{page-break-inside:avoid}',
     'section+section{page-break-before:always}',
     'svg{display:block;width:100%}',
@@ -88,8 +88,10 @@ function layOutPages(model: ReportModel, contentSize: PaperSize): Block[] {
   } else {
     appendix.unshift(explanation);
   }
-  const overview = buildOverviewSection(model, widthPt);
-  if (fitsOnePage([...summary, overview])) {
+  const overview = buildOverviewSections(model, widthPt).find(section =>
+    fitsOnePage([...summary, section]),
+  );
+  if (overview) {
     summary.push(overview);
   }
   return [

@@ -39,7 +39,7 @@ function estimateFallbackWidth(codeUnit: number): number {
   return codeUnit < 0x1100 ? 0.8 : 1;
 }
 
-/** Returns the width of `text` in points. Kerning is ignored. */
+/** Returns the width of `text` in points. The style sheet turns kerning off. */
 export function measureText(text: string, {sizePt, weight}: Font): number {
   const widthTable = getWidthTable(weight);
   let widthEm = 0;

@@ -59,36 +59,25 @@ export function buildFindingsSection(
   };
 }
 
-function buildMarkedGrid(
-  heading: Block,
-  items: readonly Pick<ReportModel['checks'][number], 'result' | 'title'>[],
-  widthPt: number,
-): Section {
-  const pitchPt = widthPt / GRID_COLUMN_COUNT;
-  const textWidthPt = pitchPt - MARK_INDENT_PT - 6;
-  const cells = items.map(({result, title}) =>
-    padBlock(
-      prefixResultMark(
-        result,
-        drawParagraph(title, TEXT_STYLES.cell, textWidthPt),
-      ),
-      1.5,
-    ),
-  );
-  return {heading, rows: arrangeGrid(cells, GRID_COLUMN_COUNT, pitchPt)};
-}
-
 /** Titles and discounts only, for more findings than page one has rows for. */
 export function buildCompactFindingsSection(
   {findings}: ReportModel,
   widthPt: number,
 ): Section {
-  const items = findings.map(finding => {
+  const pitchPt = widthPt / GRID_COLUMN_COUNT;
+  const cells = findings.map(finding => {
     const outcome = describeOutcome(finding).toLowerCase();
-    const title = outcome ? `${finding.title} (${outcome})` : finding.title;
-    return {result: finding.result, title};
+    const text = drawParagraph(
+      outcome ? `${finding.title} (${outcome})` : finding.title,
+      TEXT_STYLES.cell,
+      pitchPt - MARK_INDENT_PT - 6,
+    );
+    return padBlock(prefixResultMark(finding.result, text), 1);
   });
-  return buildMarkedGrid(drawHeading(FINDINGS_TITLE), items, widthPt);
+  return {
+    heading: drawHeading(FINDINGS_TITLE),
+    rows: arrangeGrid(cells, GRID_COLUMN_COUNT, pitchPt),
+  };
 }
 
 export function buildNotVerifiedSection(
@@ -104,19 +93,4 @@ export function buildNotVerifiedSection(
     heading: drawHeading('Not verified'),
     rows: notVerified.length > 0 ? [prefixResultMark('skipped', text)] : [],
   };
-}
-
-export function buildOverviewSection(
-  {checks, tallies}: ReportModel,
-  widthPt: number,
-): Section {
-  const tallyLine = drawLine(tallies.map(tally => tally.label).join(' · '), {
-    ...TEXT_STYLES.cell,
-    anchor: 'end',
-  });
-  const heading = overlayBlocks([
-    drawHeading(`All ${checks.length} checks`),
-    offsetBlock(tallyLine, widthPt, 3.5),
-  ]);
-  return buildMarkedGrid(heading, checks, widthPt);
 }

@@ -20,12 +20,12 @@ import type {Section} from '../layout/paginate';
 import {drawHeading} from './textSections';
 
 const PLOT_HEIGHT_PT = 104;
-const VALUE_HEIGHT_PT = 13;
+const VALUE_HEIGHT_PT = 15;
 const THRESHOLD_LABEL_WIDTH_PT = 40;
 const BAR_GAP_PT = 6;
 const TICK_FREQUENCIES_HZ = [200, 500, 1000, 2000, 4000, 8000];
 /** Light enough for the threshold line to show across a bar in greyscale. */
-const BAR_COLOR = '#8DB7F4';
+const BAR_COLOR = '#A9C8F7';
 
 function drawFrequencyAxis(widthPt: number): Block {
   const logRange = Math.log(
@@ -51,22 +51,27 @@ function drawFrequencyAxis(widthPt: number): Block {
 
 function drawPlot(levelsDb: readonly number[], widthPt: number): Block {
   const maxLevelDb = Math.max(2 * SPEAKER_PASS_DB, ...levelsDb);
-  const pointsPerDb = (PLOT_HEIGHT_PT - VALUE_HEIGHT_PT) / maxLevelDb;
+  const pointsPerDb = PLOT_HEIGHT_PT / maxLevelDb;
   const pitchPt = widthPt / SPEAKER_BAND_COUNT;
   const bars = levelsDb.map((levelDb, index) => {
     const heightPt = Math.max(1, levelDb * pointsPerDb);
     const value = drawLine(String(Math.round(levelDb)), {
-      ...TEXT_STYLES.caption,
+      ...TEXT_STYLES.cell,
       anchor: 'middle',
     });
-    const bar = overlayBlocks([
+    const bar = drawRule(pitchPt - BAR_GAP_PT, BAR_COLOR, heightPt);
+    return overlayBlocks([
       offsetBlock(
-        drawRule(pitchPt - BAR_GAP_PT, BAR_COLOR, heightPt),
-        BAR_GAP_PT / 2,
+        bar,
+        index * pitchPt + BAR_GAP_PT / 2,
+        PLOT_HEIGHT_PT - heightPt,
       ),
-      offsetBlock(value, pitchPt / 2, -VALUE_HEIGHT_PT),
+      offsetBlock(
+        value,
+        (index + 0.5) * pitchPt,
+        PLOT_HEIGHT_PT - VALUE_HEIGHT_PT,
+      ),
     ]);
-    return offsetBlock(bar, index * pitchPt, PLOT_HEIGHT_PT - heightPt);
   });
   const threshold = overlayBlocks([
     {

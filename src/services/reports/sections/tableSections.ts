@@ -36,9 +36,12 @@ function buildTable<Item>(
     drawCell: (column: Column<Item>, cellWidthPt: number) => Block,
   ): Block {
     const cells = columns.map((column, index) => {
-      const end = columns[index + 1]?.start ?? 1;
-      const cellWidthPt = (end - column.start) * widthPt - COLUMN_GAP_PT;
-      return offsetBlock(drawCell(column, cellWidthPt), column.start * widthPt);
+      const nextColumn = columns[index + 1];
+      const leftPt = column.start * widthPt;
+      const rightPt = nextColumn
+        ? nextColumn.start * widthPt - COLUMN_GAP_PT
+        : widthPt;
+      return offsetBlock(drawCell(column, rightPt - leftPt), leftPt);
     });
     return padBlock(overlayBlocks(cells), 3.5);
   }
@@ -89,7 +92,7 @@ const CHECK_COLUMNS: readonly Column<ReportCheck>[] = [
   {label: 'Reading and source', start: 0.35, drawCell: drawEvidenceCell},
   {
     label: 'Passes when',
-    start: 0.65,
+    start: 0.645,
     drawCell: (check, widthPt) =>
       drawParagraph(check.threshold, TEXT_STYLES.caption, widthPt),
   },
