@@ -49,12 +49,7 @@ export function PhotoPage({
       }>
       <Heading title={subject.title} description={subject.instruction} />
       {permission.isGranted ? (
-        <CameraFrame
-          purpose="text"
-          label="Camera"
-          height={420}
-          {...frameProps}
-        />
+        <CameraFrame label="Camera" height={420} {...frameProps} />
       ) : (
         <PermissionPrompt
           permission={permission}

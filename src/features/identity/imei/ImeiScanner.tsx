@@ -45,7 +45,6 @@ export function ImeiScanner({
   return (
     <>
       <CameraFrame
-        purpose="text"
         label="IMEI scanner"
         height={200}
         isTargetFound={hasImei}
