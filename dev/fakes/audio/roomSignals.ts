@@ -1,4 +1,5 @@
-import {createBiquad, createRandom, normalizeSignal, PI, sin} from './signal';
+import {createSeededRandom} from '../seededRandom';
+import {createBiquad, normalizeSignal, PI, sin} from './signal';
 import type {Filter, Signal} from './signal';
 
 export interface RoomModel {
@@ -9,7 +10,7 @@ export interface RoomModel {
 const BABBLE_VOICE_COUNT = 6;
 
 export function createWhiteNoise(seed: number): Signal {
-  const getRandom = createRandom(seed);
+  const getRandom = createSeededRandom(seed);
   return () => getRandom() + getRandom() + getRandom() - 1.5;
 }
 
@@ -29,7 +30,7 @@ function createPinkNoise(seed: number, sampleRateHz: number): Signal {
 
 /** Syllables of a sawtooth source, each with its own pitch and two formants. */
 function createVoice(seed: number, sampleRateHz: number): Signal {
-  const getRandom = createRandom(seed);
+  const getRandom = createSeededRandom(seed);
   const basePitchHz = 100 + 130 * getRandom();
   const syllable = {length: 0, index: 0, gain: 0, phase: 0, phaseStep: 0};
   let formants: Filter[] = [];

@@ -1,24 +1,12 @@
 // Local bindings avoid a slow global lookup for each sample in Jest's sandbox.
-export const {PI, cos, exp, imul, sin, tanh} = Math;
+export const {PI, cos, exp, sin, tanh} = Math;
 
 /** Returns the next sample on each call. */
 export type Signal = () => number;
 export type Filter = (sample: number) => number;
 
-export const SILENCE: Signal = () => 0;
-
 export function convertDbToGain(levelDb: number): number {
   return 10 ** (levelDb / 20);
-}
-
-/** Returns a seeded generator of uniform values from 0 to 1. */
-export function createRandom(seed: number): () => number {
-  const modulus = 2 ** 32;
-  let state = imul(seed + 1, 2_654_435_761);
-  return () => {
-    state = imul(state, 1_664_525) + 1_013_904_223;
-    return (state / modulus + 1) % 1;
-  };
 }
 
 export function renderSignal(

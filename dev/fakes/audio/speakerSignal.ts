@@ -39,7 +39,7 @@ export function createSpeakerSignal(
   const gain =
     (Math.SQRT2 * convertDbToGain(model.levelDbfs)) / tanh(overdrive);
   const rattleGain = rattleDb === undefined ? 0 : 4 * convertDbToGain(rattleDb);
-  const rattleNoise = createWhiteNoise(0);
+  const rattleNoise = createWhiteNoise(977);
   const highPass = createBiquad('highPass', resonanceHz, sampleRateHz, 1.1);
   const lowPass = cutoffHz
     ? createLowPass(cutoffHz, sampleRateHz)

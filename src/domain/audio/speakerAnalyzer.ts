@@ -1,0 +1,96 @@
+import {SPEAKER_PASS_DB, SPEAKER_WARN_DB} from '../../config/audio';
+import {getBandRanges, measureBand} from './bandLevels';
+import {assertSampleRate} from './framing';
+import {
+  hasSignal,
+  isRecordingComplete,
+  isRoomTooNoisy,
+} from './speakerConditions';
+import {detectFindings} from './speakerFindings';
+import {calculateMean} from '../math/statistics';
+import {getSweepTime} from './sweep';
+import {alignFrames, createSweepFrameReader} from './sweepFrames';
+import type {SweepFrame} from './sweepFrames';
+import {createSweepLocator} from './sweepLocator';
+import type {SpeakerGrade} from './types';
+
+interface SpeakerAnalyzer {
+  /** Takes 1 s of silence, the sweep and a tail, in chunks of any length. */
+  appendSamples(chunk: Float32Array): void;
+  /** Provisional levels of the bands that the sweep has passed so far. */
+  getLiveBandLevels(): readonly number[];
+  getGrade(): SpeakerGrade;
+}
+
+const RESULTS: Record<SpeakerGrade['reason'], SpeakerGrade['result']> = {
+  loud: 'pass',
+  weak: 'warn',
+  tooNoisy: 'warn',
+  noSignal: 'warn',
+  incomplete: 'warn',
+  tooQuiet: 'fail',
+  noSweep: 'fail',
+};
+
+function getReason(
+  isSweepPresent: boolean,
+  levelDb: number,
+  isTooNoisy: boolean,
+): SpeakerGrade['reason'] {
+  if (isSweepPresent && levelDb >= SPEAKER_PASS_DB) {
+    return 'loud';
+  }
+  if (isTooNoisy) {
+    return 'tooNoisy';
+  }
+  if (!isSweepPresent) {
+    return 'noSweep';
+  }
+  return levelDb >= SPEAKER_WARN_DB ? 'weak' : 'tooQuiet';
+}
+
+/** Frames are transformed as they arrive, so little work remains at the end. */
+export function createSpeakerAnalyzer(sampleRateHz: number): SpeakerAnalyzer {
+  assertSampleRate(sampleRateHz);
+  const bandRanges = getBandRanges(sampleRateHz);
+  const locator = createSweepLocator(Math.max(...bandRanges.flat()));
+  const frames: SweepFrame[] = [];
+  let liveLevelsDb: readonly number[] = [];
+
+  const appendSamples = createSweepFrameReader(sampleRateHz, frame => {
+    frames.push(frame);
+    locator.addFrame(frame);
+  });
+
+  function getLiveBandLevels(): readonly number[] {
+    const {latencySeconds} = locator.getLocation();
+    const sweepSeconds = (frames.at(-1)?.timeSeconds ?? 0) - latencySeconds;
+    const newRanges = bandRanges
+      .slice(liveLevelsDb.length)
+      .filter(([, highHz]) => getSweepTime(highHz) <= sweepSeconds);
+    for (const rangeHz of newRanges) {
+      const band = measureBand(alignFrames(frames, latencySeconds), rangeHz);
+      liveLevelsDb = [...liveLevelsDb, band.levelDb];
+    }
+    return liveLevelsDb;
+  }
+
+  function getGrade(): SpeakerGrade {
+    if (!isRecordingComplete(frames, sampleRateHz)) {
+      const isSilent = frames.length > 0 && !frames.some(hasSignal);
+      const reason = isSilent ? 'noSignal' : 'incomplete';
+      const result = RESULTS[reason];
+      return {result, reason, findings: [], levelDb: 0, bandLevelsDb: []};
+    }
+    const {isPresent, latencySeconds} = locator.getLocation();
+    const alignedFrames = alignFrames(frames, latencySeconds);
+    const bands = bandRanges.map(range => measureBand(alignedFrames, range));
+    const bandLevelsDb = bands.map(band => band.levelDb);
+    const levelDb = calculateMean(bandLevelsDb);
+    const reason = getReason(isPresent, levelDb, isRoomTooNoisy(frames, bands));
+    const findings = isPresent ? detectFindings(alignedFrames, bands) : [];
+    return {result: RESULTS[reason], reason, findings, levelDb, bandLevelsDb};
+  }
+
+  return {appendSamples, getLiveBandLevels, getGrade};
+}
