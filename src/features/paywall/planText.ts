@@ -20,6 +20,7 @@ export function describeRenewal({
   displayPrice,
   trialDayCount,
 }: StoreProduct): string {
-  const trial = trialDayCount > 0 ? `Free for ${trialDayCount} days, then ` : '';
+  const trial =
+    trialDayCount > 0 ? `Free for ${trialDayCount} days, then ` : '';
   return `${trial}${displayPrice} ${PLAN_TEXT[planId].period}. Renews until you cancel in your store account.`;
 }
