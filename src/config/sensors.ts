@@ -5,12 +5,7 @@ export const MAX_SENSOR_SAMPLE_COUNT = 1500;
 export const SENSOR_SILENCE_TIMEOUT_MS = 3000;
 export const SENSOR_GRADING_INTERVAL_MS = 200;
 
-export const REST = {
-  windowMs: 1000,
-  windowStrideMs: 200,
-  minSampleCount: 10,
-  timeoutMs: 8000,
-} as const;
+export const REST = {windowMs: 1000, timeoutMs: 8000} as const;
 
 export const ROTATION = {promptAngleDeg: 55, timeoutMs: 15_000} as const;
 
@@ -41,14 +36,18 @@ export const MAGNETOMETER = {
   minHeadingSpanDeg: 45,
   smoothingMs: 200,
   minPointSpacingMicrotesla: 1,
+  /** Below this span an axis is stuck: a straight line also fits a large circle. */
+  minAxisSpanMicrotesla: 2,
   minRadiusMicrotesla: 8,
   maxRadiusMicrotesla: 70,
   /** The horizontal field assumed for progress until a circle is fitted. */
   typicalRadiusMicrotesla: 25,
   maxRadialDeviationRatio: 0.2,
   maxYawDisagreementDeg: 20,
-  /** The span at which a measurement without a gyroscope ends early. */
-  unconfirmedHeadingSpanDeg: 120,
+  /** Replaces the gyroscope check. A random drift gives about 0.64. */
+  minTangentialRatio: 0.85,
+  /** The span at which a pass is final without a bias-corrected gyroscope. */
+  conclusiveHeadingSpanDeg: 120,
   /** A yaw of this size within `maxTiltSpanDeg` confirms a level half turn. */
   confirmedTurnSpanDeg: 150,
   maxTiltSpanDeg: 15,

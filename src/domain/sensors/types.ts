@@ -1,3 +1,5 @@
+import type {CheckResult} from '../inspection/types';
+
 export type SensorKind = 'accelerometer' | 'gyroscope' | 'magnetometer';
 
 export type Axis = 'x' | 'y' | 'z';
@@ -40,4 +42,17 @@ export interface NetworkState {
   connectionType: 'wifi' | 'cellular' | 'other' | 'none';
   /** Such as `5G`; null when unknown or when the route is not cellular. */
   cellularGeneration: string | null;
+}
+
+/** `silent` is a sensor that is listed but has stopped delivering samples. */
+export interface SensorRecording {
+  status: 'streaming' | 'silent' | 'missing';
+  samples: SensorSample[];
+}
+
+/** Every `warn` in this module is inconclusive: it never asserts a fault. */
+export interface Grade<Reason extends string> {
+  result: CheckResult;
+  reason: Reason;
+  measurement: number | null;
 }

@@ -1,0 +1,50 @@
+import {REST, ROTATION} from '../../config/sensors';
+import type {MotionGrades, MotionReason} from './gradeMotion';
+
+export interface MotionPhase {
+  name: 'rest' | 'rotation' | 'finished';
+  /** The elapsed time at which the phase ends, whatever the grades. */
+  deadlineMs: number;
+}
+
+export const INITIAL_MOTION_PHASE: MotionPhase = {
+  name: 'rest',
+  deadlineMs: REST.timeoutMs,
+};
+
+/** Reasons that no further movement can change. */
+const FINAL_REASONS: readonly MotionReason[] = [
+  'responsive',
+  'miscalibrated',
+  'missing',
+  'silent',
+];
+
+/** Returns the phase that follows `phase`, or `phase` itself while it lasts. */
+export function advanceMotionPhase(
+  phase: MotionPhase,
+  {accelerometer, gyroscope}: Pick<MotionGrades, 'accelerometer' | 'gyroscope'>,
+  elapsedMs: number,
+): MotionPhase {
+  const openReasons = [accelerometer.reason, gyroscope.reason].filter(
+    reason => !FINAL_REASONS.includes(reason),
+  );
+  const hasTimedOut = elapsedMs >= phase.deadlineMs;
+  const finished: MotionPhase = {name: 'finished', deadlineMs: elapsedMs};
+  if (openReasons.length === 0) {
+    return finished;
+  }
+  if (phase.name !== 'rest') {
+    return hasTimedOut ? finished : phase;
+  }
+  const restlessCount = openReasons.filter(
+    reason => reason === 'notStill' || reason === 'noisy',
+  ).length;
+  if (restlessCount > 0 && !hasTimedOut) {
+    return phase;
+  }
+  // A sensor that found rest goes on, to show whether the other one is noisy.
+  return restlessCount === openReasons.length
+    ? finished
+    : {name: 'rotation', deadlineMs: elapsedMs + ROTATION.timeoutMs};
+}
