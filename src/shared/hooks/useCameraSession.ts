@@ -4,6 +4,8 @@ import {
   CAMERA_START_TIMEOUT_MS,
 } from '../../config/camera';
 import type {CameraDevice, CameraSelection} from '../../domain/camera/types';
+import {applyTimeout} from '../../services/applyTimeout';
+import type {Timeout} from '../../services/applyTimeout';
 import type {
   CameraErrorReason,
   CameraPhoto,
@@ -11,7 +13,6 @@ import type {
   CameraViewProps,
   FocusPoint,
 } from '../../services/device/camera';
-import {withTimeout} from '../../services/withTimeout';
 import {useServices} from '../providers/ServicesProvider';
 import {useIsScreenActive} from './useIsScreenActive';
 
@@ -62,8 +63,9 @@ export function useCameraSession(
   }
 
   useEffect(() => {
-    withTimeout(camera.listDevices(), CAMERA_START_TIMEOUT_MS).then(
-      listedDevices => {
+    applyTimeout(camera.listDevices(), CAMERA_START_TIMEOUT_MS).then(
+      outcome => {
+        const listedDevices = 'status' in outcome ? [] : outcome;
         setDevices(listedDevices);
         setFailure(listedDevices.length === 0 ? 'noDevices' : null);
       },
@@ -82,8 +84,10 @@ export function useCameraSession(
     return () => clearTimeout(timer);
   }, [isActive, hasStarted]);
 
-  function trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
-    const result = withTimeout(operation, CAMERA_OPERATION_TIMEOUT_MS);
+  function trackOperation<Result>(
+    operation: Promise<Result>,
+  ): Promise<Result | Timeout> {
+    const result = applyTimeout(operation, CAMERA_OPERATION_TIMEOUT_MS);
     pendingOperationsRef.current = Promise.allSettled([
       pendingOperationsRef.current,
       result,
@@ -98,6 +102,9 @@ export function useCameraSession(
     const capture = viewRef.current.takePhoto();
     try {
       const photo = await trackOperation(capture);
+      if ('status' in photo) {
+        throw new Error(`takePhoto exceeded ${CAMERA_OPERATION_TIMEOUT_MS} ms`);
+      }
       if (!viewRef.current) {
         throw new Error('The camera view was unmounted during takePhoto');
       }

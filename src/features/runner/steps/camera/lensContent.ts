@@ -1,0 +1,34 @@
+import type {Lens} from '../../../../domain/camera/types';
+
+interface LensContent {
+  name: string;
+  title: string;
+  instruction: string;
+}
+
+export const LENS_CONTENT: Record<Lens, LensContent> = {
+  front: {
+    name: 'Front',
+    title: 'Take a selfie',
+    instruction: 'Wipe the glass, then look for haze, spots or flicker.',
+  },
+  wide: {
+    name: 'Wide',
+    title: 'Photograph some detail',
+    instruction:
+      '**Tap to focus** near, then far. It should not hunt or shake.',
+  },
+  ultrawide: {
+    name: 'Ultrawide',
+    title: 'Photograph the room',
+    instruction: 'The view should be much wider, with no dark spots.',
+  },
+  telephoto: {
+    name: 'Telephoto',
+    title: 'Aim at something far',
+    instruction: 'Pick a bright, distant sign and **tap to focus** on it.',
+  },
+};
+
+export const ZOOMED_LENS_HINT =
+  'This phone picks the lens itself. Cover the main lens with a finger: the picture should stay.';
