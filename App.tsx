@@ -1,6 +1,60 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
-import {View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {HomeScreen} from './src/features/home/HomeScreen';
+import {RunnerScreen} from './src/features/runner/RunnerScreen';
+import {SetupScreen} from './src/features/setup/SetupScreen';
+import type {DeviceServices} from './src/services/deviceServices';
+import {RootErrorBoundary} from './src/shared/components/RootErrorBoundary';
+import {useKeepAwakeDuringRun} from './src/shared/hooks/useKeepAwakeDuringRun';
+import {ActiveInspectionProvider} from './src/shared/providers/ActiveInspectionProvider';
+import {ServicesProvider} from './src/shared/providers/ServicesProvider';
+import {StorageProvider} from './src/shared/providers/StorageProvider';
+import {StoredThemeProvider} from './src/shared/providers/StoredThemeProvider';
+import {SubscriptionProvider} from './src/shared/providers/SubscriptionProvider';
+import {ThemeProvider} from './src/shared/providers/ThemeProvider';
+import type {RouteParams} from './src/shared/routes';
+import {useNavigationTheme} from './src/shared/theme/useNavigationTheme';
 
-export function App(): React.JSX.Element {
-  return <View />;
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function App({services}: {services: DeviceServices}): React.JSX.Element {
+  return (
+    <RootErrorBoundary>
+      <SafeAreaProvider>
+        <ServicesProvider services={services}>
+          <ThemeProvider>
+            <StorageProvider>
+              <StoredThemeProvider>
+                <SubscriptionProvider>
+                  <ActiveInspectionProvider>
+                    <Navigator />
+                  </ActiveInspectionProvider>
+                </SubscriptionProvider>
+              </StoredThemeProvider>
+            </StorageProvider>
+          </ThemeProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </RootErrorBoundary>
+  );
+}
+
+function Navigator(): React.JSX.Element {
+  const theme = useNavigationTheme();
+  useKeepAwakeDuringRun();
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: theme.dark ? 'light' : 'dark',
+        }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Runner" component={RunnerScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
 }

@@ -1,16 +1,7 @@
+import type {PhoneIdentity} from '../../src/domain/device/describePhone';
 import type {Scenario} from './scenario';
 
-export interface PhoneProfile {
-  platform: 'ios' | 'android';
-  manufacturer: string;
-  model: string;
-  modelId: string;
-  systemVersion: string;
-  /** File-system size, which is below the marketed capacity. */
-  diskCapacityBytes: number;
-}
-
-export const PHONE_PROFILES: Record<Scenario['phone'], PhoneProfile> = {
+export const PHONE_PROFILES: Record<Scenario['phone'], PhoneIdentity> = {
   iphonePro: {
     platform: 'ios',
     manufacturer: 'Apple',

@@ -17,11 +17,18 @@ export interface StepProposal {
   bandLevelsDb?: number[];
 }
 
+/** What the user adds to a result of their own. */
+export type UserObservation = Pick<
+  StepProposal,
+  'detail' | 'isInconclusive' | 'components'
+>;
+
 interface TestChoice {
   key: TestKey;
   attempts: number;
   /** The button that the user pressed. */
   chosenResult: ChosenResult;
+  observation?: UserObservation;
   proposal?: StepProposal | null;
   /** The components that were measured before the step had a proposal. */
   partialComponents?: ComponentResult[];
@@ -31,6 +38,7 @@ export function createTestAnswer({
   key,
   attempts,
   chosenResult,
+  observation,
   proposal,
   partialComponents = [],
 }: TestChoice): TestAnswer {
@@ -42,6 +50,7 @@ export function createTestAnswer({
     measurement: null,
     unit: null,
     detail: '',
+    ...observation,
   };
   if (proposal) {
     const {result: measuredResult, isInconclusive, ...reading} = proposal;

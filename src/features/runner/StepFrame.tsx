@@ -4,6 +4,7 @@ import {createTestAnswer} from '../../domain/inspection/createTestAnswer';
 import type {
   ChosenResult,
   StepProposal,
+  UserObservation,
 } from '../../domain/inspection/createTestAnswer';
 import {getTestResult} from '../../domain/inspection/progress';
 import {RESULT_LABELS} from '../../domain/inspection/results';
@@ -20,6 +21,11 @@ import {RESULT_APPEARANCE} from '../../shared/theme/resultAppearance';
 import {StepActions} from './StepActions';
 import {useStepAttempt} from './stepContext';
 
+export type ChooseResult = (
+  result: ChosenResult,
+  observation?: UserObservation,
+) => void;
+
 interface StepFrameProps {
   title?: string;
   /** May contain `**bold**` spans. */
@@ -32,9 +38,10 @@ interface StepFrameProps {
   primaryAction?: ButtonProps;
   /** Replaces the default Retry, which remounts the whole step. */
   onRetry?: () => void;
+  /** Replaces Fail, for a step that first asks what failed. */
+  onFail?: () => void;
   /** The function form receives the callback behind Pass, Fail and Skip. */
-  children:
-    ReactNode | ((chooseResult: (result: ChosenResult) => void) => ReactNode);
+  children: ReactNode | ((chooseResult: ChooseResult) => ReactNode);
 }
 
 /** The frame of a hardware test. It shows the proposal and records the user's choice. */
@@ -45,19 +52,24 @@ export function StepFrame({
   partialComponents,
   primaryAction,
   onRetry,
+  onFail,
   children,
 }: StepFrameProps): React.JSX.Element {
   const {testKey, attemptCount, countAttempt, restartStep} = useStepAttempt();
   const flow = useCheckFlow(testKey);
   const storedResult = getTestResult(flow.record, testKey).result;
 
-  function chooseResult(chosenResult: ChosenResult): void {
+  function chooseResult(
+    chosenResult: ChosenResult,
+    observation?: UserObservation,
+  ): void {
     flow.submitAnswer({
       type: 'answerTest',
       answer: createTestAnswer({
         key: testKey,
         attempts: attemptCount,
         chosenResult,
+        observation,
         proposal,
         partialComponents,
       }),
@@ -82,7 +94,9 @@ export function StepFrame({
         <StepActions
           proposal={proposal}
           primaryAction={primaryAction}
-          onChoose={chooseResult}
+          onChoose={result =>
+            result === 'fail' && onFail ? onFail() : chooseResult(result)
+          }
           onRetry={retryStep}
         />
       }>

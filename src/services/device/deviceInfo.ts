@@ -1,13 +1,4 @@
-export interface PhoneIdentity {
-  platform: 'ios' | 'android';
-  manufacturer: string;
-  model: string;
-  /** Hardware identifier, such as `iPhone14,2`. */
-  modelId: string;
-  systemVersion: string;
-  /** File-system size; zero or negative when the platform cannot report it. */
-  diskCapacityBytes: number;
-}
+import type {PhoneIdentity} from '../../domain/device/describePhone';
 
 export interface DeviceInfo {
   readonly platform: PhoneIdentity['platform'];

@@ -13,6 +13,7 @@ import {SpringPressable} from './SpringPressable';
 interface OptionCardProps {
   /** The screen-reader label. */
   label: string;
+  role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onSelect: () => void;
   /** Where the radio indicator is: before the content, or in the top corner. */
@@ -21,9 +22,10 @@ interface OptionCardProps {
   children: ReactNode;
 }
 
-/** One choice of a radio group. */
+/** One choice of a radio or checkbox group. */
 export function OptionCard({
   label,
+  role = 'radio',
   isSelected,
   onSelect,
   indicatorPosition = 'leading',
@@ -35,7 +37,7 @@ export function OptionCard({
   const Indicator = isSelected ? CircleCheck : Circle;
   return (
     <SpringPressable
-      role="radio"
+      role={role}
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onSelect()}

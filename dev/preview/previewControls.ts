@@ -1,0 +1,33 @@
+import type {FakeServices} from '../fakes/createFakeServices';
+import type {ScenarioStore} from '../scenario/scenario';
+
+export interface PreviewControls {
+  scenarioStore: ScenarioStore;
+  services: FakeServices;
+  setIsBackground(isBackground: boolean): void;
+}
+
+declare global {
+  interface Window {
+    /** Used by the scenario panel and the browser tests. */
+    preview: PreviewControls;
+  }
+}
+
+export function exposePreviewControls(
+  scenarioStore: ScenarioStore,
+  services: FakeServices,
+): void {
+  window.preview = {
+    scenarioStore,
+    services,
+    // react-native-web derives AppState from the document's visibility.
+    setIsBackground(isBackground) {
+      Object.defineProperty(document, 'visibilityState', {
+        value: isBackground ? 'hidden' : 'visible',
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import {getMaxFontScale} from '../../src/shared/theme/typography';
+import type {ScenarioStore} from '../scenario/scenario';
+
+const TEXT_SELECTOR = '[dir="auto"], input, textarea';
+
+/** Applies the `textScale` option as a phone applies its font scale, which a browser lacks. */
+export function simulateTextScale({
+  getScenario,
+  subscribe,
+}: ScenarioStore): void {
+  const scaledElements = new Set<HTMLElement>();
+  let appliedScale = 1;
+
+  function scaleNewElements(): void {
+    const measurements = [
+      ...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR),
+    ]
+      .filter(element => !scaledElements.has(element))
+      .map(element => {
+        const {fontSize, lineHeight} = getComputedStyle(element);
+        return {
+          element,
+          fontSize: parseFloat(fontSize),
+          lineHeight: parseFloat(lineHeight),
+        };
+      });
+    for (const {element, fontSize, lineHeight} of measurements) {
+      const scale = Math.min(appliedScale, getMaxFontScale(fontSize));
+      element.style.setProperty('--scaled-font-size', `${fontSize * scale}px`);
+      element.style.setProperty(
+        '--scaled-line-height',
+        lineHeight ? `${lineHeight * scale}px` : 'normal',
+      );
+      element.toggleAttribute('data-scaled', true);
+      scaledElements.add(element);
+    }
+  }
+
+  const observer = new MutationObserver(scaleNewElements);
+
+  function applyScenario(): void {
+    const scale = Number(getScenario().textScale);
+    if (scale === appliedScale) {
+      return;
+    }
+    appliedScale = scale;
+    observer.disconnect();
+    scaledElements.forEach(element => element.removeAttribute('data-scaled'));
+    scaledElements.clear();
+    if (scale !== 1) {
+      scaleNewElements();
+      observer.observe(document.body, {childList: true, subtree: true});
+    }
+  }
+
+  applyScenario();
+  subscribe(applyScenario);
+}

@@ -1,0 +1,62 @@
+import {transformAsync} from '@babel/core';
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+import type {Plugin} from 'vite';
+
+/** Libraries ship their own `.web.*` files. The app has none. */
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+const moduleTypes = {'.js': 'jsx'} as const;
+
+/** Applies the Babel plugin that Metro applies, which Reanimated's hooks need. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: {include: /\.tsx?$/, exclude: /node_modules/},
+        code: /react-native-reanimated|'worklet'/,
+      },
+      async handler(source, filename) {
+        const output = await transformAsync(source, {
+          filename,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('x')
+              ? ['typescript', 'jsx']
+              : ['typescript'],
+          },
+          plugins: [
+            ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
+          ],
+        });
+        return {code: output?.code ?? source, map: JSON.stringify(output?.map)};
+      },
+    },
+  };
+}
+
+export default defineConfig(({command}) => ({
+  root: import.meta.dirname,
+  cacheDir: '../node_modules/.cache/vite',
+  plugins: [createWorkletsPlugin(), react()],
+  define: {__DEV__: JSON.stringify(command === 'serve'), global: 'globalThis'},
+  resolve: {alias: {'react-native': 'react-native-web'}, extensions},
+  optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: {moduleTypes},
+  },
+}));

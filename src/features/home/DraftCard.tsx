@@ -1,0 +1,54 @@
+import Play from 'lucide-react-native/icons/play';
+import React from 'react';
+import {getCheck, isIdentityKind} from '../../domain/inspection/checks';
+import {
+  getResumeCheckKey,
+  getSectionChecks,
+  getStepNumber,
+} from '../../domain/inspection/progress';
+import type {CheckKey, InspectionRecord} from '../../domain/inspection/types';
+import {ListRow} from '../../shared/components/ListRow';
+import {RowGroup} from '../../shared/components/RowGroup';
+import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
+import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
+import {useTheme} from '../../shared/providers/ThemeProvider';
+
+export function DraftCard({
+  draft,
+}: {
+  draft: InspectionRecord;
+}): React.JSX.Element {
+  const {colors} = useTheme();
+  const {resumeDraft} = useActiveInspection();
+  const {openCheck, openVerdict} = useCheckNavigation();
+  const resumeKey = getResumeCheckKey(draft);
+
+  function resumeInspection(): void {
+    resumeDraft();
+    if (resumeKey) {
+      openCheck(resumeKey);
+    } else {
+      openVerdict();
+    }
+  }
+
+  return (
+    <RowGroup style={{borderColor: colors.accent}}>
+      <ListRow
+        icon={Play}
+        title={`Continue “${draft.inspection.title}”`}
+        caption={
+          resumeKey
+            ? describeNextCheck(resumeKey)
+            : 'The verdict is ready · not saved yet'
+        }
+        onPress={resumeInspection}
+      />
+    </RowGroup>
+  );
+}
+
+function describeNextCheck(key: CheckKey): string {
+  const noun = isIdentityKind(key) ? 'check' : 'test';
+  return `Next: ${getCheck(key).title} · ${noun} ${getStepNumber(key)} of ${getSectionChecks(key).length}`;
+}

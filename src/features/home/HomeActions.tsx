@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Zap from 'lucide-react-native/icons/zap';
+import React from 'react';
+import {Entrance} from '../../shared/components/Entrance';
+import {ListRow} from '../../shared/components/ListRow';
+import {RowGroup} from '../../shared/components/RowGroup';
+import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
+import {DraftCard} from './DraftCard';
+import {HeroCard} from './HeroCard';
+
+export function HomeActions(): React.JSX.Element {
+  const navigation = useNavigation();
+  const {draft} = useActiveInspection();
+  return (
+    <>
+      <Entrance>
+        <HeroCard
+          onStart={() => navigation.navigate('Setup', {isQuick: false})}
+        />
+      </Entrance>
+      {draft && (
+        <Entrance index={1}>
+          <DraftCard draft={draft} />
+        </Entrance>
+      )}
+      <Entrance index={2}>
+        <RowGroup>
+          <ListRow
+            icon={Zap}
+            title="Quick Check"
+            caption="The same tests, nothing saved"
+            onPress={() => navigation.navigate('Setup', {isQuick: true})}
+          />
+          <ListRow
+            icon={MessagesSquare}
+            title="Prepare the meeting"
+            caption="What to ask the seller to bring"
+            onPress={() => navigation.navigate('PrepareMeeting')}
+          />
+        </RowGroup>
+      </Entrance>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import React, {useState} from 'react';
+import {Button} from '../../../shared/components/Button';
+import {InstructionList} from '../../../shared/components/InstructionList';
+import {Notice} from '../../../shared/components/Notice';
+import {useRunningRecord} from '../../../shared/hooks/useRunningRecord';
+import {useStepAttempt} from '../stepContext';
+import {StepFrame} from '../StepFrame';
+import {FailedComponentsSheet} from './FailedComponentsSheet';
+import {GuideIllustration} from './GuideIllustration';
+import {getInstructions} from './testGuide';
+import {TEST_GUIDES} from './testGuides';
+
+/** A test of another phone: the user follows the guide and answers. It reads no hardware. */
+export function GuidedStep(): React.JSX.Element {
+  const {phoneFamily} = useRunningRecord().inspection;
+  const guide = TEST_GUIDES[useStepAttempt().testKey];
+  const [isAskingWhatFailed, setIsAskingWhatFailed] = useState(false);
+
+  return (
+    <StepFrame
+      title={guide.question}
+      onFail={guide.componentKeys && (() => setIsAskingWhatFailed(true))}>
+      {chooseResult => (
+        <>
+          <GuideIllustration guide={guide} />
+          <InstructionList instructions={getInstructions(guide, phoneFamily)} />
+          {guide.alternativeAnswers?.map(({label, result, ...observation}) => (
+            <Button
+              key={label}
+              label={label}
+              variant="outline"
+              onPress={() => chooseResult(result, observation)}
+            />
+          ))}
+          <Notice
+            tone="neutral"
+            icon={TriangleAlert}
+            message={`Fail it if ${guide.faultSigns}`}
+          />
+          {isAskingWhatFailed && guide.componentKeys && (
+            <FailedComponentsSheet
+              componentKeys={guide.componentKeys}
+              onConfirm={components => {
+                setIsAskingWhatFailed(false);
+                chooseResult('fail', {detail: '', components});
+              }}
+              onClose={() => setIsAskingWhatFailed(false)}
+            />
+          )}
+        </>
+      )}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,150 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import React, {useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
+import type {TextInput} from 'react-native';
+import {MAX_TITLE_CHARACTER_COUNT} from '../../config/inputLimits';
+import type {InspectionSetup} from '../../domain/inspection/createInspectionRecord';
+import {countCharacters} from '../../domain/inspection/textFields';
+import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
+import {ConfirmSheet} from '../../shared/components/ConfirmSheet';
+import {Heading} from '../../shared/components/Heading';
+import {Notice} from '../../shared/components/Notice';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {TextField} from '../../shared/components/TextField';
+import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
+import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
+import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
+import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
+import {useFreeSave} from '../../shared/providers/StorageProvider';
+import {useSubscription} from '../../shared/providers/SubscriptionProvider';
+import type {ScreenProps} from '../../shared/routes';
+import {BlockedPermissionsNotice} from './BlockedPermissionsNotice';
+import {ModePicker} from './ModePicker';
+import {PhonePicker} from './PhonePicker';
+import {useSetupForm} from './useSetupForm';
+
+export function SetupScreen({
+  navigation,
+  route,
+}: ScreenProps<'Setup'>): React.JSX.Element {
+  const {draft, startInspection} = useActiveInspection();
+  const {isFreeSaveUsed} = useFreeSave();
+  const {isPremium} = useSubscription();
+  const {openCheck} = useCheckNavigation();
+  const form = useSetupForm();
+  const startAction = useAsyncAction();
+  const titleRef = useRef<TextInput>(null);
+  const priceRef = useRef<TextInput>(null);
+  // A price is ambiguous halfway through typing, so its error waits for blur or Start.
+  const [isPriceFinished, setIsPriceFinished] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const isSaveUnavailable = isFreeSaveUsed && !isPremium;
+  const isQuick = route.params.isQuick || isSaveUnavailable;
+
+  function startChecks(setup: Omit<InspectionSetup, 'isQuick'>): void {
+    setIsConfirmingDiscard(false);
+    void startAction.run(async () => {
+      await startInspection({...setup, isQuick});
+      openCheck('imei');
+    });
+  }
+
+  function submitForm(): void {
+    setIsPriceFinished(true);
+    if (!form.setup) {
+      (form.titleError ? titleRef : priceRef).current?.focus();
+      return;
+    }
+    Keyboard.dismiss();
+    if (draft && !isQuick) {
+      setIsConfirmingDiscard(true);
+    } else {
+      startChecks(form.setup);
+    }
+  }
+
+  return (
+    <Screen
+      isPinnedToEnd={startAction.retry !== null}
+      header={
+        <ScreenHeader
+          title={route.params.isQuick ? 'Quick Check' : 'New Inspection'}
+          onLeadingPress={navigation.goBack}
+        />
+      }
+      footer={
+        <Button
+          label="Start checks"
+          trailingIcon={ArrowRight}
+          onPress={submitForm}
+        />
+      }>
+      {isSaveUnavailable && !route.params.isQuick && (
+        <Notice
+          tone="warn"
+          title="This run will be a Quick Check"
+          message="You have used your free save. Upgrade to keep this report."
+          action={{
+            label: 'See plans',
+            onPress: () => navigation.navigate('Paywall'),
+          }}
+        />
+      )}
+      <Heading title="Whose phone is it?" />
+      <ModePicker
+        mode={form.mode}
+        onSelect={mode => form.updateFields({mode})}
+      />
+      <PhonePicker
+        target={form.target}
+        otherPhoneFamily={form.otherPhoneFamily}
+        thisDevice={form.thisDevice}
+        onChange={form.updateFields}
+      />
+      <TextField
+        ref={titleRef}
+        label="Title"
+        hint={`${countCharacters(form.titleText.trim())} / ${MAX_TITLE_CHARACTER_COUNT}`}
+        value={form.titleText}
+        error={form.titleError}
+        onChangeText={editedTitle => form.updateFields({editedTitle})}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => priceRef.current?.focus()}
+      />
+      <TextField
+        ref={priceRef}
+        label="Asking price · optional"
+        value={form.priceText}
+        error={isPriceFinished ? form.priceError : null}
+        onChangeText={priceText => {
+          setIsPriceFinished(false);
+          form.updateFields({priceText});
+        }}
+        onBlur={() => setIsPriceFinished(true)}
+        inputMode="decimal"
+        leading={<AppText color="secondaryText">{form.currencySymbol}</AppText>}
+      />
+      {isQuick && <BlockedPermissionsNotice target={form.target} />}
+      {startAction.retry && (
+        <WriteErrorNotice
+          title="The inspection could not be started"
+          onRetry={submitForm}
+        />
+      )}
+      <ConfirmSheet
+        isVisible={isConfirmingDiscard}
+        title="Discard the unfinished inspection?"
+        message={`“${draft?.inspection.title}” has not been saved. Starting another one deletes its answers.`}
+        confirmLabel="Discard and start"
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={() => form.setup && startChecks(form.setup)}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import {createConfig} from '../browser/createConfig';
+
+export default createConfig(__dirname);
