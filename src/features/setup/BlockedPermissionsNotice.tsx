@@ -25,13 +25,13 @@ export function BlockedPermissionsNotice({
   if (blockedPermissions.length === 0) {
     return null;
   }
-  const titles = blockedPermissions.map(
-    ({name}) => PERMISSION_APPEARANCE[name].title,
+  const labels = blockedPermissions.map(
+    ({name}) => PERMISSION_APPEARANCE[name].label,
   );
   return (
     <Notice
       tone="warn"
-      title={`${formatList(titles)} access is turned off`}
+      title={`${formatList(labels)} access is turned off`}
       message="Turn it on before you start. A change in Settings can restart the app, which ends a Quick Check."
       action={{
         label: 'Open Settings',
