@@ -1,10 +1,14 @@
+import type {InspectionRecord} from '../../src/domain/inspection/types';
 import type {FakeServices} from '../fakes/createFakeServices';
+import {seedRecords} from '../fakes/seedSavedData';
 import type {ScenarioStore} from '../scenario/scenario';
 
 export interface PreviewControls {
   scenarioStore: ScenarioStore;
   services: FakeServices;
   setIsBackground(isBackground: boolean): void;
+  /** Stores `records`, which the app finds at its next launch. */
+  seedRecords(records: InspectionRecord[]): Promise<void>;
 }
 
 declare global {
@@ -21,6 +25,7 @@ export function exposePreviewControls(
   window.preview = {
     scenarioStore,
     services,
+    seedRecords: records => seedRecords(records, services),
     // react-native-web derives AppState from the document's visibility.
     setIsBackground(isBackground) {
       Object.defineProperty(document, 'visibilityState', {

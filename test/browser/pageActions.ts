@@ -2,7 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import type {Scenario} from '../../dev/scenario/scenario';
 import {getCheck} from '../../src/domain/inspection/checks';
-import type {CheckKey} from '../../src/domain/inspection/types';
+import type {
+  CheckKey,
+  InspectionRecord,
+} from '../../src/domain/inspection/types';
 import type {SetupChoices} from '../userActions';
 
 export async function openApp(
@@ -11,6 +14,18 @@ export async function openApp(
 ): Promise<void> {
   await page.goto(`/?${new URLSearchParams(scenario)}`);
   await page.waitForFunction(() => 'preview' in window);
+}
+
+/** Opens Home with `record` stored. */
+export async function seedDraft(
+  page: Page,
+  record: InspectionRecord,
+  scenario?: Partial<Scenario>,
+): Promise<void> {
+  await openApp(page, scenario);
+  await page.getByRole('button', {name: 'New Inspection'}).waitFor();
+  await page.evaluate(draft => window.preview.seedRecords([draft]), record);
+  await openApp(page, scenario);
 }
 
 export async function updateScenario(
