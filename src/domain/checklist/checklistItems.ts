@@ -85,3 +85,7 @@ export function getOpenCriticalItems(
     );
   });
 }
+
+export function isChecklistKey(key: string): key is ChecklistKey {
+  return CHECKLIST_ITEMS.some(item => item.key === key);
+}

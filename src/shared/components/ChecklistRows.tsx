@@ -1,3 +1,4 @@
+import React from 'react';
 import type {ChecklistKey} from '../../domain/inspection/types';
 import type {ReportChecklistItem} from '../../domain/report';
 import {CHECKLIST_ICONS} from '../theme/checklistIcons';

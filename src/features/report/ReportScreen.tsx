@@ -1,0 +1,39 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import React from 'react';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {StatusView} from '../../shared/components/StatusView';
+import type {ScreenProps} from '../../shared/routes';
+import {SavedReport} from './SavedReport';
+import {useSavedRecord} from './useSavedRecord';
+
+export function ReportScreen({navigation, route}: ScreenProps<'Report'>): React.JSX.Element {
+  const {state, retry} = useSavedRecord(route.params.inspectionId);
+  if (state.status === 'loaded') {
+    return <SavedReport record={state.record} onClose={navigation.goBack} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title="Report" onLeadingPress={navigation.goBack} />}>
+      {state.status === 'loading' && <StatusView isLoading title="Opening the report" />}
+      {state.status === 'missing' && (
+        <StatusView
+          icon={FileX}
+          tone="neutral"
+          title="This report is gone"
+          message="It was deleted from this phone. A PDF that you already sent is not affected."
+          action={{label: 'Back to inspections', onPress: navigation.goBack}}
+        />
+      )}
+      {state.status === 'failed' && (
+        <StatusView
+          icon={TriangleAlert}
+          tone="fail"
+          title="The report could not be opened"
+          message="Nothing was changed. Try again, or restart the app."
+          action={{label: 'Retry', onPress: retry}}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import React from 'react';
+import {MAX_NOTES_CHARACTER_COUNT, MAX_TITLE_CHARACTER_COUNT} from '../../config/inputLimits';
+import {parseNotes, parseTitle} from '../../domain/inspection/textFields';
+import type {Inspection} from '../../domain/inspection/types';
+import {BottomSheet} from '../../shared/components/BottomSheet';
+import {ConfirmSheet} from '../../shared/components/ConfirmSheet';
+import {ListRow} from '../../shared/components/ListRow';
+import {RowGroup} from '../../shared/components/RowGroup';
+import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
+import {useInspectionStore} from '../../shared/providers/StorageProvider';
+import {useSubscription} from '../../shared/providers/SubscriptionProvider';
+import {EditTextSheet} from './EditTextSheet';
+
+export type ReportSheetName = 'menu' | 'rename' | 'notes' | 'delete';
+
+interface ReportSheetsProps {
+  inspection: Inspection;
+  openSheet: ReportSheetName | null;
+  onChangeSheet: (sheet: ReportSheetName | null) => void;
+  onDeleted: () => void;
+}
+
+export function ReportSheets({
+  inspection: {id, title, notes},
+  openSheet,
+  onChangeSheet,
+  onDeleted,
+}: ReportSheetsProps): React.JSX.Element | null {
+  const store = useInspectionStore();
+  const closeSheet = (): void => onChangeSheet(null);
+
+  switch (openSheet) {
+    case null:
+      return null;
+    case 'menu':
+      return (
+        <BottomSheet isVisible title="This report" onClose={closeSheet}>
+          <RowGroup>
+            <ListRow icon={Pencil} title="Rename" onPress={() => onChangeSheet('rename')} />
+            <ListRow
+              icon={Trash}
+              tone="fail"
+              title="Delete"
+              titleColor="fail"
+              onPress={() => onChangeSheet('delete')}
+            />
+          </RowGroup>
+        </BottomSheet>
+      );
+    case 'rename':
+      return (
+        <EditTextSheet
+          title="Rename report"
+          fieldLabel="Title"
+          initialText={title}
+          maxCharacterCount={MAX_TITLE_CHARACTER_COUNT}
+          parseText={text => {
+            const result = parseTitle(text);
+            return result.status === 'valid' ? result.title : result;
+          }}
+          saveText={text => store.renameInspection(id, text)}
+          onClose={closeSheet}
+        />
+      );
+    case 'notes':
+      return (
+        <EditTextSheet
+          title="Report notes"
+          fieldLabel="Notes"
+          isMultiline
+          initialText={notes}
+          maxCharacterCount={MAX_NOTES_CHARACTER_COUNT}
+          parseText={text => {
+            const result = parseNotes(text);
+            return result.status === 'valid' ? result.notes : result;
+          }}
+          saveText={text => store.updateNotes(id, text)}
+          onClose={closeSheet}
+        />
+      );
+    case 'delete':
+      return (
+        <DeleteSheet
+          deleteReport={async () => {
+            await store.deleteInspection(id);
+            closeSheet();
+            onDeleted();
+          }}
+          onCancel={closeSheet}
+        />
+      );
+  }
+}
+
+function DeleteSheet({
+  deleteReport,
+  onCancel,
+}: {
+  deleteReport: () => Promise<void>;
+  onCancel: () => void;
+}): React.JSX.Element {
+  const {isPremium} = useSubscription();
+  const {run, isRunning, retry} = useAsyncAction();
+  const freeSaveWarning = isPremium ? '' : ' Deleting it does not give your free save back.';
+  return (
+    <ConfirmSheet
+      isVisible
+      title="Delete this report?"
+      message={`Its results, images and PDF are removed from this phone for good.${freeSaveWarning}`}
+      confirmLabel="Delete report"
+      isDestructive
+      isBusy={isRunning}
+      error={retry && 'The report was not deleted. Try again.'}
+      onConfirm={() => void run(deleteReport)}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import React from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../config/designTokens';
+import {getOpenCriticalItems} from '../../domain/checklist/checklistItems';
+import {formatList} from '../../domain/format/formatText';
+import type {InspectionRecord} from '../../domain/inspection/types';
+import {AppText} from '../../shared/components/AppText';
+import {Button} from '../../shared/components/Button';
+import {Pill} from '../../shared/components/Pill';
+import {WrappingRow} from '../../shared/components/WrappingRow';
+import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
+
+const SAVED_MESSAGE = 'Report saved';
+
+interface VerdictFooterProps {
+  record: InspectionRecord;
+  isSaving: boolean;
+  isExporting: boolean;
+  onSave: () => void;
+  onExport: () => void;
+  onDone: () => void;
+}
+
+export function VerdictFooter({
+  record,
+  isSaving,
+  isExporting,
+  onSave,
+  onExport,
+  onDone,
+}: VerdictFooterProps): React.JSX.Element {
+  const isSaved = record.inspection.status === 'saved';
+  const openTitles = getOpenCriticalItems(record).map(item => item.title);
+  useAnnouncement(isSaved ? SAVED_MESSAGE : null);
+  return (
+    <>
+      {isSaved && <Pill tone="pass" icon={Check} label={SAVED_MESSAGE} style={styles.status} />}
+      {!isSaved && openTitles.length > 0 && (
+        // The line limit keeps the content visible at large text sizes.
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          isCentered
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.2}
+          style={styles.status}>
+          Saving locks the answers. Still open: {formatList(openTitles)}.
+        </AppText>
+      )}
+      <WrappingRow>
+        <Button
+          label="Export PDF"
+          variant="outline"
+          icon={FileDown}
+          isBusy={isExporting}
+          onPress={onExport}
+        />
+        {isSaved ? (
+          <Button label="Done" onPress={onDone} />
+        ) : (
+          <Button label="Save report" icon={Bookmark} isBusy={isSaving} onPress={onSave} />
+        )}
+      </WrappingRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {alignSelf: 'center', marginBottom: spacing.xs},
+});

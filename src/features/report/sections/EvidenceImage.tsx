@@ -1,0 +1,91 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import React, {useEffect, useState} from 'react';
+import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
+import {radius, spacing} from '../../../config/designTokens';
+import type {ThemeColors} from '../../../config/designTokens';
+import type {ReportImage} from '../../../domain/report';
+import {AppText} from '../../../shared/components/AppText';
+import {BottomSheet} from '../../../shared/components/BottomSheet';
+import {Card} from '../../../shared/components/Card';
+import {IconTile} from '../../../shared/components/IconTile';
+import {SpringPressable} from '../../../shared/components/SpringPressable';
+import {useInspectionStore} from '../../../shared/providers/StorageProvider';
+import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
+
+/** A thumbnail of a stored Settings page that opens at full width. */
+export function EvidenceImage({image}: {image: ReportImage}): React.JSX.Element {
+  const styles = useThemedStyles(createStyles);
+  const {getImageUri} = useInspectionStore();
+  // Undefined while loading; null when the file is missing or unreadable.
+  const [uri, setUri] = useState<string | null>();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  useEffect(() => {
+    getImageUri(image.path).then(setUri, () => setUri(null));
+  }, [getImageUri, image.path]);
+
+  const title = <AppText variant="bodyStrong">{image.title}</AppText>;
+  if (!uri) {
+    return (
+      <Card accessible style={styles.card}>
+        <View style={[styles.thumbnail, styles.centered]}>
+          {uri === undefined ? (
+            <ActivityIndicator aria-label="Loading the image" />
+          ) : (
+            <>
+              <IconTile icon={ImageOff} tone="neutral" />
+              <AppText variant="caption" color="secondaryText" isCentered>
+                This image is no longer on the phone
+              </AppText>
+            </>
+          )}
+        </View>
+        {title}
+      </Card>
+    );
+  }
+  return (
+    <>
+      <SpringPressable
+        role="button"
+        aria-label={`Enlarge the ${image.title}`}
+        onPress={() => setIsEnlarged(true)}>
+        <Card style={styles.card}>
+          <Image
+            aria-hidden
+            source={{uri}}
+            resizeMode="contain"
+            onError={() => setUri(null)}
+            style={styles.thumbnail}
+          />
+          {title}
+        </Card>
+      </SpringPressable>
+      <BottomSheet isVisible={isEnlarged} title={image.title} onClose={() => setIsEnlarged(false)}>
+        <Image
+          accessible
+          aria-label={image.title}
+          source={{uri}}
+          resizeMode="contain"
+          style={styles.enlarged}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+function createStyles(colors: ThemeColors) {
+  return StyleSheet.create({
+    card: {gap: spacing.sm, padding: spacing.md},
+    thumbnail: {
+      minHeight: 168,
+      borderRadius: radius.field,
+      backgroundColor: colors.neutralTint,
+    },
+    centered: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.sm,
+    },
+    enlarged: {width: '100%', aspectRatio: 0.56},
+  });
+}

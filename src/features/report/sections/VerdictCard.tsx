@@ -1,0 +1,65 @@
+import type {LucideIcon} from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Hand from 'lucide-react-native/icons/hand';
+import Scale from 'lucide-react-native/icons/scale';
+import React from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {fontFamilies, radius, spacing, verdictColors} from '../../../config/designTokens';
+import type {ReportVerdict} from '../../../domain/report';
+import type {VerdictKey} from '../../../domain/verdict';
+import {AppText} from '../../../shared/components/AppText';
+
+const VERDICT_ICONS: Record<VerdictKey, LucideIcon> = {
+  green: BadgeCheck,
+  yellow: Scale,
+  red: Hand,
+  incomplete: CircleDashed,
+};
+
+export function VerdictCard({verdict}: {verdict: ReportVerdict}): React.JSX.Element {
+  const {background: backgroundColor, text: color} = verdictColors[verdict.key];
+  const Icon = VERDICT_ICONS[verdict.key];
+  return (
+    <View style={[styles.card, {backgroundColor}]}>
+      <View style={styles.titleRow}>
+        <View style={styles.iconTile}>
+          <Icon color={color} size={30} />
+        </View>
+        <View style={styles.titles}>
+          <AppText variant="label" style={{color}}>
+            {verdict.caption}
+          </AppText>
+          <AppText role="heading" variant="verdict" style={{color}}>
+            {verdict.label}
+          </AppText>
+        </View>
+      </View>
+      <AppText style={[styles.headline, {color}]}>
+        {verdict.alert && <Text style={styles.alert}>{verdict.alert} </Text>}
+        {verdict.headline}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md, padding: spacing.xl, borderRadius: radius.hero},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  iconTile: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: 'rgba(255, 255, 255, 0.24)',
+  },
+  titles: {flexShrink: 1},
+  headline: {fontFamily: fontFamilies.medium},
+  alert: {fontFamily: fontFamilies.extraBold},
+});

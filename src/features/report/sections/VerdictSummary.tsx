@@ -1,0 +1,72 @@
+import React from 'react';
+import type {ReactNode} from 'react';
+import type {ReportFinding, ReportModel} from '../../../domain/report';
+import {Entrance} from '../../../shared/components/Entrance';
+import {ExplanationCard} from './ExplanationCard';
+import {FindingList} from './FindingList';
+import {GapList} from './GapList';
+import {NegotiationCard} from './NegotiationCard';
+import {OfferCard} from './OfferCard';
+import {VerdictCard} from './VerdictCard';
+
+interface VerdictSummaryProps {
+  model: ReportModel;
+  /** Placed directly after the section that the user acts on first. */
+  checklistCard?: ReactNode;
+  /** Omit for a read-only summary. */
+  onOpenCheck?: (key: ReportFinding['key']) => void;
+}
+
+/** The verdict and its reasons, as the Verdict and Report screens both show them. */
+export function VerdictSummary({
+  model,
+  checklistCard,
+  onOpenCheck,
+}: VerdictSummaryProps): React.JSX.Element {
+  const {verdict, offer, nextChecks, negotiationLines} = model;
+  const isListedAsNext = ({key}: Pick<ReportFinding, 'key'>): boolean =>
+    nextChecks.some(check => check.key === key);
+  const isGreen = verdict.key === 'green';
+  const findings =
+    verdict.key === 'incomplete'
+      ? model.findings.filter(finding => !isListedAsNext(finding))
+      : model.findings;
+  const explanation = (
+    <Entrance index={2}>
+      <ExplanationCard paragraphs={verdict.explanation} />
+    </Entrance>
+  );
+
+  return (
+    <>
+      <Entrance>
+        <VerdictCard verdict={verdict} />
+      </Entrance>
+      {isGreen && checklistCard}
+      {!offer && explanation}
+      <GapList
+        label={offer ? 'Check these first' : 'What to check'}
+        gaps={nextChecks}
+        tone="accent"
+        collapsedRowCount={4}
+        onOpenCheck={onOpenCheck}
+      />
+      {offer && (
+        <Entrance index={1}>
+          <OfferCard offer={offer} askingPrice={model.askingPrice} />
+        </Entrance>
+      )}
+      <FindingList findings={findings} onOpenFinding={onOpenCheck} />
+      {!isGreen && checklistCard}
+      {negotiationLines.length > 0 && <NegotiationCard lines={negotiationLines} />}
+      {offer && explanation}
+      <GapList
+        label="Not verified"
+        gaps={model.notVerified.filter(gap => !isListedAsNext(gap))}
+        tone="neutral"
+        collapsedRowCount={0}
+        onOpenCheck={onOpenCheck}
+      />
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import {useMemo} from 'react';
+import type {InspectionRecord} from '../../domain/inspection/types';
+import {buildReportModel} from '../../domain/report';
+import type {ReportModel} from '../../domain/report';
+import {useServices} from '../../shared/providers/ServicesProvider';
+
+export function useReportModel(record: InspectionRecord): ReportModel {
+  const {locale} = useServices();
+  return useMemo(() => buildReportModel(record, locale.getLanguageTag()), [record, locale]);
+}
+
+export function getReportSubtitle({date, duration}: ReportModel): string {
+  return duration ? `${date} · ${duration}` : date;
+}
