@@ -53,8 +53,16 @@ export function getChecklistItem(key: ChecklistKey): ChecklistItem {
   return CHECKLIST_ITEMS[getChecklistIndex(key)];
 }
 
-export function getNextChecklistKey(key: ChecklistKey): ChecklistKey | null {
-  return CHECKLIST_ITEMS[getChecklistIndex(key) + 1]?.key ?? null;
+/** Returns the first unanswered item, counting from the one after `afterKey`. */
+export function getNextPendingItemKey(
+  answers: readonly ChecklistAnswer[],
+  afterKey?: ChecklistKey,
+): ChecklistKey | null {
+  const startIndex = afterKey ? getChecklistIndex(afterKey) + 1 : 0;
+  const pendingItem = CHECKLIST_ITEMS.slice(startIndex).find(
+    ({key}) => getChecklistResult(answers, key) === 'pending',
+  );
+  return pendingItem?.key ?? null;
 }
 
 export function getChecklistResult(

@@ -19,7 +19,8 @@ export function buildDetails(
   const {device, phoneFamily, target, completedAt, createdAt} =
     record.inspection;
   const timestamp = completedAt ?? createdAt;
-  const [imei = 'Not recorded', secondImei] = getSettingsImeis(record);
+  const [imei = 'Not recorded', secondImei] =
+    getSettingsImeis(record).map(formatImei);
   const entries: [label: string, value: string | null | undefined][] = [
     ['Phone', device?.model ?? FAMILY_NAMES[phoneFamily]],
     ['System', device?.os],
@@ -42,11 +43,11 @@ export function buildDetails(
   return entries.flatMap(([label, value]) => (value ? [{label, value}] : []));
 }
 
-/** Returns the formatted IMEIs that the inspected phone shows in Settings. */
+/** Returns the IMEIs that the inspected phone shows in Settings. */
 export function getSettingsImeis(record: InspectionRecord): string[] {
   const {value, details} = getIdentityCheck(record, 'imei');
   const imeis = new Set([value, ...(details?.settingsImeis ?? [])]);
-  return [...imeis].filter(Boolean).map(formatImei);
+  return [...imeis].filter(Boolean);
 }
 
 export function formatStorage(storageGb: number): string {

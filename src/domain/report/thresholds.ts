@@ -1,3 +1,5 @@
+import {MICROPHONE_PASS_DB, SPEAKER_PASS_DB} from '../../config/audio';
+import {ACCELEROMETER, GPS, MAGNETOMETER} from '../../config/sensors';
 import {MIN_BATTERY_CAPACITY_PERCENT} from '../../config/verdictRules';
 import type {CheckKey, InspectionTarget} from '../inspection/types';
 
@@ -27,10 +29,10 @@ const GUIDED_THRESHOLDS: Record<CheckKey, string> = {
 };
 
 const MEASURED_THRESHOLDS: Partial<Record<CheckKey, string>> = {
-  motionSensors: '1 g ±0.1 at rest; the gyroscope follows a turn',
-  magnetometer: 'Heading changes by more than 45° within 10 s',
-  gps: 'A fix within 100 m in 30 s',
-  audio: 'Speaker 20 dB and microphone 15 dB above the noise floor',
+  motionSensors: `1 g ±${ACCELEROMETER.restToleranceG} at rest, and the gyroscope follows a turn`,
+  magnetometer: `The heading changes by more than ${MAGNETOMETER.minHeadingSpanDeg}° in ${MAGNETOMETER.timeoutMs / 1000} s`,
+  gps: `A fix accurate to ${GPS.maxAccuracyMeters} m in ${GPS.timeoutMs / 1000} s`,
+  audio: `Speaker ${SPEAKER_PASS_DB} dB and microphone ${MICROPHONE_PASS_DB} dB above the noise floor`,
 };
 
 export function getThreshold(key: CheckKey, target: InspectionTarget): string {

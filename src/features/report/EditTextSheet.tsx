@@ -73,15 +73,29 @@ export function EditTextSheet({
       footer={
         <WrappingRow>
           {isConfirmingDiscard && (
-            <Button label="Discard" variant="outline" tone="fail" onPress={onClose} />
+            <Button
+              label="Discard"
+              variant="outline"
+              tone="fail"
+              onPress={onClose}
+            />
           )}
           <Button label="Save" isBusy={isRunning} onPress={submitText} />
         </WrappingRow>
       }>
       {isConfirmingDiscard && (
-        <Notice tone="warn" message="Save your changes, or discard them?" isAnnounced />
+        <Notice
+          tone="warn"
+          message="Save your changes, or discard them?"
+          isAnnounced
+        />
       )}
-      {retry && <WriteErrorNotice title="Your change was not saved" onRetry={submitText} />}
+      {retry && (
+        <WriteErrorNotice
+          title="Your change was not saved"
+          onRetry={submitText}
+        />
+      )}
       <TextField
         label={fieldLabel}
         hint={`${countCharacters(text)} / ${maxCharacterCount}`}

@@ -8,14 +8,22 @@ import type {ScreenProps} from '../../shared/routes';
 import {SavedReport} from './SavedReport';
 import {useSavedRecord} from './useSavedRecord';
 
-export function ReportScreen({navigation, route}: ScreenProps<'Report'>): React.JSX.Element {
+export function ReportScreen({
+  navigation,
+  route,
+}: ScreenProps<'Report'>): React.JSX.Element {
   const {state, retry} = useSavedRecord(route.params.inspectionId);
   if (state.status === 'loaded') {
     return <SavedReport record={state.record} onClose={navigation.goBack} />;
   }
   return (
-    <Screen header={<ScreenHeader title="Report" onLeadingPress={navigation.goBack} />}>
-      {state.status === 'loading' && <StatusView isLoading title="Opening the report" />}
+    <Screen
+      header={
+        <ScreenHeader title="Report" onLeadingPress={navigation.goBack} />
+      }>
+      {state.status === 'loading' && (
+        <StatusView isLoading title="Opening the report" />
+      )}
       {state.status === 'missing' && (
         <StatusView
           icon={FileX}

@@ -1,7 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import React from 'react';
-import {MAX_NOTES_CHARACTER_COUNT, MAX_TITLE_CHARACTER_COUNT} from '../../config/inputLimits';
+import {
+  MAX_NOTES_CHARACTER_COUNT,
+  MAX_TITLE_CHARACTER_COUNT,
+} from '../../config/inputLimits';
 import {parseNotes, parseTitle} from '../../domain/inspection/textFields';
 import type {Inspection} from '../../domain/inspection/types';
 import {BottomSheet} from '../../shared/components/BottomSheet';
@@ -38,7 +41,11 @@ export function ReportSheets({
       return (
         <BottomSheet isVisible title="This report" onClose={closeSheet}>
           <RowGroup>
-            <ListRow icon={Pencil} title="Rename" onPress={() => onChangeSheet('rename')} />
+            <ListRow
+              icon={Pencil}
+              title="Rename"
+              onPress={() => onChangeSheet('rename')}
+            />
             <ListRow
               icon={Trash}
               tone="fail"
@@ -103,7 +110,9 @@ function DeleteSheet({
 }): React.JSX.Element {
   const {isPremium} = useSubscription();
   const {run, isRunning, retry} = useAsyncAction();
-  const freeSaveWarning = isPremium ? '' : ' Deleting it does not give your free save back.';
+  const freeSaveWarning = isPremium
+    ? ''
+    : ' Deleting it does not give your free save back.';
   return (
     <ConfirmSheet
       isVisible

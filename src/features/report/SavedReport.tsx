@@ -31,7 +31,10 @@ interface SavedReportProps {
   onClose: () => void;
 }
 
-export function SavedReport({record, onClose}: SavedReportProps): React.JSX.Element {
+export function SavedReport({
+  record,
+  onClose,
+}: SavedReportProps): React.JSX.Element {
   const model = useReportModel(record);
   const reportExport = useReportExport();
   const [lastMethod, setLastMethod] = useState<ExportMethod>('exportReport');
@@ -52,7 +55,11 @@ export function SavedReport({record, onClose}: SavedReportProps): React.JSX.Elem
           subtitle={getReportSubtitle(model)}
           onLeadingPress={onClose}
           trailing={
-            <IconButton icon={Ellipsis} label="Rename or delete" onPress={() => setOpenSheet('menu')} />
+            <IconButton
+              icon={Ellipsis}
+              label="Rename or delete"
+              onPress={() => setOpenSheet('menu')}
+            />
           }
         />
       }
@@ -98,7 +105,10 @@ export function SavedReport({record, onClose}: SavedReportProps): React.JSX.Elem
       <AppText variant="caption" color="secondaryText">
         {model.limitations}
       </AppText>
-      <ExportErrorNotice error={reportExport.error} onRetry={() => startExport(lastMethod)} />
+      <ExportErrorNotice
+        error={reportExport.error}
+        onRetry={() => startExport(lastMethod)}
+      />
       <ReportSheets
         inspection={record.inspection}
         openSheet={openSheet}

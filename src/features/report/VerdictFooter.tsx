@@ -37,7 +37,14 @@ export function VerdictFooter({
   useAnnouncement(isSaved ? SAVED_MESSAGE : null);
   return (
     <>
-      {isSaved && <Pill tone="pass" icon={Check} label={SAVED_MESSAGE} style={styles.status} />}
+      {isSaved && (
+        <Pill
+          tone="pass"
+          icon={Check}
+          label={SAVED_MESSAGE}
+          style={styles.status}
+        />
+      )}
       {!isSaved && openTitles.length > 0 && (
         // The line limit keeps the content visible at large text sizes.
         <AppText
@@ -61,7 +68,12 @@ export function VerdictFooter({
         {isSaved ? (
           <Button label="Done" onPress={onDone} />
         ) : (
-          <Button label="Save report" icon={Bookmark} isBusy={isSaving} onPress={onSave} />
+          <Button
+            label="Save report"
+            icon={Bookmark}
+            isBusy={isSaving}
+            onPress={onSave}
+          />
         )}
       </WrappingRow>
     </>

@@ -28,7 +28,9 @@ import {VerdictSummary} from './sections/VerdictSummary';
 import {getReportSubtitle, useReportModel} from './useReportModel';
 import {VerdictFooter} from './VerdictFooter';
 
-export function VerdictScreen({navigation}: ScreenProps<'Verdict'>): React.JSX.Element {
+export function VerdictScreen({
+  navigation,
+}: ScreenProps<'Verdict'>): React.JSX.Element {
   const record = useRunningRecord();
   const model = useReportModel(record);
   const {saveInspection, hasDeferredSaveFailed} = useActiveInspection();
@@ -39,7 +41,8 @@ export function VerdictScreen({navigation}: ScreenProps<'Verdict'>): React.JSX.E
   const {status, isQuick, mode, target} = record.inspection;
   const isSaved = status === 'saved';
   const isLostOnLeave = isQuick && !isSaved;
-  const hasSaveFailed = !isSaved && (saveAction.retry !== null || hasDeferredSaveFailed);
+  const hasSaveFailed =
+    !isSaved && (saveAction.retry !== null || hasDeferredSaveFailed);
   const breakdownTitle = `All ${model.checks.length} checks`;
 
   useBackAction(() => setOpenSheet('leave'), isLostOnLeave);
@@ -83,7 +86,9 @@ export function VerdictScreen({navigation}: ScreenProps<'Verdict'>): React.JSX.E
           title={model.title}
           subtitle={getReportSubtitle(model)}
           leadingAction="close"
-          onLeadingPress={isLostOnLeave ? () => setOpenSheet('leave') : openHome}
+          onLeadingPress={
+            isLostOnLeave ? () => setOpenSheet('leave') : openHome
+          }
         />
       }
       footer={
@@ -99,7 +104,12 @@ export function VerdictScreen({navigation}: ScreenProps<'Verdict'>): React.JSX.E
       <VerdictSummary
         model={model}
         onOpenCheck={onOpenCheck}
-        checklistCard={<ChecklistCard model={model} onPress={() => navigation.navigate('Checklist')} />}
+        checklistCard={
+          <ChecklistCard
+            model={model}
+            onPress={() => navigation.navigate('Checklist')}
+          />
+        }
       />
       <LinkCard
         title={breakdownTitle}
@@ -117,13 +127,20 @@ export function VerdictScreen({navigation}: ScreenProps<'Verdict'>): React.JSX.E
       <AppText variant="caption" color="secondaryText">
         {model.limitations}
       </AppText>
-      {hasSaveFailed && <WriteErrorNotice title="The report was not saved" onRetry={saveReport} />}
+      {hasSaveFailed && (
+        <WriteErrorNotice
+          title="The report was not saved"
+          onRetry={saveReport}
+        />
+      )}
       <ExportErrorNotice error={reportExport.error} onRetry={exportPdf} />
       <BottomSheet
         isVisible={openSheet === 'checks'}
         title={breakdownTitle}
         onClose={() => setOpenSheet(null)}>
-        {!isSaved && <AppText color="secondaryText">Tap a check to do it again.</AppText>}
+        {!isSaved && (
+          <AppText color="secondaryText">Tap a check to do it again.</AppText>
+        )}
         <CheckBreakdown model={model} onOpenCheck={onOpenCheck} />
       </BottomSheet>
       <LeaveQuickCheckSheet
@@ -136,7 +153,12 @@ export function VerdictScreen({navigation}: ScreenProps<'Verdict'>): React.JSX.E
 }
 
 /** Speaks the verdict when the screen gains focus, and plays a haptic when it changes. */
-function useVerdictFeedback({key, label, alert, headline}: ReportVerdict): void {
+function useVerdictFeedback({
+  key,
+  label,
+  alert,
+  headline,
+}: ReportVerdict): void {
   const {haptics} = useServices();
   const isFocused = useIsFocused();
   const message = [`${label}.`, alert, headline].filter(Boolean).join(' ');

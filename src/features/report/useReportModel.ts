@@ -6,7 +6,10 @@ import {useServices} from '../../shared/providers/ServicesProvider';
 
 export function useReportModel(record: InspectionRecord): ReportModel {
   const {locale} = useServices();
-  return useMemo(() => buildReportModel(record, locale.getLanguageTag()), [record, locale]);
+  return useMemo(
+    () => buildReportModel(record, locale.getLanguageTag()),
+    [record, locale],
+  );
 }
 
 export function getReportSubtitle({date, duration}: ReportModel): string {

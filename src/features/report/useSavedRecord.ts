@@ -24,7 +24,9 @@ export function useSavedRecord(inspectionId: string): {
               return {status: 'loaded', record};
             }
             // A deleted report stays visible while its screen animates out.
-            return previous.status === 'loaded' ? previous : {status: 'missing'};
+            return previous.status === 'loaded'
+              ? previous
+              : {status: 'missing'};
           }),
         () => setState({status: 'failed'}),
       );

@@ -8,7 +8,10 @@ interface ExportErrorNoticeProps {
   onRetry: () => void;
 }
 
-export function ExportErrorNotice({error, onRetry}: ExportErrorNoticeProps): React.JSX.Element | null {
+export function ExportErrorNotice({
+  error,
+  onRetry,
+}: ExportErrorNoticeProps): React.JSX.Element | null {
   if (error === null) {
     return null;
   }

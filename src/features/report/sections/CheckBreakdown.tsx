@@ -16,7 +16,10 @@ interface CheckBreakdownProps {
   onOpenCheck?: (key: CheckKey) => void;
 }
 
-export function CheckBreakdown({model, onOpenCheck}: CheckBreakdownProps): React.JSX.Element {
+export function CheckBreakdown({
+  model,
+  onOpenCheck,
+}: CheckBreakdownProps): React.JSX.Element {
   return (
     <>
       {SECTIONS.map(({section, label}) => (

@@ -33,7 +33,11 @@ export function CheckRow({check, onPress}: CheckRowProps): React.JSX.Element {
 
   const content = (
     <>
-      <IconTile icon={getCheckIcon(key)} tone={RESULT_APPEARANCE[result].tone} size={36} />
+      <IconTile
+        icon={getCheckIcon(key)}
+        tone={RESULT_APPEARANCE[result].tone}
+        size={36}
+      />
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" style={styles.title}>
@@ -65,7 +69,13 @@ export function CheckRow({check, onPress}: CheckRowProps): React.JSX.Element {
   return (
     <SpringPressable
       role="button"
-      aria-label={[title, resultLabel, reading, ...evidenceLines, ...methodLines]
+      aria-label={[
+        title,
+        resultLabel,
+        reading,
+        ...evidenceLines,
+        ...methodLines,
+      ]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onPress()}

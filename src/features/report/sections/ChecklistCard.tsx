@@ -17,7 +17,10 @@ interface ChecklistCardProps {
   onPress: () => void;
 }
 
-export function ChecklistCard({model, onPress}: ChecklistCardProps): React.JSX.Element {
+export function ChecklistCard({
+  model,
+  onPress,
+}: ChecklistCardProps): React.JSX.Element {
   const {title, items, answeredCount, answerableCount} = model.checklist;
   const progress = `${answeredCount} of ${answerableCount} done`;
   return (
@@ -26,7 +29,9 @@ export function ChecklistCard({model, onPress}: ChecklistCardProps): React.JSX.E
       title={title}
       caption={CAPTIONS[model.mode]}
       summary={progress}
-      isHighlighted={answeredCount < answerableCount && model.verdict.key !== 'red'}
+      isHighlighted={
+        answeredCount < answerableCount && model.verdict.key !== 'red'
+      }
       onPress={onPress}>
       <View aria-hidden style={styles.progress}>
         <View style={styles.bar}>

@@ -5,7 +5,11 @@ import type {ReportDetail} from '../../../domain/report';
 import {AppText} from '../../../shared/components/AppText';
 import {RowGroup} from '../../../shared/components/RowGroup';
 
-export function DetailList({details}: {details: readonly ReportDetail[]}): React.JSX.Element {
+export function DetailList({
+  details,
+}: {
+  details: readonly ReportDetail[];
+}): React.JSX.Element {
   return (
     <RowGroup>
       {details.map(({label, value}) => (

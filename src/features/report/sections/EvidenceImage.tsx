@@ -13,7 +13,11 @@ import {useInspectionStore} from '../../../shared/providers/StorageProvider';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
 
 /** A thumbnail of a stored Settings page that opens at full width. */
-export function EvidenceImage({image}: {image: ReportImage}): React.JSX.Element {
+export function EvidenceImage({
+  image,
+}: {
+  image: ReportImage;
+}): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const {getImageUri} = useInspectionStore();
   // Undefined while loading; null when the file is missing or unreadable.
@@ -60,7 +64,10 @@ export function EvidenceImage({image}: {image: ReportImage}): React.JSX.Element 
           {title}
         </Card>
       </SpringPressable>
-      <BottomSheet isVisible={isEnlarged} title={image.title} onClose={() => setIsEnlarged(false)}>
+      <BottomSheet
+        isVisible={isEnlarged}
+        title={image.title}
+        onClose={() => setIsEnlarged(false)}>
         <Image
           accessible
           aria-label={image.title}

@@ -17,8 +17,13 @@ interface FindingListProps {
   onOpenFinding?: (key: ReportFinding['key']) => void;
 }
 
-export function FindingList({findings, onOpenFinding}: FindingListProps): React.JSX.Element {
-  const criticalFindings = findings.filter(({severity}) => severity === 'critical');
+export function FindingList({
+  findings,
+  onOpenFinding,
+}: FindingListProps): React.JSX.Element {
+  const criticalFindings = findings.filter(
+    ({severity}) => severity === 'critical',
+  );
   const groups = [
     {
       label: criticalFindings.length > 1 ? 'Deal-breakers' : 'Deal-breaker',
@@ -51,7 +56,9 @@ export function FindingList({findings, onOpenFinding}: FindingListProps): React.
                   )
                 }
                 trailingLabel={
-                  discountPct > 0 ? `${discountPct}% off` : RESULT_LABELS[result]
+                  discountPct > 0
+                    ? `${discountPct}% off`
+                    : RESULT_LABELS[result]
                 }
                 onPress={onOpenFinding && (() => onOpenFinding(key))}
               />

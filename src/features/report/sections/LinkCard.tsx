@@ -36,7 +36,10 @@ export function LinkCard({
       role="button"
       aria-label={[title, summary, caption].filter(Boolean).join(', ')}
       onPress={() => onPress()}>
-      <Card style={isHighlighted && [styles.highlighted, {borderColor: colors.accent}]}>
+      <Card
+        style={
+          isHighlighted && [styles.highlighted, {borderColor: colors.accent}]
+        }>
         <View style={styles.titleRow}>
           {icon && <IconTile icon={icon} />}
           <View style={styles.titles}>

@@ -6,7 +6,11 @@ import {AppText} from '../../../shared/components/AppText';
 import {Card} from '../../../shared/components/Card';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
 
-export function NegotiationCard({lines}: {lines: readonly string[]}): React.JSX.Element {
+export function NegotiationCard({
+  lines,
+}: {
+  lines: readonly string[];
+}): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   return (
     <Card>

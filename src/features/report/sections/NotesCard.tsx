@@ -29,7 +29,12 @@ export function NotesCard({notes, onEdit}: NotesCardProps): React.JSX.Element {
   return (
     <Card>
       <AppText numberOfLines={MAX_PREVIEW_LINE_COUNT}>{notes}</AppText>
-      <Button label="Edit notes" variant="tinted" icon={NotebookPen} onPress={onEdit} />
+      <Button
+        label="Edit notes"
+        variant="tinted"
+        icon={NotebookPen}
+        onPress={onEdit}
+      />
     </Card>
   );
 }

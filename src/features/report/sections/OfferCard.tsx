@@ -12,13 +12,20 @@ interface OfferCardProps {
   askingPrice: string | null;
 }
 
-export function OfferCard({offer, askingPrice}: OfferCardProps): React.JSX.Element {
+export function OfferCard({
+  offer,
+  askingPrice,
+}: OfferCardProps): React.JSX.Element {
   const discount = `${offer.discountPct}% off`;
   const summary = offer.price
     ? `${offer.price} instead of ${askingPrice}, ${discount}`
     : discount;
   return (
-    <Card accessible role="group" aria-label={`${offer.label}: ${summary}`} style={styles.card}>
+    <Card
+      accessible
+      role="group"
+      aria-label={`${offer.label}: ${summary}`}
+      style={styles.card}>
       <View style={styles.text}>
         <AppText variant="label" color="secondaryText">
           {offer.label}

@@ -5,11 +5,17 @@ import type {ReportModel} from '../../../domain/report';
 import {ResultPill} from '../../../shared/components/ResultPill';
 import {SegmentedProgressBar} from '../../../shared/components/SegmentedProgressBar';
 
-export function ResultTallies({model}: {model: ReportModel}): React.JSX.Element {
+export function ResultTallies({
+  model,
+}: {
+  model: ReportModel;
+}): React.JSX.Element {
   return (
     <>
       <View aria-hidden>
-        <SegmentedProgressBar results={model.checks.map(check => check.result)} />
+        <SegmentedProgressBar
+          results={model.checks.map(check => check.result)}
+        />
       </View>
       <View style={styles.pills}>
         {model.tallies.map(({result, label}) => (

@@ -5,7 +5,12 @@ import Hand from 'lucide-react-native/icons/hand';
 import Scale from 'lucide-react-native/icons/scale';
 import React from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {fontFamilies, radius, spacing, verdictColors} from '../../../config/designTokens';
+import {
+  fontFamilies,
+  radius,
+  spacing,
+  verdictColors,
+} from '../../../config/designTokens';
 import type {ReportVerdict} from '../../../domain/report';
 import type {VerdictKey} from '../../../domain/verdict';
 import {AppText} from '../../../shared/components/AppText';
@@ -17,7 +22,11 @@ const VERDICT_ICONS: Record<VerdictKey, LucideIcon> = {
   incomplete: CircleDashed,
 };
 
-export function VerdictCard({verdict}: {verdict: ReportVerdict}): React.JSX.Element {
+export function VerdictCard({
+  verdict,
+}: {
+  verdict: ReportVerdict;
+}): React.JSX.Element {
   const {background: backgroundColor, text: color} = verdictColors[verdict.key];
   const Icon = VERDICT_ICONS[verdict.key];
   return (

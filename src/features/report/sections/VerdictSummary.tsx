@@ -58,7 +58,9 @@ export function VerdictSummary({
       )}
       <FindingList findings={findings} onOpenFinding={onOpenCheck} />
       {!isGreen && checklistCard}
-      {negotiationLines.length > 0 && <NegotiationCard lines={negotiationLines} />}
+      {negotiationLines.length > 0 && (
+        <NegotiationCard lines={negotiationLines} />
+      )}
       {offer && explanation}
       <GapList
         label="Not verified"

@@ -1,0 +1,141 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
+import React from 'react';
+import {
+  CHECKLIST_ITEMS,
+  CHECKLIST_TITLES,
+  getChecklistIndex,
+  getChecklistItem,
+  getChecklistResult,
+  getNextPendingItemKey,
+  isGuidanceOnly,
+} from '../../domain/checklist/checklistItems';
+import type {ChecklistAnswer} from '../../domain/inspection/types';
+import {Button} from '../../shared/components/Button';
+import {EarlierAnswer} from '../../shared/components/EarlierAnswer';
+import {ExportErrorNotice} from '../../shared/components/ExportErrorNotice';
+import {Heading} from '../../shared/components/Heading';
+import {InstructionList} from '../../shared/components/InstructionList';
+import {Pill} from '../../shared/components/Pill';
+import {Screen} from '../../shared/components/Screen';
+import {ScreenHeader} from '../../shared/components/ScreenHeader';
+import {SegmentedProgressBar} from '../../shared/components/SegmentedProgressBar';
+import {SettingsPath} from '../../shared/components/SettingsPath';
+import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
+import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
+import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
+import {useReportExport} from '../../shared/hooks/useReportExport';
+import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
+import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
+import type {ScreenProps} from '../../shared/routes';
+import {getChecklistGuide} from './guides/getChecklistGuide';
+import {CHECKLIST_SCENES} from './illustrations/checklistScenes';
+import {SceneCard} from './illustrations/SceneCard';
+import {ItemActions} from './ItemActions';
+import {ItemEvidence} from './ItemEvidence';
+
+export function ChecklistItemScreen(
+  props: ScreenProps<'ChecklistItem'>,
+): React.JSX.Element {
+  // The key resets the scroll position and the double-tap guard for each item.
+  return <ItemPage key={props.route.params.itemKey} {...props} />;
+}
+
+function ItemPage({
+  navigation,
+  route,
+}: ScreenProps<'ChecklistItem'>): React.JSX.Element {
+  const {itemKey} = route.params;
+  const record = useRunningRecord();
+  const {applyAction} = useActiveInspection();
+  const {run, retry} = useAsyncAction();
+  const reportExport = useReportExport();
+  const {inspection, checklistAnswers} = record;
+  const guide = getChecklistGuide(itemKey, inspection);
+  const itemIndex = getChecklistIndex(itemKey);
+  const isCritical = getChecklistItem(itemKey).failSeverity === 'critical';
+  const earlierResult = getChecklistResult(checklistAnswers, itemKey);
+  useAnnouncement(guide.question);
+
+  function submitAnswer(result: ChecklistAnswer['result']): void {
+    void run(async () => {
+      await applyAction({
+        type: 'answerChecklistItem',
+        answer: {key: itemKey, result},
+      });
+      const nextKey = getNextPendingItemKey(checklistAnswers, itemKey);
+      if (isCritical && result === 'fail') {
+        navigation.popTo('Verdict');
+      } else if (earlierResult === 'pending' && nextKey) {
+        navigation.setParams({itemKey: nextKey});
+      } else {
+        navigation.goBack();
+      }
+    });
+  }
+
+  function sendPdf(): void {
+    void reportExport.shareReport(record);
+  }
+
+  function renderFooter(): React.JSX.Element {
+    if (isGuidanceOnly(itemKey, inspection)) {
+      return (
+        <>
+          <Button
+            label="Send the PDF"
+            icon={Send}
+            isBusy={reportExport.status === 'exporting'}
+            onPress={sendPdf}
+          />
+          <Button
+            label="See verdict"
+            variant="text"
+            onPress={() => navigation.popTo('Verdict')}
+          />
+        </>
+      );
+    }
+    return inspection.status === 'saved' ? (
+      <Button label="Done" onPress={navigation.goBack} />
+    ) : (
+      <ItemActions itemKey={itemKey} onAnswer={submitAnswer} />
+    );
+  }
+
+  return (
+    <Screen
+      isPinnedToEnd={retry !== null || reportExport.error !== null}
+      header={
+        <>
+          <ScreenHeader
+            title={CHECKLIST_TITLES[inspection.mode]}
+            subtitle={`Check ${itemIndex + 1} of ${CHECKLIST_ITEMS.length}`}
+            onLeadingPress={navigation.goBack}
+          />
+          <SegmentedProgressBar
+            results={CHECKLIST_ITEMS.map(({key}) =>
+              getChecklistResult(checklistAnswers, key),
+            )}
+            currentIndex={itemIndex}
+          />
+        </>
+      }
+      footer={renderFooter()}>
+      {isCritical && <Pill tone="fail" icon={Lock} label="Deal-breaker" />}
+      <Heading title={guide.question} description={guide.description} />
+      <EarlierAnswer result={earlierResult} />
+      <ItemEvidence itemKey={itemKey} record={record} />
+      {guide.settingsPath && <SettingsPath segments={guide.settingsPath} />}
+      <SceneCard
+        scene={CHECKLIST_SCENES[itemKey]}
+        isIphone={inspection.phoneFamily === 'iphone'}
+      />
+      <InstructionList instructions={guide.instructions} />
+      {retry && (
+        <WriteErrorNotice title="Your answer was not saved" onRetry={retry} />
+      )}
+      <ExportErrorNotice error={reportExport.error} onRetry={sendPdf} />
+    </Screen>
+  );
+}
