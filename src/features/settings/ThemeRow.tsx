@@ -5,7 +5,9 @@ import {spacing} from '../../config/designTokens';
 import {AppText} from '../../shared/components/AppText';
 import {BottomSheet} from '../../shared/components/BottomSheet';
 import {ListRow} from '../../shared/components/ListRow';
+import {Notice} from '../../shared/components/Notice';
 import {OptionCard} from '../../shared/components/OptionCard';
+import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useThemePreference} from '../../shared/providers/StoredThemeProvider';
 import {
   THEME_PREFERENCES,
@@ -21,11 +23,14 @@ const THEME_TEXT: Record<ThemePreference, {title: string; caption: string}> = {
 
 export function ThemeRow(): React.JSX.Element {
   const {preference, setPreference} = useThemePreference();
+  const {run, retry} = useAsyncAction();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectTheme(option: ThemePreference): void {
-    setPreference(option);
-    setIsSheetVisible(false);
+    void run(async () => {
+      await setPreference(option);
+      setIsSheetVisible(false);
+    });
   }
 
   return (
@@ -61,6 +66,14 @@ export function ThemeRow(): React.JSX.Element {
             </OptionCard>
           ))}
         </View>
+        {retry && (
+          <Notice
+            tone="fail"
+            message="The theme could not be saved, so it lasts only until you close the app."
+            action={{label: 'Retry', onPress: retry}}
+            isAnnounced
+          />
+        )}
       </BottomSheet>
     </>
   );
