@@ -3,7 +3,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {HomeScreen} from './src/features/home/HomeScreen';
+import {PaywallScreen} from './src/features/paywall/PaywallScreen';
 import {RunnerScreen} from './src/features/runner/RunnerScreen';
+import {LegalScreen} from './src/features/settings/LegalScreen';
+import {SettingsScreen} from './src/features/settings/SettingsScreen';
 import {SetupScreen} from './src/features/setup/SetupScreen';
 import type {DeviceServices} from './src/services/deviceServices';
 import {RootErrorBoundary} from './src/shared/components/RootErrorBoundary';
@@ -54,6 +57,13 @@ function Navigator(): React.JSX.Element {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Runner" component={RunnerScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{animation: 'slide_from_bottom'}}
+        />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
