@@ -135,7 +135,10 @@ function describeIdentityReading(
       const descriptions = parts.map(
         ({name, status}) => `${name}: ${PART_STATUS_LABELS[status]}`,
       );
-      return {reading: descriptions.join(', ') || reading, detail: null};
+      const isUnrepaired =
+        check.result === 'pass' && check.details !== undefined;
+      const emptyReading = isUnrepaired ? 'No repairs listed' : reading;
+      return {reading: descriptions.join(', ') || emptyReading, detail: null};
     }
     case 'battery': {
       const {cycleCount = null, notices = []} = check.details ?? {};

@@ -1,8 +1,10 @@
 import React, {Fragment} from 'react';
 import type {CheckKey} from '../../../domain/inspection/types';
 import type {ReportModel} from '../../../domain/report';
+import {Card} from '../../../shared/components/Card';
 import {RowGroup} from '../../../shared/components/RowGroup';
 import {SectionLabel} from '../../../shared/components/SectionLabel';
+import {SpeakerChart} from '../../../shared/components/SpeakerChart';
 import {CheckRow} from './CheckRow';
 
 const SECTIONS = [
@@ -38,6 +40,14 @@ export function CheckBreakdown({
           </RowGroup>
         </Fragment>
       ))}
+      {model.speakerBandLevelsDb && (
+        <>
+          <SectionLabel>Speaker response</SectionLabel>
+          <Card>
+            <SpeakerChart bandLevelsDb={model.speakerBandLevelsDb} />
+          </Card>
+        </>
+      )}
     </>
   );
 }
