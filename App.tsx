@@ -2,8 +2,13 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ChecklistItemScreen} from './src/features/checklist/ChecklistItemScreen';
+import {ChecklistScreen} from './src/features/checklist/ChecklistScreen';
+import {PrepareMeetingScreen} from './src/features/checklist/PrepareMeetingScreen';
 import {HomeScreen} from './src/features/home/HomeScreen';
 import {PaywallScreen} from './src/features/paywall/PaywallScreen';
+import {ReportScreen} from './src/features/report/ReportScreen';
+import {VerdictScreen} from './src/features/report/VerdictScreen';
 import {RunnerScreen} from './src/features/runner/RunnerScreen';
 import {LegalScreen} from './src/features/settings/LegalScreen';
 import {SettingsScreen} from './src/features/settings/SettingsScreen';
@@ -57,6 +62,11 @@ function Navigator(): React.JSX.Element {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Runner" component={RunnerScreen} />
+        <Stack.Screen name="Verdict" component={VerdictScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
+        <Stack.Screen name="ChecklistItem" component={ChecklistItemScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="PrepareMeeting" component={PrepareMeetingScreen} />
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}
