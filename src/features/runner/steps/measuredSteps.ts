@@ -1,5 +1,12 @@
 import type {ComponentType} from 'react';
 import type {TestKey} from '../../../domain/inspection/types';
+import {
+  FrontCameraStep,
+  TelephotoCameraStep,
+  UltrawideCameraStep,
+  WideCameraStep,
+} from './camera/CameraStep';
+import {FlashlightStep} from './flashlight/FlashlightStep';
 
 /** The steps that drive this phone's own hardware. */
 export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
@@ -7,7 +14,11 @@ export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
 
   // multitouch
 
-  // cameras and flashlight
+  frontCamera: FrontCameraStep,
+  wideCamera: WideCameraStep,
+  ultrawideCamera: UltrawideCameraStep,
+  telephotoCamera: TelephotoCameraStep,
+  flashlight: FlashlightStep,
 
   // motionSensors, magnetometer, gps
 
