@@ -1,0 +1,61 @@
+import {test} from '@playwright/test';
+import {CHECKLIST_ITEMS} from '../../src/domain/checklist/checklistItems';
+import {
+  openApp,
+  press,
+  seedDraft,
+  updateScenario,
+} from '../browser/pageActions';
+import {buildInspection} from '../builders/buildInspection';
+import {captureScreen} from './captureScreen';
+
+async function openChecklist(page, options) {
+  await seedDraft(page, buildInspection({status: 'completed', ...options}));
+  await press(page, /^Continue/);
+  await press(page, /^Before you/);
+}
+
+for (const [mode, phoneFamily] of [
+  ['buying', 'iphone'],
+  ['own', 'samsung'],
+]) {
+  test(`checklist in ${mode} mode`, async ({page}) => {
+    await openChecklist(page, {mode, phoneFamily});
+    await captureScreen(page, `checklist-${mode}-0-list`);
+    await press(page, 'Start the checks');
+    for (const [index, {key}] of CHECKLIST_ITEMS.entries()) {
+      await captureScreen(page, `checklist-${mode}-${index + 1}-${key}`);
+      await press(page, key === 'voiceCall' ? 'No' : 'Yes');
+    }
+    await captureScreen(page, `checklist-${mode}-9-answered`);
+  });
+}
+
+test('checklist on this phone', async ({page}) => {
+  await openChecklist(page, {
+    target: 'thisPhone',
+    phoneFamily: 'pixel',
+    device: {
+      model: 'Pixel 8 Pro',
+      modelId: 'husky',
+      os: 'Android 16',
+      storageGb: 128,
+    },
+  });
+  await press(page, /^Model and storage/);
+  await captureScreen(page, 'checklist-this-phone-listing');
+  await press(page, 'Back');
+  await press(page, /^Cable charging/);
+  await captureScreen(page, 'checklist-this-phone-unplugged');
+  await updateScenario(page, {cable: 'charging'});
+  await captureScreen(page, 'checklist-this-phone-charging');
+  await press(page, 'Back');
+  await press(page, /^Erase and activate/);
+  await captureScreen(page, 'checklist-this-phone-erase');
+});
+
+test('prepare the meeting', async ({page}) => {
+  await openApp(page);
+  await press(page, /^Prepare the meeting/);
+  await captureScreen(page, 'checklist-meeting');
+});
