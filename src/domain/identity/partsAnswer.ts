@@ -14,7 +14,7 @@ export function createPartsAnswer(
   return {
     kind: 'parts',
     result: parts.some(isFlaggedPart) ? 'warn' : 'pass',
-    value: parts.map(({name, status}) => `${name}: ${status}`).join(', '),
+    value: parts.length === 0 ? 'No repairs listed' : '',
     details: {parts},
     ...provenance,
   };

@@ -43,7 +43,7 @@ export function CapturePage(props: CapturePageProps): React.JSX.Element {
           <Button label="Cancel" variant="outline" onPress={cancelCapture} />
         ) : (
           <>
-            {status === 'timedOut' ? (
+            {status === 'timeout' ? (
               <Button label="Retry" onPress={capture.retryRecognition} />
             ) : (
               <Button
@@ -66,7 +66,7 @@ export function CapturePage(props: CapturePageProps): React.JSX.Element {
           message="This happens on the phone. Nothing is uploaded."
         />
       )}
-      {status === 'timedOut' && (
+      {status === 'timeout' && (
         <StatusView
           icon={Timer}
           tone="warn"

@@ -1,10 +1,11 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {TEXT_RECOGNITION_TIMEOUT_MS} from '../../../config/identity';
 import type {TextLine} from '../../../domain/ocr/types';
+import {applyTimeout} from '../../../services/applyTimeout';
 import {logCleanupFailure} from '../../../services/inspections/inspectionFiles';
 import {useServices} from '../../../shared/providers/ServicesProvider';
 
-export type RecognitionStatus = 'idle' | 'reading' | 'unreadable' | 'timedOut';
+export type RecognitionStatus = 'idle' | 'reading' | 'unreadable' | 'timeout';
 
 export interface PageReader<Reading> {
   /** Returns null when `lines` contain nothing that the check needs. */
@@ -22,11 +23,6 @@ export interface TextRecognition {
   cancelRecognition(): void;
 }
 
-interface Attempt {
-  imageUri: string;
-  timer: ReturnType<typeof setTimeout>;
-}
-
 /** Runs OCR with a timeout. A result that arrives after a cancel is dropped. */
 export function useTextRecognition<Reading>({
   parseLines,
@@ -34,42 +30,49 @@ export function useTextRecognition<Reading>({
 }: PageReader<Reading>): TextRecognition {
   const {textRecognizer, fileSystem} = useServices();
   const [status, setStatus] = useState<RecognitionStatus>('idle');
-  const attemptRef = useRef<Attempt | null>(null);
+  const attemptRef = useRef<{imageUri: string} | null>(null);
 
   const releaseAttempt = useCallback(() => {
     if (attemptRef.current) {
-      clearTimeout(attemptRef.current.timer);
       fileSystem.remove(attemptRef.current.imageUri).catch(logCleanupFailure);
       attemptRef.current = null;
     }
   }, [fileSystem]);
   useEffect(() => releaseAttempt, [releaseAttempt]);
 
-  async function parseImage(imageUri: string): Promise<Reading | null> {
+  async function parseImage(
+    imageUri: string,
+  ): Promise<{status: 'read'; reading: Reading} | {status: 'unreadable'}> {
     try {
-      return parseLines(await textRecognizer.recognizeText(imageUri));
+      const reading = parseLines(await textRecognizer.recognizeText(imageUri));
+      return reading === null
+        ? {status: 'unreadable'}
+        : {status: 'read', reading};
     } catch (error) {
       console.warn('Text recognition failed', error);
-      return null;
+      return {status: 'unreadable'};
     }
   }
 
   async function startAttempt(imageUri: string): Promise<void> {
-    const timer = setTimeout(
-      () => setStatus('timedOut'),
-      TEXT_RECOGNITION_TIMEOUT_MS,
-    );
-    const attempt = {imageUri, timer};
+    const attempt = {imageUri};
     attemptRef.current = attempt;
     setStatus('reading');
-    const reading = await parseImage(imageUri);
-    if (reading !== null && attemptRef.current === attempt) {
-      await onRead(reading, imageUri);
+    const outcome = await applyTimeout(
+      parseImage(imageUri),
+      TEXT_RECOGNITION_TIMEOUT_MS,
+    );
+    if (attemptRef.current === attempt && outcome.status === 'read') {
+      await onRead(outcome.reading, imageUri);
     }
-    if (attemptRef.current === attempt) {
+    if (attemptRef.current !== attempt) {
+      return;
+    }
+    // After a timeout, Retry needs the file.
+    if (outcome.status !== 'timeout') {
       releaseAttempt();
-      setStatus(reading === null ? 'unreadable' : 'idle');
     }
+    setStatus(outcome.status === 'read' ? 'idle' : outcome.status);
   }
 
   return {
