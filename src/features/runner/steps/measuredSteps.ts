@@ -7,6 +7,8 @@ import {
   WideCameraStep,
 } from './camera/CameraStep';
 import {FlashlightStep} from './flashlight/FlashlightStep';
+import {ButtonsStep} from './buttons/ButtonsStep';
+import {HapticsStep} from './haptics/HapticsStep';
 
 /** The steps that drive this phone's own hardware. */
 export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
@@ -22,7 +24,8 @@ export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
 
   // motionSensors, magnetometer, gps
 
-  // buttons, haptics
+  buttons: ButtonsStep,
+  haptics: HapticsStep,
 
   // biometrics
 
