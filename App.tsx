@@ -6,6 +6,7 @@ import {ChecklistItemScreen} from './src/features/checklist/ChecklistItemScreen'
 import {ChecklistScreen} from './src/features/checklist/ChecklistScreen';
 import {PrepareMeetingScreen} from './src/features/checklist/PrepareMeetingScreen';
 import {HomeScreen} from './src/features/home/HomeScreen';
+import {IdentityScreen} from './src/features/identity/IdentityScreen';
 import {PaywallScreen} from './src/features/paywall/PaywallScreen';
 import {ReportScreen} from './src/features/report/ReportScreen';
 import {VerdictScreen} from './src/features/report/VerdictScreen';
@@ -61,6 +62,7 @@ function Navigator(): React.JSX.Element {
         }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Identity" component={IdentityScreen} />
         <Stack.Screen name="Runner" component={RunnerScreen} />
         <Stack.Screen name="Verdict" component={VerdictScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
