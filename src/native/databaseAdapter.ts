@@ -1,16 +1,39 @@
 import SQLite from 'react-native-sqlite-storage';
-import type {SQLiteDatabase} from 'react-native-sqlite-storage';
+import type {SQLiteDatabase, Transaction} from 'react-native-sqlite-storage';
 import {DATABASE_FILE_NAME} from '../config/storage';
-import type {Database, SqlValue} from '../services/device/database';
+import type {Database, SqlStatement} from '../services/device/database';
 
-/** The library's type definitions omit `sqlBatch`. */
-interface Connection extends SQLiteDatabase {
-  sqlBatch(statements: [string, SqlValue[]][]): Promise<unknown>;
+interface QueryConnection {
+  /** The library's type definitions give this callback a transaction argument. */
+  executeSql(
+    sql: string,
+    parameters: unknown[],
+    onSuccess: (resultSet: SQLite.ResultSet) => void,
+    onError: (error: SQLite.SQLError) => void,
+  ): void;
 }
 
-/** The library rejects with plain `{message, code}` objects as well as errors. */
-function throwAsError(reason: {message: string}): never {
-  throw new Error(reason.message);
+type Connection = QueryConnection & Pick<SQLiteDatabase, 'transaction'>;
+
+/** The native modules report failures as plain `{message, code}` objects. */
+function convertToError({message}: SQLite.SQLError): Error {
+  return new Error(message);
+}
+
+/**
+ * `sqlBatch` keeps executing after a failed statement. A full disk can roll the
+ * transaction back by itself, and the remaining statements would then commit on
+ * their own. So each statement is sent only after the previous one succeeded.
+ */
+function executeInSequence(
+  transaction: Transaction,
+  [statement, ...remainingStatements]: SqlStatement[],
+): void {
+  if (statement) {
+    transaction.executeSql(statement.sql, statement.parameters ?? [], () =>
+      executeInSequence(transaction, remainingStatements),
+    );
+  }
 }
 
 export function createDatabaseAdapter(): Database {
@@ -25,22 +48,30 @@ export function createDatabaseAdapter(): Database {
 
   return {
     async open() {
-      SQLite.enablePromise(true);
-      connection ??= (await SQLite.openDatabase({
-        name: DATABASE_FILE_NAME,
-        location: 'default',
-      })) as Connection;
+      connection ??= await new Promise<Connection>((resolve, reject) => {
+        SQLite.openDatabase(
+          {name: DATABASE_FILE_NAME, location: 'default'},
+          database => resolve(database as unknown as Connection),
+          error => reject(convertToError(error)),
+        );
+      });
     },
-    async query(sql, parameters = []) {
-      const [resultSet] = await getConnection()
-        .executeSql(sql, parameters)
-        .catch(throwAsError);
-      return resultSet.rows.raw();
-    },
-    async executeBatch(statements) {
-      await getConnection()
-        .sqlBatch(statements.map(({sql, parameters = []}) => [sql, parameters]))
-        .catch(throwAsError);
-    },
+    query: (sql, parameters = []) =>
+      new Promise((resolve, reject) => {
+        getConnection().executeSql(
+          sql,
+          parameters,
+          resultSet => resolve(resultSet.rows.raw()),
+          error => reject(convertToError(error)),
+        );
+      }),
+    executeBatch: statements =>
+      new Promise((resolve, reject) => {
+        getConnection().transaction(
+          transaction => executeInSequence(transaction, statements),
+          error => reject(convertToError(error)),
+          () => resolve(),
+        );
+      }),
   };
 }

@@ -75,11 +75,13 @@ function drawEvidenceCell(check: ReportCheck, widthPt: number): Block {
     ({title, resultLabel, reading}) =>
       `${title}: ${reading ? `${resultLabel}, ${reading}` : resultLabel}`,
   );
+  // No-break spaces keep the digit groups of an IMEI on one line.
+  const detail = check.detail?.replace(/(\d) (?=\d)/g, '$1\u00a0') ?? null;
   const attempts = check.attempts > 1 && `${check.attempts} attempts`;
   const provenance = [check.source, attempts].filter(Boolean).join(' · ');
   return stackBlocks([
     drawParagraph(check.reading, TEXT_STYLES.cellTitle, widthPt),
-    ...[...componentLines, check.detail].map(line =>
+    ...[...componentLines, detail].map(line =>
       drawParagraph(line, TEXT_STYLES.cell, widthPt),
     ),
     drawParagraph(provenance, TEXT_STYLES.caption, widthPt),
@@ -89,7 +91,7 @@ function drawEvidenceCell(check: ReportCheck, widthPt: number): Block {
 const CHECK_COLUMNS: readonly Column<ReportCheck>[] = [
   {label: 'Check', start: 0, drawCell: drawTitleCell},
   {label: 'Result', start: 0.19, drawCell: drawResultCell},
-  {label: 'Reading and source', start: 0.35, drawCell: drawEvidenceCell},
+  {label: 'Reading and source', start: 0.335, drawCell: drawEvidenceCell},
   {
     label: 'Passes when',
     start: 0.645,

@@ -1,0 +1,95 @@
+import {NativeModules, Platform} from 'react-native';
+import initSqlJs from 'sql.js';
+import {selectRows} from '../../../dev/fakes/fakeDatabase';
+import {createDatabaseAdapter} from '../databaseAdapter';
+
+// The library's own JavaScript runs here, above a native module backed by sql.js.
+let connection;
+
+/** As on a phone, a failed statement does not stop the rest of its request. */
+function executeNativeStatement({qid, sql, params}) {
+  try {
+    const rows = selectRows(connection, sql, params);
+    return {qid, type: 'success', result: rows.length > 0 ? {rows} : {}};
+  } catch ({message}) {
+    const result = Platform.OS === 'ios' ? {code: 5, message} : {message};
+    return {qid, type: 'error', result};
+  }
+}
+
+async function openDatabase() {
+  const database = createDatabaseAdapter();
+  await database.open();
+  await database.executeBatch([{sql: 'CREATE TABLE items (name TEXT UNIQUE)'}]);
+  return database;
+}
+
+function buildInsert(name, conflictClause = '') {
+  return {
+    sql: `INSERT ${conflictClause} INTO items VALUES (?)`,
+    parameters: [name],
+  };
+}
+
+beforeEach(async () => {
+  connection = new (await initSqlJs()).Database();
+  NativeModules.SQLite = {
+    open: (_options, onSuccess) => setImmediate(onSuccess, 'Database opened'),
+    backgroundExecuteSqlBatch: ({executes}, onSuccess) =>
+      setImmediate(onSuccess, executes.map(executeNativeStatement)),
+  };
+});
+
+// The library remembers an open database, so this test has to come first.
+it('rejects when the file cannot be opened', async () => {
+  NativeModules.SQLite.open = (_options, _onSuccess, onError) =>
+    setImmediate(onError, 'Unable to open database');
+
+  await expect(createDatabaseAdapter().open()).rejects.toThrow(
+    'Could not open database',
+  );
+});
+
+describe.each(['ios', 'android'])('createDatabaseAdapter on %s', platform => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', platform));
+
+  it('returns the rows that a batch committed', async () => {
+    const database = await openDatabase();
+    await database.executeBatch([buildInsert('first'), buildInsert(null)]);
+
+    expect(await database.query('SELECT name FROM items')).toEqual([
+      {name: 'first'},
+      {name: null},
+    ]);
+  });
+
+  it('rolls the batch back when a statement fails', async () => {
+    const database = await openDatabase();
+
+    await expect(
+      database.executeBatch([buildInsert('same'), buildInsert('same')]),
+    ).rejects.toThrow('UNIQUE constraint failed');
+    expect(await database.query('SELECT name FROM items')).toEqual([]);
+  });
+
+  it('commits nothing after SQLite ends the transaction by itself', async () => {
+    const database = await openDatabase();
+
+    await expect(
+      database.executeBatch([
+        buildInsert('same'),
+        buildInsert('same', 'OR ROLLBACK'),
+        buildInsert('later'),
+      ]),
+    ).rejects.toThrow();
+    expect(await database.query('SELECT name FROM items')).toEqual([]);
+  });
+
+  it("rejects a failed query with an Error that has SQLite's message", async () => {
+    const database = await openDatabase();
+
+    await expect(database.query('SELECT * FROM missing')).rejects.toEqual(
+      new Error('no such table: missing'),
+    );
+  });
+});
