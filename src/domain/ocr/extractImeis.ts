@@ -8,6 +8,9 @@ const EID_DIGIT_COUNT = 32;
 /** Every EID and ICCID starts with the telecommunications industry prefix. */
 const SIM_PREFIX = '89';
 
+/** The reporting body identifiers with which the IMEIs of current phones start. */
+const COMMON_IMEI_PREFIX = /^(?:35|86|01|49|99)/;
+
 function isLabelledImei({label}: LabelledNumber): boolean {
   return label === 'imei' || label === 'secondImei';
 }
@@ -54,9 +57,18 @@ function replaceLookalikes(candidate: string): string {
 
 /** Returns the distinct valid IMEIs in `lines`, in reading order with IMEI2 last. */
 export function extractImeis(lines: readonly TextLine[]): string[] {
-  const numbers = removeSimNumbers(findNumbers(groupRows(lines)));
+  const allNumbers = findNumbers(groupRows(lines));
+  const numbers = removeSimNumbers(allNumbers);
+  // Among labelled numbers, one without a label may be an IMSI or part of an EID.
+  const hasLabels = allNumbers.some(({label}) => label !== 'none');
+  const isUnlabelledImei = ({label, groups}: LabelledNumber): boolean =>
+    label === 'none' &&
+    (!hasLabels || COMMON_IMEI_PREFIX.test(replaceLookalikes(groups[0])));
+
   const imeis = [
-    ...numbers.filter(({label}) => label === 'imei' || label === 'none'),
+    ...numbers.filter(
+      number => number.label === 'imei' || isUnlabelledImei(number),
+    ),
     ...numbers.filter(({label}) => label === 'secondImei'),
   ]
     .flatMap(listCandidates)

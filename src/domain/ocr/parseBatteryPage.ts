@@ -62,7 +62,10 @@ function readCycleCount({words}: Field): number | null {
 }
 
 function hasServiceStatus({words}: Field): boolean {
-  return matchesPhrase(foldText(words.join('')), getPhrases('serviceStatus'));
+  // The value follows the rest of a longer label in "Battery Health & Charging".
+  return [words, words.slice(-1)].some(valueWords =>
+    matchesPhrase(foldText(valueWords.join('')), getPhrases('serviceStatus')),
+  );
 }
 
 /** Reads only values that are beside or under their label, never other numbers. */

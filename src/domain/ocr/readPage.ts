@@ -24,6 +24,7 @@ export interface Field {
 }
 
 const MAX_LABEL_WORD_COUNT = 6;
+const WORD = /[a-z\u00c0-\u00ff].*[a-z\u00c0-\u00ff]/i;
 const LETTER_OR_DIGIT = /[\da-z\u00c0-\u00ff%]/i;
 /** A label that touches its value, as in `Capacity76%` and `Battery:Used`. */
 const MISSING_SPACE = /([a-z]{3}(?=\d{2})|:)/gi;
@@ -47,10 +48,8 @@ function countLabelWords(row: PageRow, labels: string[]): number {
   let key = '';
   for (let index = 0; index < maxWordCount; index++) {
     key += row.foldedWords[index];
-    // A stray character after the label may be the first digit of its value.
-    const isWord =
-      row.words[index].length > 1 && !/^\d+$/.test(row.words[index]);
-    if (isWord && matchesPhrase(key, labels)) {
+    // The edit that a match allows must not consume the first digit of the value.
+    if (WORD.test(row.words[index]) && matchesPhrase(key, labels)) {
       labelWordCount = index + 1;
     }
   }

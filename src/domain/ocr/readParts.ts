@@ -2,12 +2,8 @@ import type {Part, PartStatus} from '../inspection/types';
 import {getPartPhrases, getPhrases} from './labels';
 import {PART_NAMES} from './labels/types';
 import type {PartName} from './labels/types';
-import {
-  containsPhrase,
-  foldText,
-  matchesPhrase,
-  matchesPrefix,
-} from './matchText';
+import {containsPhrase, matchesPhrase} from './matchText';
+import {MAX_STATUS_WORD_COUNT, parseStatus} from './parseStatus';
 import {findFields} from './readPage';
 import type {Field, Page} from './readPage';
 
@@ -17,36 +13,10 @@ export interface PartRow extends Field {
   status: PartStatus | null;
 }
 
-/** A longer value is a sentence that happens to start with a part's name. */
-const MAX_STATUS_WORD_COUNT = 5;
 /** The distance, in folded characters, from a notice to the part that it names. */
 const NOTICE_SPAN_LENGTH = 70;
 const NOTICE_PART_NAMES: PartName[] = ['Battery', 'Display', 'Camera'];
 const UNLISTED_PART_NAME = 'Other part';
-
-function parseStatus(words: string[]): PartStatus | null {
-  if (words.length > MAX_STATUS_WORD_COUNT) {
-    return null;
-  }
-  const keys = words.flatMap(word => word.split('-')).map(foldText);
-  const hasStem = (stems: string[]): boolean =>
-    keys.some(key => matchesPrefix(key, stems));
-
-  if (hasStem(getPhrases('unknownStems'))) {
-    return 'unknown';
-  }
-  if (hasStem(getPhrases('unverifiedStems'))) {
-    return 'unverified';
-  }
-  if (hasStem(getPhrases('usedStems'))) {
-    return 'used';
-  }
-  if (hasStem(getPhrases('genuineStems'))) {
-    const isNegated = keys.some(key => getPhrases('negations').includes(key));
-    return isNegated ? 'unknown' : 'genuine';
-  }
-  return null;
-}
 
 /** Returns one entry for each row that starts with a part's name, from top to bottom. */
 export function findPartRows(page: Page): PartRow[] {
@@ -61,15 +31,7 @@ export function findPartRows(page: Page): PartRow[] {
       rowsByIndex.set(field.rowIndex, {...field, name, status});
     }
   }
-  // A part's name above another part's row is not that row's label.
-  const ownsValue = ({rowIndex, valueRowIndex}: PartRow): boolean =>
-    valueRowIndex === rowIndex ||
-    rowsByIndex.get(valueRowIndex)?.name === undefined ||
-    rowsByIndex.get(valueRowIndex)?.name === rowsByIndex.get(rowIndex)?.name;
-
-  return [...rowsByIndex.values()]
-    .map(row => (ownsValue(row) ? row : {...row, status: null}))
-    .sort((a, b) => a.rowIndex - b.rowIndex);
+  return [...rowsByIndex.values()].sort((a, b) => a.rowIndex - b.rowIndex);
 }
 
 function findFirstPartName(foldedText: string): PartName | undefined {

@@ -47,6 +47,7 @@ export const dutch: PageLabels = {
   usedStems: ['gebruikt'],
   genuineStems: ['origine'],
   negations: ['niet', 'geen'],
+  statusWords: ['onderdeel', 'van', 'reparatie'],
   partNames: {
     Battery: ['Batterij'],
     Display: ['Scherm', 'Beeldscherm'],

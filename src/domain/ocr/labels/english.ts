@@ -51,6 +51,7 @@ export const english: PageLabels = {
   usedStems: ['used'],
   genuineStems: ['genuine', 'original'],
   negations: ['non', 'not'],
+  statusWords: ['part', 'Apple', 'repair'],
   partNames: {
     Battery: ['Battery'],
     Display: ['Display', 'Screen'],

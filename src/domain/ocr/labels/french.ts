@@ -47,9 +47,10 @@ export const french: PageLabels = {
   unknownPart: ['Pièce inconnue'],
   unknownStems: ['inconnu'],
   unverifiedStems: ['vérifié', 'terminer', 'finaliser', 'remplacé'],
-  usedStems: ["d'occasion", 'occasion', 'usagé', 'utilisé'],
+  usedStems: ["d'occasion", 'occasion', 'utilisée'],
   genuineStems: ["d'origine", 'origine', 'authentique'],
   negations: ['non', 'pas'],
+  statusWords: ['pièce', 'réparation'],
   partNames: {
     Battery: ['Batterie'],
     Display: ['Écran'],

@@ -57,6 +57,7 @@ export const german: PageLabels = {
   usedStems: ['gebraucht'],
   genuineStems: ['original'],
   negations: ['nicht', 'kein'],
+  statusWords: ['Bauteil', 'Teil', 'von', 'Reparatur'],
   partNames: {
     Battery: ['Batterie', 'Akku'],
     Display: ['Display', 'Bildschirm'],

@@ -49,6 +49,7 @@ export const italian: PageLabels = {
   usedStems: ['usat'],
   genuineStems: ['original'],
   negations: ['non'],
+  statusWords: ['parte', 'componente', 'riparazione'],
   partNames: {
     Battery: ['Batteria'],
     Display: ['Display', 'Schermo'],

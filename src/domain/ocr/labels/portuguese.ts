@@ -52,6 +52,7 @@ export const portuguese: PageLabels = {
   usedStems: ['usad'],
   genuineStems: ['genuín', 'original'],
   negations: ['não'],
+  statusWords: ['peça', 'reparo', 'reparação'],
   partNames: {
     Battery: ['Bateria'],
     Display: ['Tela', 'Ecrã'],

@@ -61,6 +61,7 @@ export const spanish: PageLabels = {
   usedStems: ['usad'],
   genuineStems: ['original', 'genuin'],
   negations: ['no', 'sin'],
+  statusWords: ['pieza', 'parte', 'reparación'],
   partNames: {
     Battery: ['Batería'],
     Display: ['Pantalla'],

@@ -42,5 +42,7 @@ export interface PageLabels {
   genuineStems: string[];
   /** Whole words. */
   negations: string[];
+  /** The other whole words that occur in a status. */
+  statusWords: string[];
   partNames: Record<PartName, string[]>;
 }
