@@ -22,7 +22,11 @@ export function createConfig(testDirectory: string): PlaywrightTestConfig {
       viewport: {width: 390, height: 844},
       hasTouch: true,
       actionTimeout: 30_000,
-      launchOptions: {executablePath: findChromium()},
+      launchOptions: {
+        // Phones do not hint glyphs, and hinting changes where lines break.
+        args: ['--font-render-hinting=none'],
+        executablePath: findChromium(),
+      },
     },
     webServer: {
       command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${PORT} --strictPort`,

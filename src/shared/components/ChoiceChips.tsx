@@ -22,6 +22,8 @@ export function ChoiceChips<Value extends string>({
   onSelect,
 }: ChoiceChipsProps<Value>): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
+  // An even number of choices forms two equal columns; an odd number, three.
+  const minWidth = choices.length % 2 === 0 ? '45%' : '30%';
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map(choice => {
@@ -33,7 +35,7 @@ export function ChoiceChips<Value extends string>({
             aria-label={choice.label}
             aria-checked={isSelected}
             onPress={() => onSelect(choice.value)}
-            style={[styles.chip, isSelected && styles.selected]}>
+            style={[styles.chip, {minWidth}, isSelected && styles.selected]}>
             <AppText
               variant="bodyStrong"
               isCentered

@@ -42,7 +42,7 @@ export function StatusView({
       {icon && <IconTile icon={icon} tone={tone} size={64} />}
       {illustration}
       <View style={styles.text}>
-        <AppText variant="value" isCentered style={styles.title}>
+        <AppText variant="heading" isCentered>
           {title}
         </AppText>
         {message ? (
@@ -65,6 +65,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   text: {gap: 6, maxWidth: '100%', width: 300},
-  title: {fontVariant: []},
   action: {minWidth: 180, maxWidth: '100%'},
 });

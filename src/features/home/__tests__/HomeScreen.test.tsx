@@ -1,0 +1,88 @@
+import {FlashList} from '@shopify/flash-list';
+import {act, screen} from '@testing-library/react-native';
+import {renderApp} from '../../../../test/renderApp';
+import {resumeInspection} from '../../../../test/resumeInspection';
+import {press, typeText} from '../../../../test/userActions';
+import {SUMMARY_PAGE_SIZE} from '../../../config/storage';
+
+const SEARCH_LABEL = 'Search saved inspections';
+
+function getLoadedTitles() {
+  return screen
+    .UNSAFE_getByType(FlashList)
+    .props.data.map(summary => summary.title);
+}
+
+describe('the saved list', () => {
+  it('shows the title, date, price and verdict of each inspection', async () => {
+    await renderApp({scenario: {savedData: 'few'}});
+    expect(
+      await screen.findByRole('button', {
+        name: 'iPhone 13 Pro, Today · $420, Negotiate',
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('loads one page at first', async () => {
+    await renderApp({scenario: {savedData: 'many'}});
+    expect(getLoadedTitles()).toHaveLength(SUMMARY_PAGE_SIZE);
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    await renderApp({scenario: {savedData: 'many'}});
+    await act(async () =>
+      screen.UNSAFE_getByType(FlashList).props.onEndReached(),
+    );
+    expect(getLoadedTitles()).toHaveLength(2 * SUMMARY_PAGE_SIZE);
+  });
+
+  it('offers no search for a short list', async () => {
+    await renderApp({scenario: {savedData: 'few'}});
+    expect(screen.queryByLabelText(SEARCH_LABEL)).toBeNull();
+  });
+
+  it('searches the titles beyond the first page', async () => {
+    await renderApp({scenario: {savedData: 'many'}});
+    await typeText(SEARCH_LABEL, 'GALAXY 120');
+    expect(getLoadedTitles()).toEqual(['Galaxy S23 (120)']);
+  });
+
+  it('says when no title matches', async () => {
+    await renderApp({scenario: {savedData: 'many'}});
+    await typeText(SEARCH_LABEL, 'Nokia');
+    expect(screen.getByText('No title matches')).toBeOnTheScreen();
+  });
+});
+
+describe('the unfinished inspection', () => {
+  it('names the pending step after a relaunch', async () => {
+    const app = await resumeInspection({
+      checks: {motionSensors: 'pending', magnetometer: 'pending'},
+    });
+    await press('Pass');
+    await app.relaunch();
+    expect(
+      screen.getByText('Next: Magnetometer · test 9 of 15'),
+    ).toBeOnTheScreen();
+  });
+
+  it('resumes at the verdict when it is completed but not saved', async () => {
+    const app = await resumeInspection({checks: {gps: 'pending'}});
+    await press('Pass');
+    await app.relaunch();
+    await press(/^Continue “/);
+    expect(screen.getByRole('button', {name: 'Save report'})).toBeOnTheScreen();
+  });
+});
+
+describe('the header', () => {
+  it('offers an upgrade to a free user', async () => {
+    await renderApp();
+    expect(screen.getByRole('button', {name: 'Upgrade'})).toBeOnTheScreen();
+  });
+
+  it('shows the premium badge to a subscriber', async () => {
+    await renderApp({scenario: {subscription: 'annual'}});
+    expect(await screen.findByText('Premium')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,120 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {resumeInspection} from '../../../../test/resumeInspection';
+import {advanceTime, openCheck, press} from '../../../../test/userActions';
+
+function openStep(key, options = {}) {
+  return resumeInspection({
+    checks: {[key]: 'pending', haptics: 'pending'},
+    ...options,
+  });
+}
+
+async function findOverviewRow(name) {
+  await press('All checks');
+  return screen.getByRole('button', {name});
+}
+
+describe('a guided step', () => {
+  it('gives the instructions for the inspected phone', async () => {
+    await openStep('deadPixels', {phoneFamily: 'samsung'});
+    expect(screen.getByText(/dial \*#0\*#/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Pass', 'Pass'],
+    ['Fail', 'Fail'],
+    ['Skip', 'Not verified'],
+  ])('records %s as %s', async (button, label) => {
+    await openStep('flashlight');
+    await press(button);
+    expect(await findOverviewRow(`Flashlight, ${label}`)).toBeOnTheScreen();
+  });
+
+  it('records a missing lens as Unsupported', async () => {
+    await openStep('telephotoCamera');
+    await press('It doesn’t have this lens');
+    expect(
+      await findOverviewRow('Telephoto camera, Unsupported'),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts each failed component towards the verdict', async () => {
+    await resumeInspection({checks: {audio: 'pending'}});
+    await press('Fail');
+    await press('Microphone', 'checkbox');
+    await press('Speaker', 'checkbox');
+    await press('Record the fault');
+    expect(await screen.findByText('Negotiate')).toBeOnTheScreen();
+  });
+
+  it('reads none of this phone’s hardware', async () => {
+    const {services} = await openStep('motionSensors');
+    await advanceTime(1000);
+    expect(services.motionSensors.getOpenHandleCount()).toBe(0);
+  });
+});
+
+describe('the runner', () => {
+  it('counts a Retry as another attempt', async () => {
+    await openStep('gps');
+    await press('Retry');
+    expect(screen.getByText('Test 10 of 15 · Attempt 2')).toBeOnTheScreen();
+  });
+
+  it('keeps the attempt count for a later visit', async () => {
+    await openStep('gps');
+    await press('Retry');
+    await press('Pass');
+    await openCheck('gps');
+    expect(screen.getByText('Test 10 of 15 · Attempt 3')).toBeOnTheScreen();
+  });
+
+  it('shows the earlier answer after Back', async () => {
+    await openStep('gps');
+    await press('Back');
+    expect(screen.getByText('Earlier answer: Pass')).toBeOnTheScreen();
+  });
+
+  it('opens the previous step on the Android back button', async () => {
+    const app = await openStep('gps');
+    await app.pressAndroidBack();
+    expect(screen.getByText(/^Test 9 of 15/)).toBeOnTheScreen();
+  });
+
+  it('does not answer the next step with the second tap of a double tap', async () => {
+    await openStep('buttons');
+    await press('Pass');
+    await advanceTime(150);
+    fireEvent.press(screen.getByRole('button', {name: 'Pass'}));
+    await advanceTime(0);
+    expect(screen.getByText('Test 12 of 15')).toBeOnTheScreen();
+  });
+
+  it('stays on the step when its answer cannot be written', async () => {
+    const app = await openStep('gps');
+    await app.updateScenario({diskSpace: 'full'});
+    await press('Pass');
+    expect(screen.getByText('Your answer was not saved')).toBeOnTheScreen();
+  });
+
+  it('writes the same answer on Retry saving', async () => {
+    const app = await openStep('gps');
+    await app.updateScenario({diskSpace: 'full'});
+    await press('Fail');
+    await app.updateScenario({diskSpace: 'available'});
+    await press('Retry saving');
+    expect(await findOverviewRow('GPS, Fail')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake during a run', async () => {
+    const {services} = await openStep('gps');
+    expect(services.deviceControls.isKeepAwakeEnabled()).toBe(true);
+  });
+
+  it('lets the screen sleep after Finish later', async () => {
+    const {services} = await openStep('gps');
+    await press('All checks');
+    await press('Finish later');
+    expect(services.deviceControls.isKeepAwakeEnabled()).toBe(false);
+  });
+});
