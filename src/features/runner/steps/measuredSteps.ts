@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 import type {TestKey} from '../../../domain/inspection/types';
+import {DeadPixelsStep} from './deadPixels/DeadPixelsStep';
+import {MultitouchStep} from './multitouch/MultitouchStep';
 import {
   FrontCameraStep,
   TelephotoCameraStep,
@@ -12,9 +14,9 @@ import {HapticsStep} from './haptics/HapticsStep';
 
 /** The steps that drive this phone's own hardware. */
 export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
-  // deadPixels
+  deadPixels: DeadPixelsStep,
 
-  // multitouch
+  multitouch: MultitouchStep,
 
   frontCamera: FrontCameraStep,
   wideCamera: WideCameraStep,
