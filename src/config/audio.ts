@@ -45,6 +45,6 @@ export const AUDIO_CAPTURE = {
   chunkTimeoutMs: 4000,
   /** A loss of 100 ms can change a speaker grade; a loss of 20 ms does not. */
   maxSampleLossMs: 80,
-  /** Chunks at each end of a recording from which the loss is estimated. */
-  lossWindowChunkCount: 10,
+  /** Extra recording time in which late chunks can prove that none was lost. */
+  catchUpSeconds: 1.5,
 } as const;

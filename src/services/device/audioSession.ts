@@ -20,14 +20,14 @@ export interface AudioRecording {
   isRouteBuiltIn(): Promise<boolean>;
   /** Starts playback at once, while the recording continues. */
   playSweep(sweep: Sweep): void;
-  /** Stops recording and playback, and restores the system audio session. */
+  /** Stops recording and playback, and restores the system session. Never rejects. */
   stop(): Promise<void>;
 }
 
 export interface AudioSession {
   /**
    * Rejects when the recorder cannot start. `listener` can receive samples
-   * before the promise resolves, and receives nothing after `stop`.
+   * before the promise resolves, and until `stop` resolves.
    */
   startRecording(listener: RecordingListener): Promise<AudioRecording>;
 }
