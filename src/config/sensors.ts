@@ -60,3 +60,6 @@ export const CONNECTIVITY = {
   /** The time to find a route, counted from the last change of route. */
   networkTimeoutMs: 15_000,
 } as const;
+
+/** Android can drop a prompt without calling back. */
+export const BIOMETRIC_PROMPT_TIMEOUT_MS = 45_000;

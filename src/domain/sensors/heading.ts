@@ -1,10 +1,6 @@
 import {MAGNETOMETER} from '../../config/sensors';
-import {
-  DEGREES_PER_RADIAN,
-  getDeviation,
-  getMean,
-  smoothSamples,
-} from './signals';
+import {calculateMean} from '../math/statistics';
+import {DEGREES_PER_RADIAN, getDeviation, smoothSamples} from './signals';
 import type {SensorSample} from './types';
 
 export interface Circle {
@@ -42,8 +38,8 @@ export function traceFieldPath(
 
 /** Fits a least-squares (Kåsa) circle to x and y; null for collinear `points`. */
 export function fitCircle(points: readonly SensorSample[]): Circle | null {
-  const meanX = getMean(points.map(({x}) => x));
-  const meanY = getMean(points.map(({y}) => y));
+  const meanX = calculateMean(points.map(({x}) => x));
+  const meanY = calculateMean(points.map(({y}) => y));
   let [uu, uv, vv, uSquares, vSquares] = [0, 0, 0, 0, 0];
   for (const {x, y} of points) {
     const u = x - meanX;
@@ -64,7 +60,7 @@ export function fitCircle(points: readonly SensorSample[]): Circle | null {
   return {
     centerX,
     centerY,
-    radius: getMean(radii),
+    radius: calculateMean(radii),
     radialDeviation: getDeviation(radii),
   };
 }

@@ -1,5 +1,5 @@
 import {REST, ROTATION} from '../../config/sensors';
-import type {MotionGrades, MotionReason} from './gradeMotion';
+import type {MotionGrade, MotionGrades, MotionReason} from './gradeMotion';
 
 export interface MotionPhase {
   name: 'rest' | 'rotation' | 'finished';
@@ -20,31 +20,35 @@ const FINAL_REASONS: readonly MotionReason[] = [
   'silent',
 ];
 
+export function isFinalMotionGrade({reason}: MotionGrade): boolean {
+  return FINAL_REASONS.includes(reason);
+}
+
 /** Returns the phase that follows `phase`, or `phase` itself while it lasts. */
 export function advanceMotionPhase(
   phase: MotionPhase,
   {accelerometer, gyroscope}: Pick<MotionGrades, 'accelerometer' | 'gyroscope'>,
   elapsedMs: number,
 ): MotionPhase {
-  const openReasons = [accelerometer.reason, gyroscope.reason].filter(
-    reason => !FINAL_REASONS.includes(reason),
+  const openGrades = [accelerometer, gyroscope].filter(
+    grade => !isFinalMotionGrade(grade),
   );
   const hasTimedOut = elapsedMs >= phase.deadlineMs;
   const finished: MotionPhase = {name: 'finished', deadlineMs: elapsedMs};
-  if (openReasons.length === 0) {
+  if (openGrades.length === 0) {
     return finished;
   }
   if (phase.name !== 'rest') {
     return hasTimedOut ? finished : phase;
   }
-  const restlessCount = openReasons.filter(
-    reason => reason === 'notStill' || reason === 'noisy',
+  const restlessCount = openGrades.filter(
+    ({reason}) => reason === 'notStill' || reason === 'noisy',
   ).length;
   if (restlessCount > 0 && !hasTimedOut) {
     return phase;
   }
   // A sensor that found rest goes on, to show whether the other one is noisy.
-  return restlessCount === openReasons.length
+  return restlessCount === openGrades.length
     ? finished
     : {name: 'rotation', deadlineMs: elapsedMs + ROTATION.timeoutMs};
 }

@@ -1,7 +1,7 @@
 import {REST} from '../../config/sensors';
+import {calculateMean} from '../math/statistics';
 import type {Axis, SensorSample, Vector} from './types';
 
-export const AXES: readonly Axis[] = ['x', 'y', 'z'];
 export const ZERO_VECTOR: Vector = {x: 0, y: 0, z: 0};
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
@@ -20,13 +20,9 @@ export function getMinComponent({x, y, z}: Vector): number {
   return Math.min(x, y, z);
 }
 
-export function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 export function getDeviation(values: readonly number[]): number {
-  const mean = getMean(values);
-  return Math.sqrt(getMean(values.map(value => (value - mean) ** 2)));
+  const mean = calculateMean(values);
+  return Math.sqrt(calculateMean(values.map(value => (value - mean) ** 2)));
 }
 
 /** Returns the maximum minus the minimum, or 0 for no values. */

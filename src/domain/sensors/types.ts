@@ -50,7 +50,7 @@ export interface SensorRecording {
   samples: SensorSample[];
 }
 
-/** Every `warn` in this module is inconclusive: it never asserts a fault. */
+/** A `warn` never asserts a fault: its `reason` names what prevented a decision. */
 export interface Grade<Reason extends string> {
   result: CheckResult;
   reason: Reason;

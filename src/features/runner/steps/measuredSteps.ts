@@ -1,5 +1,10 @@
 import type {ComponentType} from 'react';
 import type {TestKey} from '../../../domain/inspection/types';
+import {BiometricsStep} from './biometrics/BiometricsStep';
+import {ConnectivityStep} from './connectivity/ConnectivityStep';
+import {GpsStep} from './gps/GpsStep';
+import {MagnetometerStep} from './magnetometer/MagnetometerStep';
+import {MotionStep} from './motion/MotionStep';
 import {DeadPixelsStep} from './deadPixels/DeadPixelsStep';
 import {MultitouchStep} from './multitouch/MultitouchStep';
 import {
@@ -24,14 +29,16 @@ export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
   telephotoCamera: TelephotoCameraStep,
   flashlight: FlashlightStep,
 
-  // motionSensors, magnetometer, gps
+  motionSensors: MotionStep,
+  magnetometer: MagnetometerStep,
+  gps: GpsStep,
 
   buttons: ButtonsStep,
   haptics: HapticsStep,
 
-  // biometrics
+  biometrics: BiometricsStep,
 
   // audio
 
-  // connectivity
+  connectivity: ConnectivityStep,
 };

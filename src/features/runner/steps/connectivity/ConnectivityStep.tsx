@@ -1,0 +1,58 @@
+import {Button} from '../../../../shared/components/Button';
+import {PermissionPrompt} from '../../../../shared/components/PermissionPrompt';
+import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
+import {usePermission} from '../../../../shared/hooks/usePermission';
+import {useServices} from '../../../../shared/providers/ServicesProvider';
+import {StepFrame} from '../../StepFrame';
+import {
+  createConnectivityProposal,
+  listRadioComponents,
+} from './describeConnectivity';
+import {getConnectivityPrompt} from './getConnectivityPrompt';
+import {RadioDiagram} from './RadioDiagram';
+import {RadioRows} from './RadioRows';
+import {useConnectivityTest} from './useConnectivityTest';
+
+export function ConnectivityStep(): React.JSX.Element {
+  const {deviceInfo} = useServices();
+  const permission = usePermission('bluetooth');
+  const test = useConnectivityTest(permission);
+  const {title, instruction, endWaitLabel} = getConnectivityPrompt(
+    test,
+    deviceInfo.platform,
+  );
+  const proposal = createConnectivityProposal(test);
+  useAnnouncement(proposal ? null : title);
+  const needsPermission =
+    !permission.isGranted && permission.state !== 'checking';
+  return (
+    <StepFrame
+      title={title}
+      instruction={instruction}
+      proposal={proposal}
+      partialComponents={listRadioComponents(test)}
+      // The default Retry discards every result, which is right only when all passed.
+      onRetry={
+        proposal?.result === 'pass'
+          ? undefined
+          : () => test.dispatch({type: 'retried'})
+      }>
+      {needsPermission ? (
+        <PermissionPrompt
+          permission={permission}
+          reason="The test counts nearby devices and keeps no names."
+        />
+      ) : (
+        <RadioDiagram grades={test.grades} />
+      )}
+      <RadioRows test={test} />
+      {endWaitLabel && !test.observations.hasNetworkWaitEnded && (
+        <Button
+          label={endWaitLabel}
+          variant="outline"
+          onPress={() => test.dispatch({type: 'networkWaitEnded'})}
+        />
+      )}
+    </StepFrame>
+  );
+}

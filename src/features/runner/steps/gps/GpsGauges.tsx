@@ -1,0 +1,45 @@
+import {StyleSheet} from 'react-native';
+import {GPS} from '../../../../config/sensors';
+import {Card} from '../../../../shared/components/Card';
+import {StatTile} from '../../../../shared/components/StatTile';
+import {WrappingRow} from '../../../../shared/components/WrappingRow';
+import {formatTimeLeft} from '../sensors/formatTimeLeft';
+import {AccuracyRing} from './AccuracyRing';
+import type {GpsSearch} from './useGpsTest';
+
+export function GpsGauges({search}: {search: GpsSearch}): React.JSX.Element {
+  const {grade, elapsedMs} = search;
+  return (
+    <>
+      <Card
+        accessible
+        role="img"
+        aria-label="Location accuracy ring"
+        style={styles.card}>
+        <AccuracyRing {...search} />
+      </Card>
+      <WrappingRow>
+        <StatTile
+          label="Accuracy"
+          value={
+            grade.measurement === null ? 'No fix' : `±${grade.measurement} m`
+          }
+        />
+        <StatTile label="Needed" value={`±${GPS.maxAccuracyMeters} m`} />
+        {grade.result === 'pass' ? (
+          <StatTile
+            label="Found in"
+            value={`${(elapsedMs / 1000).toFixed(1)} s`}
+          />
+        ) : (
+          <StatTile
+            label="Time left"
+            value={formatTimeLeft(GPS.timeoutMs - elapsedMs)}
+          />
+        )}
+      </WrappingRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({card: {alignItems: 'center'}});

@@ -1,0 +1,59 @@
+import {GPS} from '../../../../config/sensors';
+import type {LocationReason} from '../../../../domain/sensors/gradeLocation';
+import {PermissionPrompt} from '../../../../shared/components/PermissionPrompt';
+import {usePermission} from '../../../../shared/hooks/usePermission';
+import {StepFrame} from '../../StepFrame';
+import {createSensorProposal} from '../sensors/createSensorProposal';
+import {GpsGauges} from './GpsGauges';
+import {LocationOffCard} from './LocationOffCard';
+import {useGpsTest} from './useGpsTest';
+
+const DETAILS: Record<LocationReason, string> = {
+  accurate: 'The phone got a fresh, accurate location fix.',
+  inaccurate: `No location fix came within ${GPS.maxAccuracyMeters} m, which is common indoors.`,
+  noFix: `No location fix arrived in ${GPS.timeoutMs / 1000} seconds, which is common indoors.`,
+  cached:
+    'The phone gave only an old, stored location. That happens indoors, or when its clock is wrong.',
+  mocked:
+    'An app is simulating this phone’s location, so the fix does not count.',
+};
+
+export function GpsStep(): React.JSX.Element {
+  const permission = usePermission('location');
+  const hasPrecisePermission = permission.state === 'granted';
+  const search = useGpsTest(hasPrecisePermission);
+  const {status, grade} = search;
+  const proposal =
+    status === 'finished'
+      ? createSensorProposal([grade], {
+          detail: DETAILS[grade.reason],
+          measurement: grade.measurement,
+          unit: 'm',
+        })
+      : null;
+
+  function renderContent(): React.JSX.Element {
+    if (!hasPrecisePermission && !proposal) {
+      return (
+        <PermissionPrompt
+          permission={permission}
+          reason="The test checks how accurately the phone finds itself."
+        />
+      );
+    }
+    return status === 'disabled' ? (
+      <LocationOffCard />
+    ) : (
+      <GpsGauges search={search} />
+    );
+  }
+
+  return (
+    <StepFrame
+      title="Get a location fix"
+      instruction="It is quickest by a window or outside. Your location is never stored."
+      proposal={proposal}>
+      {renderContent()}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import {useSyncExternalStore} from 'react';
+import {chartColors} from '../../../../config/designTokens';
+import {MAGNETOMETER} from '../../../../config/sensors';
+import {AppText} from '../../../../shared/components/AppText';
+import {Card} from '../../../../shared/components/Card';
+import {StatTile} from '../../../../shared/components/StatTile';
+import {WrappingRow} from '../../../../shared/components/WrappingRow';
+import {useTheme} from '../../../../shared/providers/ThemeProvider';
+import {formatTimeLeft} from '../sensors/formatTimeLeft';
+import {CompassDial} from './CompassDial';
+import type {MagnetometerTest} from './useMagnetometerTest';
+
+/** Subscribes to the readout, so that its updates re-render these cards alone. */
+export function CompassGauges({
+  grade,
+  readout,
+}: MagnetometerTest): React.JSX.Element {
+  const {colors} = useTheme();
+  const {progressDeg, fieldMicrotesla, remainingMs} = useSyncExternalStore(
+    readout.subscribe,
+    readout.getState,
+  );
+  const angleDeg = grade ? grade.measurement : Math.floor(progressDeg);
+  const threshold = `${MAGNETOMETER.minHeadingSpanDeg}°`;
+  const isOverThreshold = (angleDeg ?? 0) > MAGNETOMETER.minHeadingSpanDeg;
+
+  function getCaption(): string {
+    if (angleDeg === null) {
+      return 'No heading';
+    }
+    if (!isOverThreshold) {
+      return `of ${threshold} needed`;
+    }
+    return grade ? `over ${threshold} passes` : 'Keep turning';
+  }
+
+  return (
+    <>
+      <Card>
+        <CompassDial
+          angleDeg={angleDeg ?? 0}
+          color={
+            angleDeg === null
+              ? chartColors.neutral
+              : grade
+                ? chartColors.pass
+                : colors.accent
+          }>
+          <AppText variant="reading">
+            {angleDeg === null ? '–' : `${angleDeg}°`}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" isCentered>
+            {getCaption()}
+          </AppText>
+        </CompassDial>
+      </Card>
+      {grade === null && (
+        <WrappingRow>
+          <StatTile
+            label="Field strength"
+            value={`${fieldMicrotesla?.toFixed(0) ?? '–'} µT`}
+          />
+          <StatTile label="Time left" value={formatTimeLeft(remainingMs)} />
+        </WrappingRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../../config/designTokens';
+import {COMPONENT_TITLES} from '../../../../domain/inspection/checks';
+import {RESULT_LABELS} from '../../../../domain/inspection/results';
+import {Pill} from '../../../../shared/components/Pill';
+import {ResultPill} from '../../../../shared/components/ResultPill';
+import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
+import {StepFrame} from '../../StepFrame';
+import {createMotionProposal, listMotionComponents} from './describeMotion';
+import {MotionGauges} from './MotionGauges';
+import {MOTION_KEYS} from './startMotionMeasurement';
+import {useMotionTest} from './useMotionTest';
+import type {MotionTest} from './useMotionTest';
+
+function getPrompt({phaseName, grades}: MotionTest): {
+  title: string;
+  instruction: string;
+} {
+  if (phaseName === 'rest' || grades.accelerometer?.reason === 'notStill') {
+    return {
+      title: 'Hold the phone still',
+      instruction:
+        'Keep it flat and steady for a second, or rest it on the table.',
+    };
+  }
+  return {
+    title: 'Now tilt and turn it',
+    instruction:
+      grades.gyroscope?.reason === 'missing'
+        ? '**Tip** it upright and back, then **roll** it onto its side.'
+        : '**Tip** it upright, **roll** it onto its side, then **spin** it flat, to fill all three dials.',
+  };
+}
+
+export function MotionStep(): React.JSX.Element {
+  const test = useMotionTest();
+  const prompt = getPrompt(test);
+  useAnnouncement(test.phaseName === 'rotation' ? prompt.title : null);
+  return (
+    <StepFrame
+      {...prompt}
+      proposal={createMotionProposal(test.grades)}
+      partialComponents={listMotionComponents(test.grades)}
+      onRetry={test.retry}>
+      <MotionGauges test={test} />
+      <View style={styles.pills}>
+        {MOTION_KEYS.map(key => {
+          const result = test.grades[key]?.result;
+          return result ? (
+            <ResultPill
+              key={key}
+              result={result}
+              label={`${COMPONENT_TITLES[key]}: ${RESULT_LABELS[result]}`}
+            />
+          ) : (
+            <Pill key={key} label={COMPONENT_TITLES[key]} />
+          );
+        })}
+      </View>
+    </StepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});
