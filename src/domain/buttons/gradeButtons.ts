@@ -37,10 +37,11 @@ export function gradeButtons(
   if (!hasTimedOut) {
     return null;
   }
+  const noun = missingButtons.length === 1 ? 'button' : 'buttons';
   return {
     result: 'warn',
     isInconclusive: true,
-    detail: `No press was detected from ${listButtons(missingButtons)}.`,
+    detail: `No press was detected on the ${listButtons(missingButtons)} ${noun}.`,
   };
 }
 

@@ -16,7 +16,7 @@ describe('gradeButtons', () => {
     expect(gradeButtons(['volumeDown'], true)).toEqual({
       result: 'warn',
       isInconclusive: true,
-      detail: 'No press was detected from volume up and power.',
+      detail: 'No press was detected on the volume up and power buttons.',
     });
   });
 });

@@ -7,7 +7,7 @@ import {useTheme} from '../../../shared/providers/ThemeProvider';
 export const PHONE_WIDTH = 116;
 const PHONE_HEIGHT = 232;
 const BEZEL_WIDTH = 5;
-const CANVAS_HEIGHT_FRACTION = 0.28;
+const CANVAS_HEIGHT_FRACTION = 0.26;
 
 /** Returns the props of an `Svg` whose origin is the centre of a `PhoneBody`. */
 export function usePhoneCanvas(): SvgProps {

@@ -17,17 +17,28 @@ import {StepFrame} from '../../StepFrame';
 import {ButtonDiagram} from './ButtonDiagram';
 import {useButtonTest} from './useButtonTest';
 
-const VOLUME_INSTRUCTION =
-  'Each button lights up here when it responds. It should click, not stick or feel soft.';
-const IPHONE_POWER_INSTRUCTION =
-  'Take a screenshot: press **power** and **volume up** together, or power and Home if it has a Home button.';
-const ANDROID_POWER_INSTRUCTION =
-  'Press it once so the screen goes off, then wake the phone. It may ask for the **passcode**.';
+const ANDROID_INSTRUCTIONS: Record<HardwareButton, string> = {
+  volumeDown:
+    'Each button lights up here when it responds. It should click, not stick or feel soft.',
+  volumeUp:
+    'It should click as firmly as volume down, and spring straight back.',
+  power:
+    'Press it once so the screen goes off, then wake the phone. It may ask for the **passcode**.',
+};
+
+const IPHONE_INSTRUCTIONS: Record<HardwareButton, string> = {
+  ...ANDROID_INSTRUCTIONS,
+  volumeDown:
+    'It should click and light up here. If the volume is at zero, press **volume up** first.',
+  power:
+    'Take a screenshot with **power** and **volume up**, or with power and Home on an older iPhone.',
+};
 
 export function ButtonsStep(): React.JSX.Element {
   const {phoneFamily} = useRunningRecord().inspection;
   const {pressCounts, nextButton, proposal} = useButtonTest();
   const isIphone = phoneFamily === 'iphone';
+  const instructions = isIphone ? IPHONE_INSTRUCTIONS : ANDROID_INSTRUCTIONS;
   const title = nextButton
     ? `Press ${BUTTON_LABELS[nextButton].toLowerCase()}`
     : 'All three respond';
@@ -36,7 +47,7 @@ export function ButtonsStep(): React.JSX.Element {
   return (
     <StepFrame
       title={title}
-      instruction={getInstruction(nextButton, isIphone)}
+      instruction={nextButton && instructions[nextButton]}
       proposal={proposal}>
       <Card>
         <ButtonDiagram
@@ -63,16 +74,6 @@ export function ButtonsStep(): React.JSX.Element {
       )}
     </StepFrame>
   );
-}
-
-function getInstruction(
-  nextButton: HardwareButton | undefined,
-  isIphone: boolean,
-): string | undefined {
-  if (nextButton === 'power') {
-    return isIphone ? IPHONE_POWER_INSTRUCTION : ANDROID_POWER_INSTRUCTION;
-  }
-  return nextButton && VOLUME_INSTRUCTION;
 }
 
 interface ButtonStatusProps {
