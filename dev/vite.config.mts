@@ -57,6 +57,10 @@ export default defineConfig(({command}) => ({
     outDir: '../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: {moduleTypes},
+    rolldownOptions: {
+      moduleTypes,
+      // tesseract.js requests its language file by name, so assets have no hash.
+      output: {assetFileNames: 'assets/[name][extname]'},
+    },
   },
 }));

@@ -66,6 +66,8 @@ export function listScenarioDevices({phone, camera}: Scenario): CameraDevice[] {
           position === 'front' ||
           lensTypes.every(lensType => lensType === 'wide'),
       );
+    case 'noFlashlight':
+      return devices.map(device => ({...device, hasTorch: false}));
     default:
       return devices;
   }

@@ -2,8 +2,14 @@ import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import {createFakeServices} from '../fakes/createFakeServices';
 import type {FakeServices} from '../fakes/createFakeServices';
+import {createFakeCamera} from '../fakes/fakeCamera';
+import {createFakeImagePicker} from '../fakes/fakeImagePicker';
+import {createFakeTextRecognizer} from '../fakes/fakeTextRecognizer';
 import {seedSavedData} from '../fakes/seedSavedData';
 import type {ScenarioStore} from '../scenario/scenario';
+import {chooseImageInDialog} from './camera/ImageChooserDialog';
+import {recognizeWithTesseract} from './camera/recognizeWithTesseract';
+import {drawnSceneRenderer} from './camera/sceneRenderer';
 import {openIndexedDbDisk} from './indexedDbDisk';
 
 /** The shared fakes, with a real engine in place of each that a browser can run. */
@@ -19,5 +25,20 @@ export async function createPreviewServices(
   await seedSavedData(savedData, fakes);
   return {
     ...fakes,
+    camera: createFakeCamera(
+      scenarioStore,
+      fakes.fileSystem,
+      drawnSceneRenderer,
+    ),
+    imagePicker: createFakeImagePicker(
+      scenarioStore,
+      fakes.fileSystem,
+      chooseImageInDialog,
+    ),
+    textRecognizer: createFakeTextRecognizer(
+      scenarioStore,
+      fakes.fileSystem,
+      recognizeWithTesseract,
+    ),
   };
 }

@@ -8,6 +8,7 @@ export const cameraOptions = {
       'blurred',
       'emptyList',
       'missingLens',
+      'noFlashlight',
       'failsToOpen',
       'inUse',
       'noFrames',
