@@ -24,6 +24,8 @@ export const SWEEP_SEARCH = {
   clusterWidthSeconds: 0.03,
   minPresenceRatio: 0.3,
   defaultLatencySeconds: 0.25,
+  /** Tried for the live chart while the sweep is not located. */
+  liveLatenciesSeconds: [0.08, 0.25, 0.42],
 } as const;
 
 export const BAND_NOISE = {

@@ -1,4 +1,5 @@
 import {SPEAKER_PASS_DB, SPEAKER_WARN_DB} from '../../config/audio';
+import {SWEEP_SEARCH} from '../../config/audioAnalysis';
 import {getBandRanges, measureBand} from './bandLevels';
 import {assertSampleRate} from './framing';
 import {
@@ -63,14 +64,20 @@ export function createSpeakerAnalyzer(sampleRateHz: number): SpeakerAnalyzer {
   });
 
   function getLiveBandLevels(): readonly number[] {
-    const {latencySeconds} = locator.getLocation();
+    const {isPresent, latencySeconds} = locator.getLocation();
     const sweepSeconds = (frames.at(-1)?.timeSeconds ?? 0) - latencySeconds;
-    const newRanges = bandRanges
-      .slice(liveLevelsDb.length)
-      .filter(([, highHz]) => getSweepTime(highHz) <= sweepSeconds);
-    for (const rangeHz of newRanges) {
-      const band = measureBand(alignFrames(frames, latencySeconds), rangeHz);
-      liveLevelsDb = [...liveLevelsDb, band.levelDb];
+    // The sweep is located only above 350 Hz. Until then, the best fit is shown.
+    const latencies = isPresent
+      ? [latencySeconds]
+      : SWEEP_SEARCH.liveLatenciesSeconds;
+    for (const rangeHz of bandRanges.slice(liveLevelsDb.length)) {
+      if (getSweepTime(rangeHz[1]) > sweepSeconds) {
+        break;
+      }
+      const levelsDb = latencies.map(
+        latency => measureBand(alignFrames(frames, latency), rangeHz).levelDb,
+      );
+      liveLevelsDb = [...liveLevelsDb, Math.max(...levelsDb)];
     }
     return liveLevelsDb;
   }

@@ -1,0 +1,81 @@
+import {splitIntoChunks} from '../../../../test/builders/buildSweepRecording';
+import {buildVoiceRecording} from '../../../../test/builders/buildVoiceRecording';
+import {createMicrophoneAnalyzer, gradeMicrophone} from '..';
+
+const SAMPLE_RATE_HZ = 48_000;
+const NO_SOUND = {soundLevelDbfs: -Infinity};
+
+function gradeVoice(conditions) {
+  return gradeMicrophone(
+    buildVoiceRecording(conditions),
+    conditions.sampleRateHz ?? SAMPLE_RATE_HZ,
+  );
+}
+
+describe('gradeMicrophone', () => {
+  it.each([
+    [15.5, 'pass'],
+    [13.5, 'fail'],
+  ])('grades a sound %d dB above the floor as %s', (levelDb, result) => {
+    const grade = gradeVoice({sound: 'burst', soundLevelDbfs: -60 + levelDb});
+    expect(grade.result).toBe(result);
+  });
+
+  it.each([
+    [-29.5, 'tooNoisy'],
+    [-30.5, 'clear'],
+  ])(
+    'grades loud speech over a floor of %d dBFS as %s',
+    (levelDbfs, reason) => {
+      const room = {noise: 'white', levelDbfs};
+      expect(gradeVoice({room, soundLevelDbfs: -12}).reason).toBe(reason);
+    },
+  );
+
+  it.each([16_000, 44_100, 48_000])('passes speech at %d Hz', sampleRateHz => {
+    expect(gradeVoice({sampleRateHz}).result).toBe('pass');
+  });
+
+  it('passes taps', () => {
+    expect(gradeVoice({sound: 'taps'}).result).toBe('pass');
+  });
+
+  it('passes speech that starts before the cue', () => {
+    expect(gradeVoice({soundRangeSeconds: [0, 1.5]}).result).toBe('pass');
+  });
+
+  it('does not count the tap on Start as the peak', () => {
+    const grade = gradeVoice({sound: 'taps', soundRangeSeconds: [0, 0.2]});
+    expect(grade.result).toBe('fail');
+  });
+
+  it('fails hiss with electrical clicks', () => {
+    const grade = gradeVoice({...NO_SOUND, clickTimesSeconds: [1, 1.7, 2.4]});
+    expect(grade.result).toBe('fail');
+  });
+
+  it('takes the floor after the recorder’s silent warm-up', () => {
+    const grade = gradeVoice({...NO_SOUND, warmUpSeconds: 0.6});
+    expect(grade.noiseFloorDbfs).toBeCloseTo(-60, 0);
+  });
+
+  it('excludes a DC offset from the floor', () => {
+    expect(gradeVoice({dcOffset: 0.2}).noiseFloorDbfs).toBeCloseTo(-60, 0);
+  });
+
+  it('draws the peak that it grades', () => {
+    const {levelDb, waveformDb} = gradeVoice({});
+    expect(Math.max(...waveformDb)).toBe(levelDb);
+  });
+
+  it.each([7, 240, 4801])('gives the same grade in chunks of %d', length => {
+    const samples = buildVoiceRecording();
+    const analyzer = createMicrophoneAnalyzer(SAMPLE_RATE_HZ);
+
+    splitIntoChunks(samples, length).forEach(analyzer.appendSamples);
+
+    expect(analyzer.getGrade()).toEqual(
+      gradeMicrophone(samples, SAMPLE_RATE_HZ),
+    );
+  });
+});
