@@ -63,7 +63,7 @@ export type Tone = 'accent' | 'pass' | 'warn' | 'fail' | 'neutral';
 export const fixedColors = {
   brand: '#1765D8',
   onBrand: '#FFFFFF',
-  scrim: 'rgba(8, 14, 26, 0.55)',
+  scrim: 'rgba(2, 6, 14, 0.62)',
   viewfinder: '#141A24',
 } as const;
 

@@ -23,7 +23,12 @@ export async function paintGridRows(
         })),
       });
       // Chromium merges the moves that arrive within one frame.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.evaluate(
+        () =>
+          new Promise(resolve =>
+            requestAnimationFrame(() => requestAnimationFrame(resolve)),
+          ),
+      );
     }
   }
   if (liftsFingers) {

@@ -110,6 +110,7 @@ function createStyles(colors: ThemeColors) {
       borderTopLeftRadius: radius.hero,
       borderTopRightRadius: radius.hero,
       backgroundColor: colors.background,
+      boxShadow: `0 -1px 0 ${colors.border}`,
     },
     handle: {
       alignSelf: 'center',
@@ -124,7 +125,7 @@ function createStyles(colors: ThemeColors) {
       alignItems: 'center',
       paddingLeft: spacing.lg,
       paddingRight: spacing.xs,
-      paddingVertical: spacing.xs,
+      paddingVertical: spacing.sm,
     },
     title: {flex: 1},
     content: {

@@ -4,6 +4,7 @@ import Svg, {ClipPath, Defs, G, Path, Rect} from 'react-native-svg';
 import {radius, spacing} from '../../../config/designTokens';
 import {Card} from '../../../shared/components/Card';
 import {ResultPill} from '../../../shared/components/ResultPill';
+import {RichText} from '../../../shared/components/RichText';
 import {useTheme} from '../../../shared/providers/ThemeProvider';
 import {SCENE_HEIGHT, SCENE_WIDTH} from './scenes/scene';
 import type {TestGuide} from './testGuide';
@@ -18,13 +19,19 @@ export function GuideIllustration({
   guide: TestGuide;
 }): React.JSX.Element {
   return (
-    <Card
-      accessible
-      role="img"
-      aria-label={`Pass: ${guide.healthyCaption}. Fail: ${guide.faultyCaption}.`}
-      style={styles.card}>
-      <Example guide={guide} isFaulty={false} />
-      <Example guide={guide} isFaulty />
+    <Card style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Pass: ${guide.healthyCaption}. Fail: ${guide.faultyCaption}.`}
+        style={styles.examples}>
+        <Example guide={guide} isFaulty={false} />
+        <Example guide={guide} isFaulty />
+      </View>
+      <RichText
+        variant="caption"
+        color="secondaryText"
+        isCentered>{`**Fail** if ${guide.faultSigns}`}</RichText>
     </Card>
   );
 }
@@ -79,7 +86,8 @@ function Example({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', gap: spacing.sm, padding: 10},
+  card: {gap: spacing.sm, padding: 10},
+  examples: {flexDirection: 'row', gap: spacing.sm},
   example: {flex: 1, gap: spacing.sm},
   picture: {
     alignItems: 'center',

@@ -1,8 +1,6 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import React, {useState} from 'react';
 import {Button} from '../../../shared/components/Button';
 import {InstructionList} from '../../../shared/components/InstructionList';
-import {Notice} from '../../../shared/components/Notice';
 import {useRunningRecord} from '../../../shared/hooks/useRunningRecord';
 import {useStepAttempt} from '../stepContext';
 import {StepFrame} from '../StepFrame';
@@ -33,11 +31,6 @@ export function GuidedStep(): React.JSX.Element {
               onPress={() => chooseResult(result, observation)}
             />
           ))}
-          <Notice
-            tone="neutral"
-            icon={TriangleAlert}
-            message={`Fail it if ${guide.faultSigns}`}
-          />
           {isAskingWhatFailed && guide.componentKeys && (
             <FailedComponentsSheet
               componentKeys={guide.componentKeys}

@@ -19,7 +19,7 @@ export interface TestGuide {
   /** `android` applies to each Android family without an entry of its own. */
   instructions: Record<'iphone' | 'android', string[]> &
     Partial<Record<PhoneFamily, string[]>>;
-  /** Completes the sentence "Fail it if …". */
+  /** Completes the sentence "Fail if …". */
   faultSigns: string;
   Scene: ComponentType<SceneProps>;
   healthyCaption: string;

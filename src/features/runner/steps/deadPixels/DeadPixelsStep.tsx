@@ -53,7 +53,7 @@ export function DeadPixelsStep(): React.JSX.Element {
       <Notice
         tone="neutral"
         icon={TriangleAlert}
-        message={`Fail it if ${deadPixelsGuide.faultSigns}`}
+        message={`Choose Fail if ${deadPixelsGuide.faultSigns}`}
       />
     </StepFrame>
   );
