@@ -48,6 +48,8 @@ function buildGroup(id, components) {
   );
   const paragraphs = licenseText
     .replace(COPYRIGHT_LINE_PATTERN, '')
+    // The SPDX text of the ISC licence names its first licensor.
+    .replace(/ISC(?=\s+(DISCLAIMS|BE LIABLE))/g, 'THE AUTHOR')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);

@@ -2,9 +2,15 @@ import {useIsFocused} from '@react-navigation/native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import React, {useEffect, useState} from 'react';
-import {AccessibilityInfo, StyleSheet, useWindowDimensions} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import type {PlanId} from '../../domain/entitlement';
+import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {Notice} from '../../shared/components/Notice';
 import {Screen} from '../../shared/components/Screen';
@@ -14,14 +20,14 @@ import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvid
 import {useServices} from '../../shared/providers/ServicesProvider';
 import {useSubscription} from '../../shared/providers/SubscriptionProvider';
 import type {ScreenProps} from '../../shared/routes';
+import {LegalLinks} from './LegalLinks';
 import {PlanList} from './PlanList';
-import {getPurchaseLabel} from './planText';
+import {describeRenewal, getPurchaseLabel} from './planText';
 import {PremiumBenefits} from './PremiumBenefits';
-import {PurchaseTerms} from './PurchaseTerms';
 import {useCheckout} from './useCheckout';
 import {usePlans} from './usePlans';
 
-/** Below this height, in points at the font scale, the terms scroll with the plans. */
+/** Below this height, in points at the font scale, the plans need the room of the extras. */
 const COMPACT_HEIGHT = 700;
 
 export function PaywallScreen({
@@ -73,19 +79,24 @@ export function PaywallScreen({
         />
       }
       footer={
-        <>
+        <View style={styles.footer}>
           {product && (
-            <Button
-              label={getPurchaseLabel(product)}
-              isBusy={checkout.runningOperation === 'purchase'}
-              onPress={() => checkout.startPurchase(product.planId)}
-            />
+            <>
+              <Button
+                label={getPurchaseLabel(product)}
+                isBusy={checkout.runningOperation === 'purchase'}
+                onPress={() => checkout.startPurchase(product.planId)}
+              />
+              <AppText variant="caption" color="secondaryText" isCentered>
+                {describeRenewal(product)}
+              </AppText>
+            </>
           )}
           {hasLoadFailed && (
             <Button label="Retry" icon={RotateCw} onPress={reloadPlans} />
           )}
-          {!isCompact && <PurchaseTerms product={product} />}
-        </>
+          {!isCompact && <LegalLinks />}
+        </View>
       }>
       {isSellersPhone && (
         <Notice
@@ -95,16 +106,27 @@ export function PaywallScreen({
           message="The store account signed in here would pay. Close this and send the PDF to yourself."
         />
       )}
-      <PremiumBenefits hasLogo={!isCompact && !isSellersPhone} />
+      <PremiumBenefits
+        hasLogo={!isCompact && !isSellersPhone}
+        hasCaptions={!isCompact}
+      />
       <PlanList
         plans={plans}
         selectedPlanId={product?.planId}
         onSelect={setSelectedPlanId}
       />
       {checkout.noticeKey && <StoreNotice noticeKey={checkout.noticeKey} />}
-      {isCompact && <PurchaseTerms product={product} />}
+      {product && !checkout.noticeKey && !isSellersPhone && (
+        <AppText variant="caption" color="secondaryText" isCentered>
+          The store account signed in on this phone pays.
+        </AppText>
+      )}
+      {isCompact && <LegalLinks />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({restore: {marginRight: -spacing.md}});
+const styles = StyleSheet.create({
+  restore: {marginRight: -spacing.md},
+  footer: {gap: spacing.md},
+});

@@ -9,11 +9,15 @@ import {ListRow} from '../../shared/components/ListRow';
 import {Logo} from '../../shared/components/Logo';
 import {RowGroup} from '../../shared/components/RowGroup';
 
+interface PremiumBenefitsProps {
+  hasLogo: boolean;
+  hasCaptions: boolean;
+}
+
 export function PremiumBenefits({
   hasLogo,
-}: {
-  hasLogo: boolean;
-}): React.JSX.Element {
+  hasCaptions,
+}: PremiumBenefitsProps): React.JSX.Element {
   return (
     <>
       <View style={styles.hero}>
@@ -30,12 +34,16 @@ export function PremiumBenefits({
           <ListRow
             icon={InfinityIcon}
             title="Unlimited saved reports"
-            caption="Keep one for each phone you look at"
+            caption={
+              hasCaptions ? 'Keep one for each phone you look at' : undefined
+            }
           />
           <ListRow
             icon={FileCheck}
             title="PDFs without a watermark"
-            caption="For buyers, insurers and trade-ins"
+            caption={
+              hasCaptions ? 'For buyers, insurers and trade-ins' : undefined
+            }
           />
         </RowGroup>
       </Entrance>

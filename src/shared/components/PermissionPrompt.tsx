@@ -62,20 +62,16 @@ export function PermissionPrompt({
   const isFirstRequest = state === 'notAsked';
   const requestPermission = () => void run(permission.request);
   return (
-    <Card style={styles.card}>
-      <View style={styles.summary}>
-        <IconTile
-          icon={icon}
-          tone={isFirstRequest ? 'accent' : 'warn'}
-          size={56}
-        />
-        <AppText role="heading" variant="button" isCentered>
+    <Card>
+      <View style={styles.titleRow}>
+        <IconTile icon={icon} tone={isFirstRequest ? 'accent' : 'warn'} />
+        <AppText role="heading" variant="button" style={styles.title}>
           {title}
         </AppText>
-        <AppText color="secondaryText" isCentered>
-          {`${reason} ${INSTRUCTIONS[state]}`.trim()}
-        </AppText>
       </View>
+      <AppText color="secondaryText">
+        {`${reason} ${INSTRUCTIONS[state]}`.trim()}
+      </AppText>
       {!isFirstRequest && record?.inspection.isQuick && (
         <Notice
           tone="warn"
@@ -111,7 +107,7 @@ export function PermissionPrompt({
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.lg},
-  summary: {alignItems: 'center', gap: spacing.sm},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
   actions: {gap: spacing.xs},
 });
