@@ -2,6 +2,7 @@ import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import type {Plugin} from 'vite';
+import {createPrintPdfPlugin} from './server/printPdfPlugin.mts';
 
 /** Libraries ship their own `.web.*` files. The app has none. */
 const extensions = [
@@ -49,7 +50,7 @@ function createWorkletsPlugin(): Plugin {
 export default defineConfig(({command}) => ({
   root: import.meta.dirname,
   cacheDir: '../node_modules/.cache/vite',
-  plugins: [createWorkletsPlugin(), react()],
+  plugins: [createWorkletsPlugin(), react(), createPrintPdfPlugin()],
   define: {__DEV__: JSON.stringify(command === 'serve'), global: 'globalThis'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},

@@ -37,12 +37,30 @@ export const TEXT_STYLES = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-/** The only place where text enters the markup, so all of it is escaped. */
+/** Long notes draw thousands of lines in one style. */
+const openingTagCache = new WeakMap<TextStyle, string>();
+
+function getOpeningTag(style: TextStyle): string {
+  let tag = openingTagCache.get(style);
+  if (!tag) {
+    const {
+      sizePt,
+      weight,
+      color,
+      letterSpacingPt = 0,
+      anchor = 'start',
+    } = style;
+    tag = `<text y="${sizePt * BASELINE_RATIO}" font-size="${sizePt}" font-weight="${weight === 'bold' ? 700 : 400}" fill="${color}" letter-spacing="${letterSpacingPt}" text-anchor="${anchor}">`;
+    openingTagCache.set(style, tag);
+  }
+  return tag;
+}
+
+/** The only place where text enters a page, so all of it is escaped. */
 export function drawLine(text: string, style: TextStyle): Block {
-  const {sizePt, weight, color, letterSpacingPt = 0, anchor = 'start'} = style;
   return {
-    heightPt: sizePt * LINE_HEIGHT_RATIO,
-    markup: `<text y="${sizePt * BASELINE_RATIO}" font-size="${sizePt}" font-weight="${weight === 'bold' ? 700 : 400}" fill="${color}" letter-spacing="${letterSpacingPt}" text-anchor="${anchor}">${escapeHtml(text)}</text>`,
+    heightPt: Math.round(style.sizePt * LINE_HEIGHT_RATIO),
+    markup: `${getOpeningTag(style)}${escapeHtml(text)}</text>`,
   };
 }
 
