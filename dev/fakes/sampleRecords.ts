@@ -120,7 +120,7 @@ const SAMPLES: Record<
     ],
   },
   buy: {
-    setup: {title: 'Pixel 8 from Maya', phoneFamily: 'pixel', askingPrice: 310},
+    setup: {title: 'Pixel 8, blue', phoneFamily: 'pixel', askingPrice: 310},
     actions: [...IDENTITY_PASSES, ...GUIDED_PASSES],
   },
   walkAway: {

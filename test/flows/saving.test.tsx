@@ -1,0 +1,54 @@
+import {screen} from '@testing-library/react-native';
+import {muteWarnings} from '../builders/launchStorage';
+import {pressTwice} from '../pressTwice';
+import {renderApp} from '../renderApp';
+import {advanceTime, openVerdict, press, startInspection} from '../userActions';
+
+muteWarnings();
+
+async function openQuickCheckVerdict(scenario) {
+  const app = await renderApp({scenario});
+  await startInspection({isQuick: true, title: 'Station meet'});
+  await openVerdict();
+  return app;
+}
+
+it('saves one report on a double tap', async () => {
+  await openQuickCheckVerdict();
+
+  await pressTwice('Save report');
+  await press('Done');
+
+  expect(
+    await screen.findAllByRole('button', {name: /^Station meet/}),
+  ).toHaveLength(1);
+});
+
+it.each([
+  [{diskSpace: 'full'}, {diskSpace: 'available'}],
+  [{keychain: 'readError'}, {keychain: 'healthy'}],
+])(
+  'shows a save that failed with %j, and saves on Retry',
+  async (fault, recovery) => {
+    const app = await openQuickCheckVerdict();
+    await app.updateScenario(fault);
+    await press('Save report');
+    expect(screen.getByText('The report was not saved')).toBeOnTheScreen();
+
+    await app.updateScenario(recovery);
+    await press('Retry saving');
+
+    expect(screen.getByText('Report saved')).toBeOnTheScreen();
+  },
+);
+
+it('shows the failure of a save that waited for a purchase', async () => {
+  const app = await openQuickCheckVerdict({savedData: 'few'});
+  await press('Save report');
+  await app.updateScenario({diskSpace: 'full'});
+
+  await press(/^Start .*free trial/);
+  await advanceTime(3000);
+
+  expect(await screen.findByText('The report was not saved')).toBeOnTheScreen();
+});
