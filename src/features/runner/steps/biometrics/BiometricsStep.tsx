@@ -12,6 +12,7 @@ import {
   getBiometricsPrompt,
   OUTCOME_DETAILS,
 } from './describeBiometrics';
+import {FaceIdSettingsButton} from './FaceIdSettingsButton';
 import {useBiometricsTest} from './useBiometricsTest';
 
 export function BiometricsStep(): React.JSX.Element {
@@ -38,6 +39,7 @@ export function BiometricsStep(): React.JSX.Element {
           {BIOMETRY_NAMES[kind]}
         </AppText>
       </Card>
+      {isIos && outcome === 'unavailable' && <FaceIdSettingsButton />}
     </StepFrame>
   );
 }

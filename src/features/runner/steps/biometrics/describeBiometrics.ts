@@ -3,7 +3,7 @@ import type {
   BiometricOutcome,
   BiometryKind,
 } from '../../../../domain/sensors/types';
-import type {PhoneIdentity} from '../../../../services/device/deviceInfo';
+import type {DeviceInfo} from '../../../../services/device/deviceInfo';
 
 export const BIOMETRY_NAMES: Record<BiometryKind, string> = {
   faceId: 'Face ID',
@@ -42,7 +42,7 @@ const FIRST_PROMPTS: Record<InspectionMode, BiometricsPrompt> = {
 export function getBiometricsPrompt(
   outcome: BiometricOutcome | null,
   mode: InspectionMode,
-  platform: PhoneIdentity['platform'],
+  platform: DeviceInfo['platform'],
 ): BiometricsPrompt {
   const page =
     platform === 'ios'

@@ -1,4 +1,4 @@
-import type {PhoneIdentity} from '../../../../services/device/deviceInfo';
+import type {DeviceInfo} from '../../../../services/device/deviceInfo';
 import type {ConnectivityTest} from './useConnectivityTest';
 
 interface ConnectivityPrompt {
@@ -10,7 +10,7 @@ interface ConnectivityPrompt {
 
 export function getConnectivityPrompt(
   {observations, grades}: ConnectivityTest,
-  platform: PhoneIdentity['platform'],
+  platform: DeviceInfo['platform'],
 ): ConnectivityPrompt {
   const panel =
     platform === 'ios' ? '**Control Centre**' : '**Quick Settings**';

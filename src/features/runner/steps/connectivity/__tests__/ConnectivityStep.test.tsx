@@ -1,0 +1,99 @@
+import {screen} from '@testing-library/react-native';
+import {advanceTime, press} from '../../../../../../test/userActions';
+import {openSensorStep} from '../../sensors/__tests__/openSensorStep';
+
+async function checkRadios(scenario, durationMs) {
+  const app = await openSensorStep('connectivity', scenario);
+  await advanceTime(durationMs);
+  return app;
+}
+
+describe('ConnectivityStep', () => {
+  it('asks for Wi-Fi off, then passes all three radios', async () => {
+    await checkRadios({}, 2000);
+    expect(screen.getByText('Now turn Wi-Fi off')).toBeOnTheScreen();
+
+    await advanceTime(500);
+    expect(
+      screen.getByText('Wi-Fi, Bluetooth and Cellular work.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('7 devices nearby')).toBeOnTheScreen();
+  });
+
+  it('asks for Wi-Fi when it starts on cellular', async () => {
+    const app = await checkRadios({wifi: 'off'}, 1000);
+    expect(screen.getByText('Join a Wi-Fi network')).toBeOnTheScreen();
+
+    await app.updateScenario({wifi: 'on'});
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it('leaves cellular Not verified at once when the user has no SIM', async () => {
+    await checkRadios({cellular: 'noSim'}, 1000);
+    await press('This phone has no SIM');
+
+    expect(screen.getByText('Result: Not verified')).toBeOnTheScreen();
+    expect(screen.getByText(/^Wi-Fi and Bluetooth work/)).toBeOnTheScreen();
+  });
+
+  it('still accepts a route that appears after the timeout', async () => {
+    const app = await checkRadios({wifi: 'on'}, 15_100);
+    expect(screen.getByText('Result: Not verified')).toBeOnTheScreen();
+
+    await app.updateScenario({wifi: 'off'});
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it('keeps the Wi-Fi pass while the user is in Settings', async () => {
+    const app = await checkRadios({wifi: 'on'}, 1000);
+    await app.setAppState('background');
+    await app.updateScenario({wifi: 'off'});
+    await app.setAppState('active');
+    await advanceTime(100);
+
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it('asks for Bluetooth and scans once it is turned on', async () => {
+    const app = await checkRadios({bluetooth: 'off'}, 3000);
+    expect(screen.getByText('Turn Bluetooth on')).toBeOnTheScreen();
+
+    await app.updateScenario({bluetooth: 'on'});
+    await advanceTime(500);
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['noDevices', 10_100, /found no device/],
+    ['scanError', 2500, /Bluetooth scan did not run/],
+  ])(
+    'is inconclusive and stops scanning after %s',
+    async (bluetooth, durationMs, detail) => {
+      const app = await checkRadios({bluetooth}, durationMs);
+
+      expect(screen.getByText('Could not be confirmed')).toBeOnTheScreen();
+      expect(screen.getByText(detail)).toBeOnTheScreen();
+      expect(app.services.bluetooth.getOpenHandleCount()).toBe(0);
+    },
+  );
+
+  it('keeps the Wi-Fi and cellular passes on Retry', async () => {
+    const app = await checkRadios({bluetooth: 'scanError'}, 2500);
+    await app.updateScenario({bluetooth: 'on', wifi: 'off'});
+    await press('Retry');
+    await advanceTime(500);
+
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it('checks the other radios and offers Open Settings when Bluetooth is denied', async () => {
+    await checkRadios({bluetoothPermission: 'blocked'}, 2500);
+
+    expect(
+      screen.getByRole('button', {name: 'Open Settings'}),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText('Wi-Fi and Cellular work. Bluetooth access was off.'),
+    ).toBeOnTheScreen();
+  });
+});
