@@ -130,3 +130,8 @@ textarea {
 .panel select {
   width: 140px;
 }
+
+/* The touch grid. Without this the browser treats two fingers as a pinch and drops moves. */
+[role='application'] {
+  touch-action: none;
+}

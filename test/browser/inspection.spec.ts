@@ -11,7 +11,9 @@ const ENTRANCE_DURATION_MS = 500;
 
 /** Waits for the screen that shows `text`, and scans it for accessibility violations. */
 async function expectScreen(page, text) {
-  await expect(page.getByText(text).last()).toBeVisible();
+  await expect(
+    page.getByText(text).filter({visible: true}).last(),
+  ).toBeVisible();
   await page.waitForTimeout(ENTRANCE_DURATION_MS);
   expect
     .soft(await findAccessibilityViolations(page), `Accessibility of "${text}"`)
@@ -50,7 +52,7 @@ test('a whole inspection survives a reload and ends in a saved report and a PDF'
   await press(page, 'Confirm and start the tests');
   await passTests(page, 1, 8);
 
-  await expect(page.getByText('Test 9 of 15')).toBeVisible();
+  await expect(page.getByText('Test 9 of 15', {exact: true})).toBeVisible();
   await page.reload();
   await press(page, /^Continue “Station meeting”/);
   await passTests(page, 9, 15);

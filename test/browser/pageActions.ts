@@ -67,7 +67,7 @@ export async function startInspection(
     await page.getByLabel('Asking price').fill(price);
   }
   await press(page, 'Start checks');
-  await page.getByText('Check 1 of 6').waitFor();
+  await page.getByText('Check 1 of 6', {exact: true}).waitFor();
 }
 
 export async function openCheck(page: Page, key: CheckKey): Promise<void> {

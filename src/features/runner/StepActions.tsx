@@ -13,7 +13,7 @@ import {WrappingRow} from '../../shared/components/WrappingRow';
 
 interface StepActionsProps {
   proposal?: StepProposal | null;
-  primaryAction?: ButtonProps;
+  primaryAction?: ButtonProps | ButtonProps[];
   onChoose: (result: ChosenResult) => void;
   onRetry: () => void;
 }
@@ -62,7 +62,13 @@ export function StepActions({
   }
 
   if (primaryAction) {
-    return renderRows([primaryAction], [fail, pass, retry, skip]);
+    const primaryButtons = [primaryAction].flat();
+    return renderRows(
+      primaryButtons,
+      [fail, pass, retry, skip].filter(({label}) =>
+        primaryButtons.every(button => button.label !== label),
+      ),
+    );
   }
   if (accept && proposal?.isInconclusive) {
     return renderRows(

@@ -35,7 +35,7 @@ interface StepFrameProps {
   /** The components measured so far, for an answer given before the proposal. */
   partialComponents?: ComponentResult[];
   /** Leads the footer while the step waits for it, such as Start. */
-  primaryAction?: ButtonProps;
+  primaryAction?: ButtonProps | ButtonProps[];
   /** Replaces the default Retry, which remounts the whole step. */
   onRetry?: () => void;
   /** Replaces Fail, for a step that first asks what failed. */
