@@ -12,13 +12,13 @@ const ANSWER_SUMMARIES: Record<ChecklistKey, AnswerSummaries> = {
     fail: 'Not the advertised phone',
   },
   deviceManagement: {
-    pending: 'Look for remote control',
+    pending: 'Look for remote management',
     pass: 'None found',
     fail: 'Controlled by a company or lender',
   },
   imeiBlacklist: {
     pending: 'Look up the IMEI online',
-    pass: 'Clear in the checker that was used',
+    pass: 'Clear when looked up',
     fail: 'Listed as lost, stolen or unpaid',
   },
   voiceCall: {

@@ -53,8 +53,7 @@ function explainYellow(context: ReportContext): Paragraphs {
     ],
     [
       wording.describeDiscount(context.discountPct),
-      unverifiedKeys.length > 0 &&
-        `With ${formatCount(unverifiedKeys.length, 'check')} not verified, there may be more to find.`,
+      unverifiedKeys.length > 0 && describeUnverified(unverifiedKeys.length),
     ],
   ];
 }
@@ -69,8 +68,7 @@ function explainGreen(context: ReportContext): Paragraphs {
       finding && !finding.isUnconfirmed && wording.singleFault,
       finding?.isUnconfirmed &&
         'One check could not be confirmed, so try it again if you can.',
-      unverifiedKeys.length > 0 &&
-        `This says nothing about the ${formatCount(unverifiedKeys.length, 'check')} not verified.`,
+      unverifiedKeys.length > 0 && describeUnverified(unverifiedKeys.length),
     ],
     [wording.lastStep],
   ];
@@ -97,19 +95,23 @@ function explainIncomplete(context: ReportContext): Paragraphs {
   ];
 }
 
+function describeUnverified(checkCount: number): string {
+  return `With ${formatCount(checkCount, 'check')} not verified, there may be more to find.`;
+}
+
 const BUYER_WORDING = {
   describeLocks: (locks: string): string =>
     `Confirm ${locks} first: a locked phone is worth nothing to you at any price.`,
   describeDiscount: (discountPct: number): string =>
     `Asking for ${discountPct}% off is fair.`,
-  wornBattery: 'Expect short days and a new battery soon.',
+  wornBattery: 'Expect to charge it often and to replace the battery soon.',
   unknownPart:
     'An unverified part can be of lower quality, and the phone may have lost its water resistance.',
   minorFault: 'You would have to repair the faults or live with them.',
-  green: 'Nothing that was checked speaks against this phone.',
+  green: 'Nothing that was checked rules this phone out.',
   singleFault: 'Decide whether you can live with its one fault.',
   lastStep:
-    'No app can see a blacklist entry or unpaid finance, so look up the IMEI and have the phone erased before you pay.',
+    'OnceOver cannot see blacklists or unpaid finance, so pay only once the IMEI is looked up and the phone is erased.',
   incomplete: 'Too little is confirmed to call this phone safe to pay for.',
 };
 

@@ -101,8 +101,8 @@ function buildGreenHeadline(context: ReportContext): string {
 
 function buildIncompleteHeadline(context: ReportContext): string {
   const {requiredKeys, additionalTestCount} = context.missingEvidence;
-  const skippedTestCount = context.unverifiedKeys.filter(
-    key => !isIdentityKind(key),
+  const runCount = HARDWARE_TESTS.filter(
+    ({key}) => !context.unverifiedKeys.includes(key),
   ).length;
   if (additionalTestCount === 0) {
     return formatSentence(describeUnconfirmed(requiredKeys));
@@ -110,7 +110,7 @@ function buildIncompleteHeadline(context: ReportContext): string {
   const lockKeys = requiredKeys.filter(isIdentityKind);
   return joinSentences([
     lockKeys.length > 0 ? describeUnconfirmed(lockKeys) : '',
-    `${skippedTestCount} of the ${HARDWARE_TESTS.length} tests were not run`,
+    `${runCount === 0 ? 'none' : `only ${runCount}`} of the ${HARDWARE_TESTS.length} tests ${runCount > 1 ? 'were' : 'was'} run`,
   ]);
 }
 

@@ -28,7 +28,7 @@ type FindingOf<Type extends Finding['type']> = Finding & {type: Type};
 const SOURCE_CAPTIONS: Record<ResultSource, string> = {
   measured: 'measured',
   image: 'read from an image',
-  user: 'checked by hand',
+  user: 'as answered',
 };
 
 export function describeFinding(
@@ -71,7 +71,10 @@ function describeUnknownPart({
   key,
   part,
 }: FindingOf<'unknownPart'>): FindingWording {
-  const caption = `Flagged on the ${key} page in Settings`;
+  const caption =
+    key === 'parts'
+      ? 'Parts history in Settings'
+      : 'Battery notice in Settings';
   if (!part) {
     const clause = 'a part is not verified as original';
     return {title: 'Unknown part', caption, clause, isUnconfirmed: false};
@@ -121,7 +124,9 @@ function describeCheck(
   const reason = isFail ? (FAULT_CAPTIONS[key] ?? 'Failed') : 'Below par';
   return {
     title,
-    caption: appendSource(reason, record, key),
+    caption:
+      (componentKey ? null : getMeasuredDetail(record, key)) ??
+      appendSource(reason, record, key),
     clause: isFail
       ? FAULT_CLAUSES[componentKey ?? key]
       : `${CHECK_SUBJECTS[key]} is below par`,
@@ -135,6 +140,18 @@ function isUnconfirmedWarning(
   key: CheckKey,
 ): boolean {
   return isIdentityKind(key) || !!getTestResult(record, key).isInconclusive;
+}
+
+/** Returns the grader's explanation, unless the user overruled or replaced it. */
+function getMeasuredDetail(
+  record: InspectionRecord,
+  key: CheckKey,
+): string | null {
+  if (isIdentityKind(key)) {
+    return null;
+  }
+  const {source, detail} = getTestResult(record, key);
+  return source === 'measured' && detail !== '' ? detail : null;
 }
 
 function appendSource(

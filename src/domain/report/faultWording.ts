@@ -11,7 +11,7 @@ export const FAULT_CLAUSES: Record<
   string
 > = {
   imei: 'the IMEI in Settings differs from the one it was compared with',
-  activationLock: 'this phone is still tied to an account',
+  activationLock: "this phone is still tied to its owner's account",
   findMy: 'Find My is still switched on',
   carrierLock: 'the phone is locked to one carrier',
   parts: 'a part has been replaced',

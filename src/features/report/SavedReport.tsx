@@ -93,11 +93,9 @@ export function SavedReport({
       {model.images.length > 0 && (
         <>
           <SectionLabel>Images</SectionLabel>
-          <WrappingRow>
-            {model.images.map(image => (
-              <EvidenceImage key={image.path} image={image} />
-            ))}
-          </WrappingRow>
+          {model.images.map(image => (
+            <EvidenceImage key={image.path} image={image} />
+          ))}
         </>
       )}
       <SectionLabel>{model.checklist.title}</SectionLabel>

@@ -6,7 +6,10 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import {getOpenCriticalItems} from '../../domain/checklist/checklistItems';
 import {formatList} from '../../domain/format/formatText';
-import type {InspectionRecord} from '../../domain/inspection/types';
+import type {
+  ChecklistKey,
+  InspectionRecord,
+} from '../../domain/inspection/types';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {Pill} from '../../shared/components/Pill';
@@ -14,6 +17,13 @@ import {WrappingRow} from '../../shared/components/WrappingRow';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 
 const SAVED_MESSAGE = 'Report saved';
+
+const SHORT_TITLES: Partial<Record<ChecklistKey, string>> = {
+  listingMatch: 'model',
+  deviceManagement: 'company lock',
+  imeiBlacklist: 'blacklist',
+  eraseAndActivate: 'erase',
+};
 
 interface VerdictFooterProps {
   record: InspectionRecord;
@@ -33,7 +43,9 @@ export function VerdictFooter({
   onDone,
 }: VerdictFooterProps): React.JSX.Element {
   const isSaved = record.inspection.status === 'saved';
-  const openTitles = getOpenCriticalItems(record).map(item => item.title);
+  const openTitles = getOpenCriticalItems(record).map(
+    item => SHORT_TITLES[item.key] ?? item.title,
+  );
   useAnnouncement(isSaved ? SAVED_MESSAGE : null);
   return (
     <>
@@ -46,15 +58,15 @@ export function VerdictFooter({
         />
       )}
       {!isSaved && openTitles.length > 0 && (
-        // The line limit keeps the content visible at large text sizes.
+        // The scale limit keeps the content above the footer visible.
         <AppText
           variant="caption"
           color="secondaryText"
           isCentered
-          numberOfLines={3}
+
           maxFontSizeMultiplier={1.2}
           style={styles.status}>
-          Saving locks the answers. Still open: {formatList(openTitles)}.
+          {`Still to check: ${formatList(openTitles)}.\nA saved report cannot be changed.`}
         </AppText>
       )}
       <WrappingRow>

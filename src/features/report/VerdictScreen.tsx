@@ -104,11 +104,20 @@ export function VerdictScreen({
       <VerdictSummary
         model={model}
         onOpenCheck={onOpenCheck}
-        checklistCard={
-          <ChecklistCard
-            model={model}
-            onPress={() => navigation.navigate('Checklist')}
-          />
+        nextSteps={
+          <>
+            <ChecklistCard
+              model={model}
+              onPress={() => navigation.navigate('Checklist')}
+            />{' '}
+            {mode === 'buying' && target === 'thisPhone' && (
+              <Notice
+                icon={Send}
+                title="Send yourself the PDF"
+                message="This report stays on the seller's phone, and an erase removes it. Export it to your own mail or phone."
+              />
+            )}
+          </>
         }
       />
       <LinkCard
@@ -117,13 +126,6 @@ export function VerdictScreen({
         onPress={() => setOpenSheet('checks')}>
         <ResultTallies model={model} />
       </LinkCard>
-      {mode === 'buying' && target === 'thisPhone' && (
-        <Notice
-          icon={Send}
-          title="Send yourself the PDF"
-          message="This report stays on the seller's phone, and an erase removes it. Export it to your own mail or phone."
-        />
-      )}
       <AppText variant="caption" color="secondaryText">
         {model.limitations}
       </AppText>

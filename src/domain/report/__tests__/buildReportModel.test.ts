@@ -56,6 +56,17 @@ describe('findings', () => {
     ]);
   });
 
+  it('quote the measurement of a measured fault', () => {
+    const magnetometer = {
+      result: 'fail',
+      source: 'measured',
+      detail: 'The heading moved 4°.',
+    };
+    expect(buildModel({checks: {magnetometer}}).findings[0].caption).toBe(
+      'The heading moved 4°.',
+    );
+  });
+
   it('name each failed component', () => {
     const checks = buildConnectivity('fail', {
       wifi: 'fail',

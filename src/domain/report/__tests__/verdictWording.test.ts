@@ -18,7 +18,7 @@ describe('red wording', () => {
     ).toMatchObject({
       label: 'Walk Away',
       alert: 'Walk away now.',
-      headline: 'This phone is still tied to an account.',
+      headline: "This phone is still tied to its owner's account.",
       explanation: [expect.stringContaining('no shop can remove the lock')],
     });
   });

@@ -1,3 +1,4 @@
+import {isGuidanceOnly} from '../../../domain/checklist/checklistItems';
 import type {ChecklistKey, Inspection} from '../../../domain/inspection/types';
 import {
   getCallGuide,
@@ -29,7 +30,11 @@ const GUIDE_FACTORIES: Record<
 
 export function getChecklistGuide(
   key: ChecklistKey,
-  {mode, phoneFamily}: Inspection,
+  inspection: Inspection,
 ): ChecklistGuide {
-  return GUIDE_FACTORIES[key]({isBuying: mode === 'buying', phoneFamily});
+  return GUIDE_FACTORIES[key]({
+    isBuying: inspection.mode === 'buying',
+    phoneFamily: inspection.phoneFamily,
+    isGuidanceOnly: isGuidanceOnly(key, inspection),
+  });
 }

@@ -55,14 +55,14 @@ export function getManagementGuide({
     phoneFamily === 'iphone'
       ? [
           'At the top of Settings, there must be no **"This iPhone is supervised"** line.',
-          'On this page, there must be no **management profile**.',
+          'Under **VPN & Device Management**, there must be no management profile.',
         ]
       : [
           'The lock screen must not say **"This device belongs to your organization"**.',
           `Under **Device admin apps**, there must be no company and nothing from ${financeApp}.`,
         ];
   return {
-    question: 'Is it free of company management and finance locks?',
+    question: 'Is it free of company and finance locks?',
     description: isBuying
       ? 'An employer or lender can lock the phone remotely, months after you pay.'
       : 'A work phone, or one still being paid off, can be locked after you sell it.',
@@ -115,15 +115,17 @@ export function getProofGuide({isBuying}: GuideAudience): ChecklistGuide {
 export function getEraseGuide({
   isBuying,
   phoneFamily,
+  isGuidanceOnly,
 }: GuideAudience): ChecklistGuide {
   const isIphone = phoneFamily === 'iphone';
   const preparation = isIphone
     ? 'erase it'
     : 'remove every account and erase it';
+  const question = isBuying
+    ? 'Was it erased and activated in front of you?'
+    : 'Is it erased, and does setup start without your account?';
   return {
-    question: isBuying
-      ? 'Was it erased and activated in front of you?'
-      : 'Is it erased, and does setup start without your account?',
+    question: isGuidanceOnly ? 'Last, erase and activate it' : question,
     description: isBuying
       ? 'Only this proves that the phone is free of its owner.'
       : 'This protects your data and proves that the phone is free.',

@@ -12,4 +12,5 @@ export interface ChecklistGuide {
 export interface GuideAudience {
   isBuying: boolean;
   phoneFamily: PhoneFamily;
+  isGuidanceOnly: boolean;
 }

@@ -154,7 +154,7 @@ export function BlacklistScene({colors}: SceneProps): React.JSX.Element {
         strokeWidth={5}
       />
       <Label x={160} y={28} color="secondaryText">
-        IMEI checker
+        Example only
       </Label>
       <Rect
         x={56}
@@ -193,7 +193,7 @@ export function BlacklistScene({colors}: SceneProps): React.JSX.Element {
         strokeWidth={2.4}
       />
       <Label x={104} y={119} size={12} anchor="start" color="pass">
-        Not on the blacklist
+        The result to look for
       </Label>
     </>
   );

@@ -147,7 +147,7 @@ export function ReceiptShape({x, y}: Position): React.JSX.Element {
   );
 }
 
-/** A highlighted, shortened IMEI, 70 wide and 22 high. */
+/** A highlighted IMEI, 70 wide and 22 high. */
 export function ImeiChip({x, y}: Position): React.JSX.Element {
   const {colors} = useTheme();
   return (
@@ -161,7 +161,7 @@ export function ImeiChip({x, y}: Position): React.JSX.Element {
         fill={colors.accentTint}
       />
       <Label x={x + 35} y={y + 14.5} size={9} color="accent">
-        IMEI ··· 518
+        IMEI ······
       </Label>
     </>
   );

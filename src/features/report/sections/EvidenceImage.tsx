@@ -1,13 +1,15 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import React, {useEffect, useState} from 'react';
-import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import {radius, spacing} from '../../../config/designTokens';
 import type {ThemeColors} from '../../../config/designTokens';
 import type {ReportImage} from '../../../domain/report';
 import {AppText} from '../../../shared/components/AppText';
 import {BottomSheet} from '../../../shared/components/BottomSheet';
 import {Card} from '../../../shared/components/Card';
-import {IconTile} from '../../../shared/components/IconTile';
+import {ListRow} from '../../../shared/components/ListRow';
+import {RowGroup} from '../../../shared/components/RowGroup';
 import {SpringPressable} from '../../../shared/components/SpringPressable';
 import {useInspectionStore} from '../../../shared/providers/StorageProvider';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
@@ -27,24 +29,19 @@ export function EvidenceImage({
     getImageUri(image.path).then(setUri, () => setUri(null));
   }, [getImageUri, image.path]);
 
-  const title = <AppText variant="bodyStrong">{image.title}</AppText>;
   if (!uri) {
+    const isLoading = uri === undefined;
     return (
-      <Card accessible style={styles.card}>
-        <View style={[styles.thumbnail, styles.centered]}>
-          {uri === undefined ? (
-            <ActivityIndicator aria-label="Loading the image" />
-          ) : (
-            <>
-              <IconTile icon={ImageOff} tone="neutral" />
-              <AppText variant="caption" color="secondaryText" isCentered>
-                This image is no longer on the phone
-              </AppText>
-            </>
-          )}
-        </View>
-        {title}
-      </Card>
+      <RowGroup>
+        <ListRow
+          icon={isLoading ? ImageIcon : ImageOff}
+          tone="neutral"
+          title={image.title}
+          caption={
+            isLoading ? 'Loading' : 'This image is no longer on the phone'
+          }
+        />
+      </RowGroup>
     );
   }
   return (
@@ -61,7 +58,7 @@ export function EvidenceImage({
             onError={() => setUri(null)}
             style={styles.thumbnail}
           />
-          {title}
+          <AppText variant="bodyStrong">{image.title}</AppText>
         </Card>
       </SpringPressable>
       <BottomSheet
@@ -84,14 +81,9 @@ function createStyles(colors: ThemeColors) {
   return StyleSheet.create({
     card: {gap: spacing.sm, padding: spacing.md},
     thumbnail: {
-      minHeight: 168,
+      height: 200,
       borderRadius: radius.field,
       backgroundColor: colors.neutralTint,
-    },
-    centered: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      padding: spacing.sm,
     },
     enlarged: {width: '100%', aspectRatio: 0.56},
   });

@@ -11,8 +11,8 @@ import {VerdictCard} from './VerdictCard';
 
 interface VerdictSummaryProps {
   model: ReportModel;
-  /** Placed directly after the section that the user acts on first. */
-  checklistCard?: ReactNode;
+  /** Shown after the findings, or directly after a green verdict. */
+  nextSteps?: ReactNode;
   /** Omit for a read-only summary. */
   onOpenCheck?: (key: ReportFinding['key']) => void;
 }
@@ -20,7 +20,7 @@ interface VerdictSummaryProps {
 /** The verdict and its reasons, as the Verdict and Report screens both show them. */
 export function VerdictSummary({
   model,
-  checklistCard,
+  nextSteps,
   onOpenCheck,
 }: VerdictSummaryProps): React.JSX.Element {
   const {verdict, offer, nextChecks, negotiationLines} = model;
@@ -42,7 +42,7 @@ export function VerdictSummary({
       <Entrance>
         <VerdictCard verdict={verdict} />
       </Entrance>
-      {isGreen && checklistCard}
+      {isGreen && nextSteps}
       {!offer && explanation}
       <GapList
         label={offer ? 'Check these first' : 'What to check'}
@@ -57,7 +57,7 @@ export function VerdictSummary({
         </Entrance>
       )}
       <FindingList findings={findings} onOpenFinding={onOpenCheck} />
-      {!isGreen && checklistCard}
+      {!isGreen && nextSteps}
       {negotiationLines.length > 0 && (
         <NegotiationCard lines={negotiationLines} />
       )}

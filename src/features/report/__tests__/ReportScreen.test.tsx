@@ -1,0 +1,165 @@
+import {screen} from '@testing-library/react-native';
+import {buildSampleRecord} from '../../../../dev/fakes/sampleRecords';
+import {seedRecords} from '../../../../dev/fakes/seedSavedData';
+import {renderApp} from '../../../../test/renderApp';
+import {advanceTime, press, typeText} from '../../../../test/userActions';
+import {buildRecordDelete} from '../../../services/inspections/recordStatements';
+
+const REPORT_ROW = /^iPhone 13 Pro/;
+
+async function launchWithReport(record = buildSampleRecord('negotiate')) {
+  const app = await renderApp({
+    prepare: services => seedRecords([record], services),
+  });
+  await screen.findByRole('button', {name: REPORT_ROW});
+  return app;
+}
+
+async function openReport(record) {
+  const app = await launchWithReport(record);
+  await press(REPORT_ROW);
+  return app;
+}
+
+async function openMenuItem(name) {
+  await press('Rename or delete');
+  await press(name);
+}
+
+describe('a saved report', () => {
+  it('shows the threshold of all 21 checks', async () => {
+    await openReport();
+    expect(screen.getAllByText(/^To pass:/)).toHaveLength(21);
+  });
+
+  it('shows the speaker chart', async () => {
+    await openReport();
+    expect(
+      screen.getByRole('heading', {name: 'Speaker response'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers no way to change an answer', async () => {
+    await openReport();
+    expect(screen.queryByRole('button', {name: /^Battery/})).toBeNull();
+  });
+
+  it('says when an image is missing', async () => {
+    const record = buildSampleRecord('negotiate');
+    record.identityChecks.at(-1).sourceImagePath = 'missing.jpg';
+    await openReport(record);
+    expect(
+      await screen.findByText('This image is no longer on the phone'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says when its record is missing', async () => {
+    const app = await launchWithReport();
+    await app.services.database.executeBatch(
+      buildRecordDelete('sample-negotiate'),
+    );
+    await press(REPORT_ROW);
+    expect(screen.getByText('This report is gone')).toBeOnTheScreen();
+  });
+
+  it('opens on Retry after a failed read', async () => {
+    const app = await launchWithReport();
+    jest
+      .spyOn(app.services.database, 'query')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await press(REPORT_ROW);
+    await press('Retry');
+    expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
+  });
+
+  it('is shared with a summary', async () => {
+    const app = await openReport();
+    await press('Share');
+    await advanceTime(1000);
+    expect(app.services.shareSheet.getRequests()[0].message).toContain(
+      'Negotiate',
+    );
+  });
+});
+
+describe('renaming', () => {
+  it('keeps markup and SQL as text', async () => {
+    const title = `<script>alert(1)</script>'"; DROP TABLE --/../😀`;
+    await openReport();
+    await openMenuItem('Rename');
+    await typeText('Title', title);
+    await press('Save');
+    expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
+  });
+
+  it('refuses a title of 61 characters', async () => {
+    await openReport();
+    await openMenuItem('Rename');
+    await typeText('Title', 'a'.repeat(61));
+    await press('Save');
+    expect(
+      screen.getByText('Shorten the title to 60 characters.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('notes', () => {
+  async function typeNotes(notes) {
+    const app = await openReport();
+    await press(/^Add notes/);
+    await typeText('Notes', notes);
+    return app;
+  }
+
+  it('survive a relaunch', async () => {
+    const app = await typeNotes('With box');
+    await press('Save');
+    await app.relaunch();
+    await press(REPORT_ROW);
+    expect(screen.getByText('With box')).toBeOnTheScreen();
+  });
+
+  it('are refused above 5,000 characters', async () => {
+    await typeNotes('a'.repeat(5001));
+    await press('Save');
+    expect(
+      screen.getByText('Shorten the notes to 5,000 characters.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('stay in the field after a failed write', async () => {
+    const app = await typeNotes('With box');
+    await app.updateScenario({diskSpace: 'full'});
+    await press('Save');
+    expect(screen.getByText('Your change was not saved')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('With box')).toBeOnTheScreen();
+  });
+
+  it('are not discarded without a question', async () => {
+    const app = await typeNotes('With box');
+    await app.pressAndroidBack();
+    expect(
+      screen.getByText('Save your changes, or discard them?'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  it('keeps the report on Cancel', async () => {
+    await openReport();
+    await openMenuItem('Delete');
+    await press('Cancel');
+    await press('Back');
+    expect(screen.getByRole('button', {name: REPORT_ROW})).toBeOnTheScreen();
+  });
+
+  it('reports a failed write', async () => {
+    const app = await openReport();
+    await openMenuItem('Delete');
+    jest
+      .spyOn(app.services.database, 'executeBatch')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await press('Delete report');
+    expect(screen.getByText(/^The report was not deleted/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,132 @@
+import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {renderApp} from '../../../../test/renderApp';
+import {resumeAtVerdict} from '../../../../test/resumeAtVerdict';
+import {
+  openVerdict,
+  press,
+  startInspection,
+} from '../../../../test/userActions';
+
+const WORN_BATTERY = {battery: {result: 'warn', value: '76%'}};
+
+function queryHeading(name) {
+  return screen.queryByRole('heading', {name});
+}
+
+async function openQuickCheckVerdict() {
+  const app = await renderApp();
+  await startInspection({isQuick: true});
+  await openVerdict();
+  return app;
+}
+
+describe('the verdict', () => {
+  it('is Incomplete when everything is skipped', async () => {
+    await resumeAtVerdict({defaultResult: 'skipped'});
+    expect(queryHeading('Incomplete')).toBeOnTheScreen();
+  });
+
+  it('is Incomplete when only Activation Lock is Unsure', async () => {
+    await resumeAtVerdict({checks: {activationLock: 'warn'}});
+    expect(queryHeading('Incomplete')).toBeOnTheScreen();
+  });
+
+  it('becomes Buy once the listed check is repeated and passes', async () => {
+    await resumeAtVerdict({checks: {activationLock: 'warn'}});
+    await press(/^Activation Lock, Answered Unsure/);
+    await press('Yes');
+    expect(queryHeading('Buy')).toBeOnTheScreen();
+  });
+
+  it('shows the offer on Negotiate', async () => {
+    await resumeAtVerdict({checks: WORN_BATTERY});
+    expect(
+      screen.getByLabelText('Suggested offer: $399 instead of $420, 5% off'),
+    ).toBeOnTheScreen();
+  });
+
+  it('suggests what to say to the seller on Negotiate', async () => {
+    await resumeAtVerdict({checks: WORN_BATTERY});
+    expect(screen.getByText(/I can offer \$399/)).toBeOnTheScreen();
+  });
+
+  it('is captioned for an owner in My phone mode', async () => {
+    await resumeAtVerdict({mode: 'own'});
+    expect(screen.getByText('What a buyer would be told')).toBeOnTheScreen();
+  });
+
+  it('is announced to screen readers', async () => {
+    await resumeAtVerdict({checks: {activationLock: 'fail'}});
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringMatching(/^Walk Away\. Walk away now\./),
+    );
+  });
+
+  it('expands a long Not verified list', async () => {
+    await resumeAtVerdict({defaultResult: 'pending', checks: {imei: 'fail'}});
+    await press(/^20 checks not run/);
+    expect(
+      screen.getByRole('button', {name: 'Connectivity, Not run'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens a check from the breakdown', async () => {
+    await resumeAtVerdict();
+    await press(/^All 21 checks/);
+    await press(/^Haptics, Pass/);
+    expect(screen.getByText(/^Test 12 of 15/)).toBeOnTheScreen();
+  });
+});
+
+describe('the suggestion to send oneself the PDF', () => {
+  it.each([
+    ['buying', 'thisPhone', 1],
+    ['buying', 'anotherPhone', 0],
+    ['own', 'thisPhone', 0],
+  ])(
+    'in %s mode on %s appears %i times',
+    async (mode, target, expectedCount) => {
+      await resumeAtVerdict({mode, target});
+      expect(screen.queryAllByText('Send yourself the PDF')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});
+
+describe('leaving', () => {
+  it('keeps a full inspection as a draft without asking', async () => {
+    await resumeAtVerdict();
+    await press('Close');
+    expect(screen.getByRole('button', {name: /^Continue/})).toBeOnTheScreen();
+  });
+
+  it('asks before Close discards a Quick Check', async () => {
+    await openQuickCheckVerdict();
+    await press('Close');
+    expect(screen.getByText('Leave this Quick Check?')).toBeOnTheScreen();
+  });
+
+  it('asks before the Android back button discards a Quick Check', async () => {
+    const app = await openQuickCheckVerdict();
+    await app.pressAndroidBack();
+    expect(screen.getByText('Leave this Quick Check?')).toBeOnTheScreen();
+  });
+
+  it('opens Home after the confirmation', async () => {
+    await openQuickCheckVerdict();
+    await press('Close');
+    await press('Leave and discard');
+    expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
+  });
+
+  it('does not ask once the Quick Check is saved', async () => {
+    await openQuickCheckVerdict();
+    await press('Save report');
+    await press('Close');
+    expect(
+      screen.getByRole('button', {name: 'New Inspection'}),
+    ).toBeOnTheScreen();
+  });
+});
