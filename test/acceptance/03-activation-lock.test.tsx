@@ -1,0 +1,20 @@
+import {screen} from '@testing-library/react-native';
+import {renderApp} from '../renderApp';
+import {openCheck, press, startInspection} from '../userActions';
+
+beforeEach(async () => {
+  await renderApp();
+  await startInspection();
+  await openCheck('activationLock');
+  await press('No');
+});
+
+it('shows "Walk away now" at once when the answer is No', () => {
+  expect(screen.getByText('Walk away now')).toBeOnTheScreen();
+});
+
+it('gives the red verdict with "Walk away now"', async () => {
+  await press('See verdict');
+  expect(await screen.findByText('Walk Away')).toBeOnTheScreen();
+  expect(screen.getByText(/Walk away now/)).toBeOnTheScreen();
+});
