@@ -90,6 +90,7 @@ export async function launchStorage(
         isPremium,
         isCancelled: () => false,
       }),
+    countSaved: async () => (await store.listSummaries()).summaries.length,
     readAppState: async () =>
       JSON.parse(await fakes.secureStorage.getItem('appState')),
     /** Resolves once the file removals that are queued have finished. */

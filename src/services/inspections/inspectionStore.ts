@@ -13,7 +13,7 @@ import {
 import {buildSettingWrite, readSetting} from './settings';
 import type {PreferenceKey} from './settings';
 import type {StorageContext} from './storageContext';
-import {readSavedCount, readSummaryPage} from './summaries';
+import {readSummaryPage} from './summaries';
 import type {SummaryPage, SummaryQuery} from './summaries';
 
 /** Saved inspections and preferences. A write that rejects changes nothing. */
@@ -22,7 +22,6 @@ export interface InspectionStore extends Pick<
   'importImage' | 'getImageUri'
 > {
   listSummaries(query?: SummaryQuery): Promise<SummaryPage>;
-  countSaved(): Promise<number>;
   /** Resolves to null when no inspection has `id`. */
   loadRecord(id: string): Promise<InspectionRecord | null>;
   renameInspection(id: string, title: string): Promise<void>;
@@ -57,7 +56,6 @@ export function createInspectionStore(
     importImage: files.importImage,
     getImageUri: files.getImageUri,
     listSummaries: query => readSummaryPage(database, query),
-    countSaved: () => readSavedCount(database),
     // The four queries of a record must not straddle a write.
     loadRecord: id => enqueueWrite(() => readRecord(database, id)),
     renameInspection: (id, title) => commitChange(buildTitleUpdate(id, title)),

@@ -65,10 +65,3 @@ export async function readSummaryPage(
   const {createdAt, id} = summaries[SUMMARY_PAGE_SIZE - 1];
   return {summaries, nextCursor: {createdAt, id}};
 }
-
-export async function readSavedCount(database: Database): Promise<number> {
-  const [{savedCount}] = await database.query<{savedCount: number}>(
-    "SELECT count(*) AS savedCount FROM inspections WHERE status = 'saved'",
-  );
-  return savedCount;
-}

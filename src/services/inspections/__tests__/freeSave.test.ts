@@ -31,7 +31,7 @@ describe('the saving rule', () => {
       await attemptFreeSave(app);
 
       expect(await attemptFreeSave(app, {isQuick})).toBe('blocked');
-      expect(await app.store.countSaved()).toBe(1);
+      expect(await app.countSaved()).toBe(1);
     },
   );
 
@@ -47,7 +47,7 @@ describe('the saving rule', () => {
     expect(outcomes).toEqual(
       Array(2).fill({status: 'saved', inspectionId: id}),
     );
-    expect(await app.store.countSaved()).toBe(1);
+    expect(await app.countSaved()).toBe(1);
   });
 
   it('forgets a blocked save when the run ends', async () => {
@@ -77,7 +77,7 @@ describe('keychain faults', () => {
 
     await expect(attemptFreeSave(app)).rejects.toThrow();
 
-    expect(await app.store.countSaved()).toBe(0);
+    expect(await app.countSaved()).toBe(0);
   });
 
   it('allows the free save once the keychain can be read again', async () => {

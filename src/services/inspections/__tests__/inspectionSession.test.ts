@@ -140,6 +140,6 @@ describe('a Quick Check', () => {
 
     await app.session.saveInspection(false);
 
-    expect(await app.store.countSaved()).toBe(1);
+    expect(await app.countSaved()).toBe(1);
   });
 });

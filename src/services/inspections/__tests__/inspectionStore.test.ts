@@ -140,7 +140,7 @@ describe('deleteAllData', () => {
 
     await app.store.deleteAllData();
 
-    expect(await app.store.countSaved()).toBe(0);
+    expect(await app.countSaved()).toBe(0);
     expect(app.session.getState().draft).toBeNull();
     expect(app.fileSystem.listFiles()).toEqual([]);
   });

@@ -62,7 +62,7 @@ describe.each(['error', 'crash'])('with an injected %s at each write', kind => {
       operate: app => app.session.saveInspection(false),
       async verify(app, {id, imagePath, hasSucceeded, recordAfter}) {
         expect(await app.store.loadRecord(id)).toEqual(recordAfter);
-        expect(await app.store.countSaved()).toBe(hasSucceeded ? 1 : 0);
+        expect(await app.countSaved()).toBe(hasSucceeded ? 1 : 0);
         expect(await app.freeSave.checkAvailability()).toBe(!hasSucceeded);
         expect((await app.readAppState()) !== null).toBe(hasSucceeded);
         expect(await app.store.getImageUri(imagePath)).not.toBeNull();
