@@ -57,7 +57,7 @@ const STREET = `<linearGradient id="sky" x2="0" y2="1">
   <path d="M580 670v-60a20 20 0 0 1 40 0v60zM568 900v-80a32 32 0 0 1 64 0v80z" fill="#56495A"/>
   <g transform="translate(${CENTER.x} ${CENTER.y})" stroke="#2B3140" stroke-width="2.5" stroke-linecap="round">
     <circle r="46" fill="#FFFDF6" stroke-width="5"/>${CLOCK_TICKS.join('')}
-    <path d="M-17-11L0 0l26-17" fill="none" stroke-width="4"/>
+    <path d="M-17-11L0 0l21-14" fill="none" stroke-width="4"/>
   </g>
   <rect y="900" width="1200" height="300" fill="#C9C1B6"/>
   ${[150, 1050].map(drawTree).join('')}`;

@@ -15,7 +15,7 @@ export function gradeAbsentLens(lens: Lens, phone: CameraPhone): StepProposal {
   if (phone.platform === 'android') {
     return {
       result: 'unsupported',
-      detail: `This phone offers apps no ${name}. Some makers keep one for their own Camera app.`,
+      detail: `No ${name} is available to apps. If the phone has one, try it in its own Camera app.`,
     };
   }
   return lens === 'front' || getIphoneLensTypes(phone.modelId).includes(lens)

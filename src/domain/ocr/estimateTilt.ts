@@ -10,6 +10,9 @@ const MARGIN_WEIGHT = 2;
 /** Any two lines are level at some angle, so one pair is no evidence of tilt. */
 const UPRIGHT_BONUS = 1.05;
 
+/** Scales the score of an angle at which the text would not fit its frames. */
+const IMPLAUSIBLE_ANGLE_FACTOR = 0.6;
+
 const CANDIDATE_DEGREES = Array.from(
   {length: 2 * PAGE_LAYOUT.maxTiltDegrees + 1},
   (_, index) => index - PAGE_LAYOUT.maxTiltDegrees,
@@ -28,28 +31,37 @@ function scoreRows(lines: PositionedLine[], textHeight: number): number {
   return score;
 }
 
-/** Counts the pairs of `edges` that lie on one margin. */
-function countAlignedPairs(edges: number[], textHeight: number): number {
+/** Adds up to 1 for each pair of `edges`, by how closely it lies on one margin. */
+function scoreEdges(edges: number[], textHeight: number): number {
   const tolerance = PAGE_LAYOUT.marginTolerance * textHeight;
   const sortedEdges = new Float64Array(edges).sort();
-  let pairCount = 0;
+  let score = 0;
   let startIndex = 0;
-  for (let index = 1; index < sortedEdges.length; index++) {
-    while (sortedEdges[index] - sortedEdges[startIndex] > tolerance) {
-      startIndex++;
+  let windowSum = 0;
+  sortedEdges.forEach((edge, index) => {
+    while (edge - sortedEdges[startIndex] > tolerance) {
+      windowSum -= sortedEdges[startIndex++];
     }
-    pairCount += index - startIndex;
-  }
-  return pairCount;
+    const pairCount = index - startIndex;
+    score += pairCount - (pairCount * edge - windowSum) / tolerance;
+    windowSum += edge;
+  });
+  return score;
 }
 
 function scoreMargins(lines: PositionedLine[], textHeight: number): number {
   const leftEdges = lines.map(line => line.left);
   const rightEdges = lines.map(line => line.right);
-  return (
-    countAlignedPairs(leftEdges, textHeight) +
-    countAlignedPairs(rightEdges, textHeight)
+  return scoreEdges(leftEdges, textHeight) + scoreEdges(rightEdges, textHeight);
+}
+
+/** A tilted line has a tall frame, so the flattest frame bounds the tilt. */
+function getFrameLimitDegrees(lines: readonly TextLine[]): number {
+  const minSlope = lines.reduce(
+    (slope, {frame}) => Math.min(slope, frame.height / frame.width),
+    1,
   );
+  return (Math.atan(minSlope) * 180) / Math.PI;
 }
 
 /**
@@ -71,12 +83,18 @@ export function estimateTilt(
   const marginScores = candidates.map(({marginScore}) => marginScore);
   const minMarginScore = Math.min(...marginScores);
   const marginRange = Math.max(...marginScores) - minMarginScore || 1;
+  const limitDegrees = getFrameLimitDegrees(lines);
 
   const scores = candidates.map(({degrees, rowScore, marginScore}) => {
     const straightness = (marginScore - minMarginScore) / marginRange;
+    const plausibility =
+      Math.abs(degrees) > limitDegrees ? IMPLAUSIBLE_ANGLE_FACTOR : 1;
     const bonus = degrees === 0 ? UPRIGHT_BONUS : 0;
     return (
-      (rowScore + BASE_ROW_SCORE) * (1 + MARGIN_WEIGHT * straightness) + bonus
+      (rowScore + BASE_ROW_SCORE) *
+        (1 + MARGIN_WEIGHT * straightness) *
+        plausibility +
+      bonus
     );
   });
   return CANDIDATE_DEGREES[scores.indexOf(Math.max(...scores))] ?? 0;

@@ -31,7 +31,13 @@ export function findPartRows(page: Page): PartRow[] {
       rowsByIndex.set(field.rowIndex, {...field, name, status});
     }
   }
-  return [...rowsByIndex.values()].sort((a, b) => a.rowIndex - b.rowIndex);
+  // A part whose status was not read must not take the status of the part under it.
+  const hasOwnValue = ({name, valueRowIndex}: PartRow): boolean =>
+    (rowsByIndex.get(valueRowIndex)?.name ?? name) === name;
+
+  return [...rowsByIndex.values()]
+    .map(row => (hasOwnValue(row) ? row : {...row, status: null}))
+    .sort((a, b) => a.rowIndex - b.rowIndex);
 }
 
 function findFirstPartName(foldedText: string): PartName | undefined {

@@ -73,26 +73,34 @@ export const batteryPages = capturePages(
       capacityPercent: fc.option(fc.integer({min: 1, max: 100}), {freq: 4}),
       cycleCount: fc.option(fc.integer({min: 0, max: 2500}), {freq: 4}),
       hasUnknownPartNotice: fc.boolean(),
+      hasOptionalRow: fc.array(fc.boolean(), {minLength: 5, maxLength: 5}),
       percentSign: fc.constantFrom('%', ' %'),
     })
-    .map(({text, isAndroid, percentSign, ...expected}) => {
+    .map(({text, isAndroid, percentSign, hasOptionalRow, ...expected}) => {
       const {capacityPercent, cycleCount} = expected;
       const suffix = isAndroid ? ` ${text.ofOriginal}` : '';
+      const include = (index: number, ...optionalRows: PageRow[]) =>
+        hasOptionalRow[index] ? optionalRows : [];
       const rows: PageRow[] = [
         ...(expected.hasUnknownPartNotice ? text.notice : []),
-        ['Battery level', '57%'],
+        ...include(0, ['Battery level', '57%']),
         [
           isAndroid ? text.health : text.capacity,
           capacityPercent === null
             ? '—'
             : `${capacityPercent}${percentSign}${suffix}`,
         ],
-        ['Charge Limit', '85%'],
-        'The battery is designed to retain',
-        '80% of original capacity at',
-        '1000',
-        [text.cycles, String(cycleCount ?? '—')],
-        ['First Use', '2023'],
+        ...include(1, ['Charge Limit', '85%']),
+        ...include(
+          2,
+          'The battery is designed to retain',
+          '80% of original capacity at',
+          '1000',
+        ),
+        ...(cycleCount === null
+          ? include(3, [text.cycles, '—'])
+          : [[text.cycles, String(cycleCount)] as PageRow]),
+        ...include(4, ['First Use', '2023']),
       ];
       return {rows, expected};
     }),

@@ -5,10 +5,9 @@ export const english: PageLabels = {
     'Maximum Capacity',
     'Battery Health',
     'Battery capacity',
-    'Health',
     'State of health',
   ],
-  batteryStatus: ['Battery status'],
+  batteryStatus: ['Health', 'Battery status'],
   capacitySuffix: ['of original capacity'],
   cycleCount: [
     'Cycle Count',

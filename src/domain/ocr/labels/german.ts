@@ -6,9 +6,8 @@ export const german: PageLabels = {
     'Batteriezustand',
     'Akkuzustand',
     'Akkukapazität',
-    'Zustand',
   ],
-  batteryStatus: ['Akkustatus'],
+  batteryStatus: ['Zustand', 'Akkustatus'],
   capacitySuffix: ['der ursprünglichen Kapazität'],
   cycleCount: [
     'Anzahl der Zyklen',

@@ -6,9 +6,8 @@ export const spanish: PageLabels = {
     'Salud de la batería',
     'Condición de la batería',
     'Capacidad de la batería',
-    'Salud',
   ],
-  batteryStatus: ['Estado de la batería'],
+  batteryStatus: ['Salud', 'Estado de la batería'],
   capacitySuffix: ['de la capacidad original', 'de capacidad original'],
   cycleCount: [
     'Número de ciclos',

@@ -1,6 +1,5 @@
 import React from 'react';
-import {Pressable, StyleSheet} from 'react-native';
-import type {GestureResponderEvent} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {darkColors, motion, radius} from '../../../config/designTokens';
 import type {FocusPoint} from '../../../services/device/camera';
+import {PointPressable} from './PointPressable';
 
 const MARKER_SIZE = 68;
 const MARKER_VISIBLE_MS = 1200;
@@ -37,8 +37,7 @@ export function FocusArea({
     ],
   }));
 
-  function focusAtTouch({nativeEvent}: GestureResponderEvent): void {
-    const touchPoint = {x: nativeEvent.locationX, y: nativeEvent.locationY};
+  function focusAtPoint(touchPoint: FocusPoint): void {
     point.set(touchPoint);
     progress.set(
       withSequence(
@@ -50,13 +49,12 @@ export function FocusArea({
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`${label}. Tap to focus`}
-      onPress={focusAtTouch}
+    <PointPressable
+      label={`${label}. Tap to focus`}
+      onPressAt={focusAtPoint}
       style={StyleSheet.absoluteFill}>
       <Animated.View style={[styles.marker, markerStyle]} />
-    </Pressable>
+    </PointPressable>
   );
 }
 

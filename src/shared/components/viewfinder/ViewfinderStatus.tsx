@@ -40,7 +40,7 @@ export function ViewfinderStatus({
   if (!text) {
     const isLoading = session.viewProps.isActive || !session.selection;
     return (
-      <View style={styles.container}>
+      <View style={[styles.container, isLoading && styles.opaque]}>
         {isLoading && (
           <ActivityIndicator
             aria-label="Starting the camera"
@@ -51,7 +51,7 @@ export function ViewfinderStatus({
     );
   }
   return (
-    <View style={[styles.container, styles.failure]}>
+    <View style={[styles.container, styles.opaque]}>
       <CameraOff color={darkColors.warn} size={32} />
       <AppText variant="button" isCentered style={styles.title}>
         {text.title}
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
-  failure: {backgroundColor: fixedColors.viewfinder},
+  opaque: {backgroundColor: fixedColors.viewfinder},
   title: {color: darkColors.text},
   message: {color: darkColors.secondaryText},
   button: {minWidth: 140, marginTop: spacing.sm},

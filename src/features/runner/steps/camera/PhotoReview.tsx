@@ -1,8 +1,8 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import React, {useState} from 'react';
-import {Image, Pressable, StyleSheet, View} from 'react-native';
-import type {GestureResponderEvent, StyleProp, ViewStyle} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,8 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import {PHOTO_MAGNIFICATION} from '../../../../config/camera';
 import {fixedColors, radius, spacing} from '../../../../config/designTokens';
-import type {CameraPhoto} from '../../../../services/device/camera';
+import type {CameraPhoto, FocusPoint} from '../../../../services/device/camera';
 import {Pill} from '../../../../shared/components/Pill';
+import {PointPressable} from '../../../../shared/components/viewfinder/PointPressable';
 import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 
@@ -27,7 +28,6 @@ export function PhotoReview({
 }: PhotoReviewProps): React.JSX.Element {
   const {fileSystem} = useServices();
   const [isMagnified, setIsMagnified] = useState(false);
-  const [size, setSize] = useState({width: 0, height: 0});
   const offset = useSharedValue({x: 0, y: 0});
   const scale = useSharedValue(1);
   const photoStyle = useAnimatedStyle(() => ({
@@ -39,28 +39,24 @@ export function PhotoReview({
   }));
   useAnnouncement('Photo taken');
 
-  function toggleMagnification({nativeEvent}: GestureResponderEvent): void {
+  function toggleMagnification(point: FocusPoint, center: FocusPoint): void {
     if (!isMagnified) {
-      offset.set({
-        x: size.width / 2 - nativeEvent.locationX,
-        y: size.height / 2 - nativeEvent.locationY,
-      });
+      offset.set({x: center.x - point.x, y: center.y - point.y});
     }
     scale.set(withTiming(isMagnified ? 1 : PHOTO_MAGNIFICATION));
     setIsMagnified(!isMagnified);
   }
 
   return (
-    <Pressable
-      role="button"
-      aria-label={`Test photo. Tap to zoom ${isMagnified ? 'out' : 'in'}`}
-      onLayout={event => setSize(event.nativeEvent.layout)}
-      onPress={toggleMagnification}
+    <PointPressable
+      label={`Test photo. Tap to zoom ${isMagnified ? 'out' : 'in'}`}
+      onPressAt={toggleMagnification}
       style={[styles.card, style]}>
       <Animated.View style={[styles.layer, photoStyle]}>
         <Image
           source={{uri: fileSystem.getFileUri(photo.uri)}}
           // Android otherwise decodes the photo at the size of the view.
+          resizeMethod="resize"
           resizeMultiplier={PHOTO_MAGNIFICATION}
           style={StyleSheet.absoluteFill}
         />
@@ -72,7 +68,7 @@ export function PhotoReview({
           label={isMagnified ? 'Tap to zoom out' : 'Tap to zoom in'}
         />
       </View>
-    </Pressable>
+    </PointPressable>
   );
 }
 

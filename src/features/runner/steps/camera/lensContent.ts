@@ -16,7 +16,7 @@ export const LENS_CONTENT: Record<Lens, LensContent> = {
     name: 'Wide',
     title: 'Photograph some detail',
     instruction:
-      '**Tap to focus** near, then far. It should not hunt or shake.',
+      '**Tap to focus** on something near, then far. The picture should not shake.',
   },
   ultrawide: {
     name: 'Ultrawide',

@@ -1,0 +1,149 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {resumeInspection} from '../../../../../../test/resumeInspection';
+import {
+  advanceTime,
+  openCheck,
+  press,
+} from '../../../../../../test/userActions';
+import {CAMERA_START_TIMEOUT_MS} from '../../../../../config/camera';
+
+const SETTLE_MS = 400;
+
+async function openStep(key, scenario = {}) {
+  const checks = {[key]: 'pending', haptics: 'pending'};
+  const app = await resumeInspection({target: 'thisPhone', checks}, scenario);
+  await advanceTime(SETTLE_MS);
+  return {...app, ...app.services};
+}
+
+async function takePhoto() {
+  await press('Take photo');
+  await advanceTime(SETTLE_MS);
+}
+
+function listPhotos(fileSystem) {
+  return fileSystem.listFiles().filter(path => path.endsWith('.jpg'));
+}
+
+describe('the preview', () => {
+  it.each([
+    ['frontCamera', 'iphonePro', 'front', 1],
+    ['wideCamera', 'iphonePro', 'back-wide', 1],
+    ['ultrawideCamera', 'iphonePro', 'back-ultrawide', 1],
+    ['telephotoCamera', 'iphonePro', 'back-telephoto', 1],
+    ['ultrawideCamera', 'pixel', '0', 0.5],
+  ])('of %s on %s opens device %s', async (key, phone, deviceId, zoom) => {
+    const {camera} = await openStep(key, {phone});
+    expect(camera.getActiveView()).toMatchObject({deviceId, zoom});
+  });
+
+  it('focuses on the tapped point', async () => {
+    const {camera} = await openStep('wideCamera');
+    const preview = screen.getByRole('button', {name: /Tap to focus/});
+    fireEvent(preview, 'pressIn', {
+      nativeEvent: {locationX: 40, locationY: 90},
+    });
+    await press(/Tap to focus/);
+    expect(camera.getFocusPoints()).toEqual([{x: 40, y: 90}]);
+  });
+});
+
+describe('the test photo', () => {
+  it('is shown with the camera released', async () => {
+    const {camera, fileSystem} = await openStep('wideCamera');
+    await takePhoto();
+    expect(screen.getByText('Is it sharp and clean?')).toBeOnTheScreen();
+    expect(listPhotos(fileSystem)).toHaveLength(1);
+    expect(camera.getOpenHandleCount()).toBe(0);
+  });
+
+  it.each(['Pass', 'Retry'])('is deleted on %s', async action => {
+    const {fileSystem} = await openStep('wideCamera');
+    await takePhoto();
+    await press(action);
+    expect(listPhotos(fileSystem)).toEqual([]);
+  });
+
+  it('is deleted when it arrives after the step was left', async () => {
+    const {fileSystem} = await openStep('wideCamera');
+    const writeFile = jest.spyOn(fileSystem, 'writeTemporaryFile');
+    await press('Take photo');
+    fireEvent.press(screen.getByRole('button', {name: 'Skip'}));
+    await advanceTime(0);
+    await advanceTime(SETTLE_MS);
+    expect(writeFile).toHaveBeenCalledTimes(1);
+    expect(listPhotos(fileSystem)).toEqual([]);
+  });
+
+  it('can be taken again after a failure', async () => {
+    const app = await openStep('wideCamera', {camera: 'photoFails'});
+    await takePhoto();
+    expect(screen.getByText('The photo was not taken')).toBeOnTheScreen();
+    await app.updateScenario({camera: 'healthy'});
+    await takePhoto();
+    expect(screen.getByText('Is it sharp and clean?')).toBeOnTheScreen();
+  });
+});
+
+describe('the camera', () => {
+  it.each(['frontCamera', 'wideCamera', 'ultrawideCamera', 'telephotoCamera'])(
+    'is released when %s is left',
+    async key => {
+      const {camera} = await openStep(key);
+      expect(camera.getOpenHandleCount()).toBe(1);
+      await openCheck('findMy');
+      expect(camera.getOpenHandleCount()).toBe(0);
+    },
+  );
+
+  it('is released in the background and opened again on return', async () => {
+    const {camera, setAppState} = await openStep('wideCamera');
+    await setAppState('background');
+    expect(camera.getOpenHandleCount()).toBe(0);
+    await setAppState('active');
+    expect(await screen.findByText('Wide · Live')).toBeOnTheScreen();
+  });
+
+  it('stays open while the app is inactive', async () => {
+    const {camera, setAppState} = await openStep('wideCamera');
+    await setAppState('inactive');
+    expect(camera.getOpenHandleCount()).toBe(1);
+  });
+
+  it('is not opened without the permission', async () => {
+    const {camera} = await openStep('wideCamera', {
+      cameraPermission: 'blocked',
+    });
+    expect(
+      screen.getByRole('button', {name: 'Open Settings'}),
+    ).toBeOnTheScreen();
+    expect(camera.getOpenHandleCount()).toBe(0);
+  });
+});
+
+describe('a fault', () => {
+  it('warns when this iPhone model has the lens but lists none', async () => {
+    await openStep('telephotoCamera', {camera: 'missingLens'});
+    expect(screen.getByText('Result: Warn')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['emptyList', 'No camera was found'],
+    ['inUse', 'The camera is busy'],
+    ['failsToOpen', 'The camera did not start'],
+    ['noFrames', 'The camera did not start'],
+  ])('of %s is an error without a result', async (fault, message) => {
+    const {camera} = await openStep('telephotoCamera', {camera: fault});
+    await advanceTime(CAMERA_START_TIMEOUT_MS);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Result:/)).toBeNull();
+    expect(camera.getOpenHandleCount()).toBe(0);
+  });
+
+  it('clears on Retry once the camera works', async () => {
+    const app = await openStep('wideCamera', {camera: 'emptyList'});
+    await app.updateScenario({camera: 'healthy'});
+    await press('Retry the camera');
+    expect(await screen.findByText('Wide · Live')).toBeOnTheScreen();
+  });
+});
