@@ -1,5 +1,6 @@
 import {test} from '@playwright/test';
 import {buildSampleRecord} from '../../dev/fakes/sampleRecords';
+import {buildRecordDelete} from '../../src/services/inspections/recordStatements';
 import {
   openApp,
   openVerdict,
@@ -123,4 +124,35 @@ test('saved report', async ({page}) => {
   await press(page, 'Rename or delete');
   await press(page, 'Delete');
   await captureScreen(page, 'report-delete');
+});
+
+test('report with an image', async ({page}) => {
+  await seedDraft(
+    page,
+    buildInspection({target: 'thisPhone', checks: {battery: 'pending'}}),
+  );
+  await press(page, /^Continue/);
+  await press(page, 'Choose a screenshot');
+  await press(page, 'Battery 76%');
+  await page.getByText('Below 80%').first().waitFor();
+  await press(page, /^Confirm/);
+  await press(page, 'Save report');
+  await press(page, 'Done');
+  await press(page, /^iPhone 13 Pro/);
+  await scrollTo(page, 'Images');
+  await captureScreen(page, 'report-image');
+  await press(page, 'Enlarge the Battery page');
+  await captureScreen(page, 'report-image-enlarged');
+});
+
+test('missing report', async ({page}) => {
+  const record = buildSampleRecord('buy');
+  await seedDraft(page, record);
+  await page.getByRole('button', {name: /^Pixel 8/}).waitFor();
+  await page.evaluate(
+    statements => window.preview.services.database.executeBatch(statements),
+    buildRecordDelete(record.inspection.id),
+  );
+  await press(page, /^Pixel 8/);
+  await captureScreen(page, 'report-missing');
 });

@@ -157,5 +157,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  imei: {letterSpacing: 0, fontVariant: ['tabular-nums']},
+  imei: {maxWidth: '100%', letterSpacing: 0, fontVariant: ['tabular-nums']},
 });

@@ -2,7 +2,7 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import React from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import {getOpenCriticalItems} from '../../domain/checklist/checklistItems';
 import {formatList} from '../../domain/format/formatText';
@@ -17,6 +17,9 @@ import {WrappingRow} from '../../shared/components/WrappingRow';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 
 const SAVED_MESSAGE = 'Report saved';
+
+/** In a narrower window, the two buttons share a row only without their icons. */
+const MIN_ICON_WINDOW_WIDTH = 350;
 
 const SHORT_TITLES: Partial<Record<ChecklistKey, string>> = {
   listingMatch: 'model',
@@ -46,6 +49,7 @@ export function VerdictFooter({
   const openTitles = getOpenCriticalItems(record).map(
     item => SHORT_TITLES[item.key] ?? item.title,
   );
+  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   useAnnouncement(isSaved ? SAVED_MESSAGE : null);
   return (
     <>
@@ -58,22 +62,23 @@ export function VerdictFooter({
         />
       )}
       {!isSaved && openTitles.length > 0 && (
-        // The scale limit keeps the content above the footer visible.
+        // The limits keep the content above the footer visible.
         <AppText
           variant="caption"
           color="secondaryText"
           isCentered
 
+          numberOfLines={3}
           maxFontSizeMultiplier={1.2}
           style={styles.status}>
-          {`Still to check: ${formatList(openTitles)}.\nA saved report cannot be changed.`}
+          Still to check: {formatList(openTitles)}. Saving locks the answers.
         </AppText>
       )}
       <WrappingRow>
         <Button
           label="Export PDF"
           variant="outline"
-          icon={FileDown}
+          icon={hasIcons ? FileDown : undefined}
           isBusy={isExporting}
           onPress={onExport}
         />
@@ -82,7 +87,7 @@ export function VerdictFooter({
         ) : (
           <Button
             label="Save report"
-            icon={Bookmark}
+            icon={hasIcons ? Bookmark : undefined}
             isBusy={isSaving}
             onPress={onSave}
           />

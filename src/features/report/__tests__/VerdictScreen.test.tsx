@@ -95,6 +95,23 @@ describe('the suggestion to send oneself the PDF', () => {
   );
 });
 
+describe('Save report', () => {
+  it('mentions the open critical checklist items', async () => {
+    await resumeAtVerdict({
+      checklistAnswers: [{key: 'listingMatch', result: 'pass'}],
+    });
+    expect(
+      screen.getByText(/Still to check: company lock, blacklist and erase/),
+    ).toBeOnTheScreen();
+  });
+
+  it('makes the findings read-only', async () => {
+    await resumeAtVerdict({checks: {haptics: 'fail'}});
+    await press('Save report');
+    expect(screen.queryByRole('button', {name: /^Haptics/})).toBeNull();
+  });
+});
+
 describe('leaving', () => {
   it('keeps a full inspection as a draft without asking', async () => {
     await resumeAtVerdict();
