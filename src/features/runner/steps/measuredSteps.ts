@@ -5,6 +5,7 @@ import {ConnectivityStep} from './connectivity/ConnectivityStep';
 import {GpsStep} from './gps/GpsStep';
 import {MagnetometerStep} from './magnetometer/MagnetometerStep';
 import {MotionStep} from './motion/MotionStep';
+import {AudioStep} from './audio/AudioStep';
 import {DeadPixelsStep} from './deadPixels/DeadPixelsStep';
 import {MultitouchStep} from './multitouch/MultitouchStep';
 import {
@@ -38,7 +39,7 @@ export const MEASURED_STEPS: Partial<Record<TestKey, ComponentType>> = {
 
   biometrics: BiometricsStep,
 
-  // audio
+  audio: AudioStep,
 
   connectivity: ConnectivityStep,
 };

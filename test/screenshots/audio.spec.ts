@@ -1,0 +1,90 @@
+import {test} from '@playwright/test';
+import {press, seedDraft} from '../browser/pageActions';
+import {buildInspection} from '../builders/buildInspection';
+import {captureScreen} from './captureScreen';
+
+const MICROPHONE_MS = 3100;
+const STEP_MS = 16_500;
+
+async function openStep(page, scenario = {}) {
+  await page.clock.install();
+  const record = buildInspection({
+    target: 'thisPhone',
+    checks: {audio: 'pending', connectivity: 'pending'},
+  });
+  await seedDraft(page, record, scenario);
+  await press(page, /^Continue “/);
+  await page.getByText('Test 14 of 15', {exact: true}).waitFor();
+}
+
+/** Runs the page's clock in short steps, so that React commits in between. */
+async function advanceClock(page, durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) {
+    await page.clock.runFor(Math.min(500, durationMs - elapsedMs));
+  }
+}
+
+async function runStep(page, scenario, durationMs) {
+  await openStep(page, scenario);
+  await press(page, 'Start');
+  await advanceClock(page, durationMs);
+}
+
+test('before Start', async ({page}) => {
+  await openStep(page);
+  await captureScreen(page, 'audio-ready');
+});
+
+test('microphone blocked', async ({page}) => {
+  await openStep(page, {microphonePermission: 'blocked'});
+  await captureScreen(page, 'audio-permission');
+});
+
+for (const [name, scenario, durationMs] of [
+  ['pass', {}, STEP_MS],
+  ['cafe', {room: 'cafe'}, STEP_MS],
+  ['weak', {speaker: 'weak'}, STEP_MS],
+  ['dead-speaker', {speaker: 'dead'}, STEP_MS],
+  ['clipped', {speaker: 'clipping'}, STEP_MS],
+  ['noisy', {room: 'loud'}, MICROPHONE_MS],
+  ['blocked-microphone', {microphone: 'muffled'}, MICROPHONE_MS],
+  ['low-volume', {volume: 'low'}, 0],
+  ['headphones', {audioSession: 'headphones'}, 0],
+  ['unavailable', {audioSession: 'startFailure'}, 0],
+  ['interrupted', {audioSession: 'callInSweep'}, STEP_MS],
+  ['missing-samples', {audioSession: 'droppedSamples'}, STEP_MS],
+]) {
+  test(name, async ({page}) => {
+    await runStep(page, scenario, durationMs);
+    await captureScreen(page, `audio-${name}`);
+  });
+}
+
+test('a finding', async ({page}) => {
+  await runStep(page, {speaker: 'muffled'}, STEP_MS);
+  await captureScreen(page, 'audio-finding');
+  await press(page, 'No');
+  await captureScreen(page, 'audio-finding-confirmed');
+});
+
+test('a dead microphone', async ({page}) => {
+  await runStep(page, {microphone: 'dead'}, MICROPHONE_MS);
+  await captureScreen(page, 'audio-dead-microphone');
+  await press(page, 'Check the speaker by ear');
+  await advanceClock(page, 10_500);
+  await captureScreen(page, 'audio-by-ear');
+});
+
+for (const [name, durationMs] of [
+  ['microphone', 2200],
+  ['speaker', 10_500],
+]) {
+  test(`the live ${name}`, async ({page}) => {
+    await openStep(page);
+    await page.getByRole('button', {name: 'Start'}).click({trial: true});
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await press(page, 'Start');
+    await advanceClock(page, durationMs);
+    await captureScreen(page, `audio-live-${name}`);
+  });
+}
