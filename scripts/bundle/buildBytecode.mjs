@@ -35,6 +35,7 @@ export async function buildBytecode(platform) {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
