@@ -1,13 +1,8 @@
 import type {ComponentType} from 'react';
 import type {ChecklistKey} from '../../../domain/inspection/types';
 import {CallScene, ChargingScene, ConditionScene} from './conditionScenes';
-import {
-  BlacklistScene,
-  EraseScene,
-  ListingScene,
-  ManagementScene,
-  ProofScene,
-} from './ownershipScenes';
+import {EraseScene, ManagementScene} from './lockScenes';
+import {BlacklistScene, ListingScene, ProofScene} from './ownershipScenes';
 import type {SceneProps} from './shapes';
 
 export const CHECKLIST_SCENES: Record<

@@ -1,7 +1,7 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import React, {useEffect, useState} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {radius, spacing} from '../../../config/designTokens';
 import type {ThemeColors} from '../../../config/designTokens';
 import type {ReportImage} from '../../../domain/report';
@@ -14,7 +14,7 @@ import {SpringPressable} from '../../../shared/components/SpringPressable';
 import {useInspectionStore} from '../../../shared/providers/StorageProvider';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
 
-/** A thumbnail of a stored Settings page that opens at full width. */
+/** The top of a stored Settings page, which opens whole in a sheet. */
 export function EvidenceImage({
   image,
 }: {
@@ -51,13 +51,15 @@ export function EvidenceImage({
         aria-label={`Enlarge the ${image.title}`}
         onPress={() => setIsEnlarged(true)}>
         <Card style={styles.card}>
-          <Image
-            aria-hidden
-            source={{uri}}
-            resizeMode="contain"
-            onError={() => setUri(null)}
-            style={styles.thumbnail}
-          />
+          <View style={styles.thumbnail}>
+            <Image
+              aria-hidden
+              source={{uri}}
+              resizeMethod="resize"
+              onError={() => setUri(null)}
+              style={styles.image}
+            />
+          </View>
           <AppText variant="bodyStrong">{image.title}</AppText>
         </Card>
       </SpringPressable>
@@ -70,7 +72,7 @@ export function EvidenceImage({
           aria-label={image.title}
           source={{uri}}
           resizeMode="contain"
-          style={styles.enlarged}
+          style={styles.image}
         />
       </BottomSheet>
     </>
@@ -82,9 +84,10 @@ function createStyles(colors: ThemeColors) {
     card: {gap: spacing.sm, padding: spacing.md},
     thumbnail: {
       height: 200,
+      overflow: 'hidden',
       borderRadius: radius.field,
       backgroundColor: colors.neutralTint,
     },
-    enlarged: {width: '100%', aspectRatio: 0.56},
+    image: {width: '100%', aspectRatio: 0.56},
   });
 }
