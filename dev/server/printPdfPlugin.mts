@@ -2,7 +2,7 @@ import type {IncomingMessage, ServerResponse} from 'node:http';
 import {json} from 'node:stream/consumers';
 import type {Connect, Plugin} from 'vite';
 import type {PaperSize} from '../../src/services/device/pdfRenderer';
-import {printPdf, readPdfPages} from './printPdf';
+import {printPdf, readPdfPages} from './printPdf.mts';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 const MAX_BODY_BYTES = 4_000_000;

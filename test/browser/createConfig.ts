@@ -1,7 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import type {PlaywrightTestConfig} from '@playwright/test';
 import path from 'node:path';
-import {findChromium} from '../../dev/server/findChromium';
+import {findChromium} from '../../dev/server/findChromium.mts';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const PORT = Number(process.env.PREVIEW_PORT ?? 4173);

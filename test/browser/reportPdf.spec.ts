@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
-import {printPdf, readPdfPages} from '../../dev/server/printPdf';
+import {printPdf, readPdfPages} from '../../dev/server/printPdf.mts';
 import {PAPER_SIZES, WATERMARK_TEXT} from '../../src/config/report';
 import {buildReportModel} from '../../src/domain/report';
 import {buildReportHtml} from '../../src/services/reports/buildReportHtml';

@@ -1,7 +1,7 @@
 import {chromium} from '@playwright/test';
 import {extractText} from 'unpdf';
 import type {PaperSize} from '../../src/services/device/pdfRenderer';
-import {findChromium} from './findChromium';
+import {findChromium} from './findChromium.mts';
 
 const POINTS_PER_INCH = 72;
 
