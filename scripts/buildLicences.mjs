@@ -27,7 +27,9 @@ function listPackageDirectories() {
 
 /** The notice is the licence file's first copyright line, or else the package's author. */
 function readComponent(directory) {
-  const {name, license, author} = readJson(`${directory}/package.json`);
+  const {name, license, licenses, author} = readJson(
+    `${directory}/package.json`,
+  );
   const fileName = readdirSync(directory).find(entry =>
     /^licen[cs]e/i.test(entry),
   );
@@ -37,7 +39,9 @@ function readComponent(directory) {
   return {
     name,
     // The licence file prevails: react-native-ble-plx declares MIT and ships Apache.
-    licence: text.includes('Apache License') ? 'Apache-2.0' : license,
+    licence: text.includes('Apache License')
+      ? 'Apache-2.0'
+      : (license ?? licenses[0].type),
     notice: notice.replace(ADDRESS_OR_FLAG_PATTERN, '').trim(),
   };
 }
