@@ -9,6 +9,7 @@ import {createSensorProposal} from '../sensors/createSensorProposal';
 import {BiometricScanner} from './BiometricScanner';
 import {
   BIOMETRY_NAMES,
+  FIRST_PROMPTS,
   getBiometricsPrompt,
   OUTCOME_DETAILS,
 } from './describeBiometrics';
@@ -18,9 +19,8 @@ import {useBiometricsTest} from './useBiometricsTest';
 export function BiometricsStep(): React.JSX.Element {
   const {deviceInfo} = useServices();
   const {mode} = useRunningRecord().inspection;
-  const {kind, outcome} = useBiometricsTest(
-    'Test the face or fingerprint sensor',
-  );
+  // The system prompt can cover the heading, so it repeats the request.
+  const {kind, outcome} = useBiometricsTest(FIRST_PROMPTS[mode].title);
   const isIos = deviceInfo.platform === 'ios';
   const grade = outcome && {result: gradeBiometrics(outcome), reason: outcome};
   return (

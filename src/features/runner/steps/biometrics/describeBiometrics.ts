@@ -26,7 +26,7 @@ interface BiometricsPrompt {
   instruction: string;
 }
 
-const FIRST_PROMPTS: Record<InspectionMode, BiometricsPrompt> = {
+export const FIRST_PROMPTS: Record<InspectionMode, BiometricsPrompt> = {
   buying: {
     title: 'Ask the seller to unlock',
     instruction:
@@ -49,6 +49,12 @@ export function getBiometricsPrompt(
       ? '**Face ID (or Touch ID) & Passcode**'
       : '**Security**';
   switch (outcome) {
+    case 'matched':
+      return {
+        title: 'Recognised',
+        instruction:
+          'The app never sees the face or fingerprint, only that it matched.',
+      };
     case 'notEnrolled':
       return {
         title: 'Enrol a face or finger',

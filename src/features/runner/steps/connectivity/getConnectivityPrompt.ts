@@ -37,13 +37,22 @@ export function getConnectivityPrompt(
       endWaitLabel: 'This phone has no SIM',
     };
   }
-  return grades.bluetooth.result === 'pass'
-    ? {
+  switch (grades.bluetooth.reason) {
+    case 'working':
+      return {
         title: 'All three connect',
         instruction: 'You can put Wi-Fi back as it was.',
-      }
-    : {
-        title: 'Now check Bluetooth',
-        instruction: `Turn it on in ${panel} and keep another phone or earbuds close.`,
       };
+    case 'denied':
+    case 'missing':
+      return {
+        title: 'Two of three connect',
+        instruction: 'You can put Wi-Fi back as it was.',
+      };
+    default:
+      return {
+        title: 'Now check Bluetooth',
+        instruction: `Make sure it is on in ${panel}, with another phone or earbuds close by.`,
+      };
+  }
 }

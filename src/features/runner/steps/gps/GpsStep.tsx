@@ -10,7 +10,7 @@ import {useGpsTest} from './useGpsTest';
 
 const DETAILS: Record<LocationReason, string> = {
   accurate: 'The phone got a fresh, accurate location fix.',
-  inaccurate: `No location fix came within ${GPS.maxAccuracyMeters} m, which is common indoors.`,
+  inaccurate: `No location fix was accurate to ${GPS.maxAccuracyMeters} m, which is common indoors.`,
   noFix: `No location fix arrived in ${GPS.timeoutMs / 1000} seconds, which is common indoors.`,
   cached:
     'The phone gave only an old, stored location. That happens indoors, or when its clock is wrong.',
@@ -50,7 +50,7 @@ export function GpsStep(): React.JSX.Element {
 
   return (
     <StepFrame
-      title="Get a location fix"
+      title={grade.result === 'pass' ? 'Location found' : 'Get a location fix'}
       instruction="It is quickest by a window or outside. Your location is never stored."
       proposal={proposal}>
       {renderContent()}

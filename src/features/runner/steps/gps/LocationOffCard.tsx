@@ -1,5 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../../config/designTokens';
 import {AppText} from '../../../../shared/components/AppText';
 import {Card} from '../../../../shared/components/Card';
 import {IconTile} from '../../../../shared/components/IconTile';
@@ -17,12 +18,14 @@ export function LocationOffCard(): React.JSX.Element {
   const {deviceInfo} = useServices();
   useAnnouncement(TITLE);
   return (
-    <Card style={styles.card}>
-      <IconTile icon={MapPinOff} tone="warn" size={56} />
-      <AppText role="heading" variant="button" isCentered>
-        {TITLE}
-      </AppText>
-      <AppText color="secondaryText" isCentered>
+    <Card>
+      <View style={styles.header}>
+        <IconTile icon={MapPinOff} tone="warn" />
+        <AppText role="heading" variant="button" style={styles.title}>
+          {TITLE}
+        </AppText>
+      </View>
+      <AppText color="secondaryText">
         That is a setting, not a fault. Turn it on, then come back or tap Retry.
       </AppText>
       <SettingsPath segments={SETTINGS_PATHS[deviceInfo.platform]} />
@@ -30,4 +33,7 @@ export function LocationOffCard(): React.JSX.Element {
   );
 }
 
-const styles = StyleSheet.create({card: {alignItems: 'center'}});
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
+});

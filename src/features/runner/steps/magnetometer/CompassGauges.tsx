@@ -1,3 +1,4 @@
+import Compass from 'lucide-react-native/icons/compass';
 import {useSyncExternalStore} from 'react';
 import {chartColors} from '../../../../config/designTokens';
 import {MAGNETOMETER} from '../../../../config/sensors';
@@ -31,7 +32,7 @@ export function CompassGauges({
     if (!isOverThreshold) {
       return `of ${threshold} needed`;
     }
-    return grade ? `over ${threshold} passes` : 'Keep turning';
+    return grade ? 'turned' : 'Keep turning';
   }
 
   return (
@@ -40,27 +41,31 @@ export function CompassGauges({
         <CompassDial
           angleDeg={angleDeg ?? 0}
           color={
-            angleDeg === null
-              ? chartColors.neutral
-              : grade
-                ? chartColors.pass
-                : colors.accent
+            grade
+              ? chartColors[angleDeg === null ? 'neutral' : 'pass']
+              : colors.accent
           }>
-          <AppText variant="reading">
-            {angleDeg === null ? '–' : `${angleDeg}°`}
-          </AppText>
+          {angleDeg === null ? (
+            <Compass color={colors.secondaryText} size={56} strokeWidth={1.5} />
+          ) : (
+            <AppText variant="reading">{`${angleDeg}°`}</AppText>
+          )}
           <AppText variant="caption" color="secondaryText" isCentered>
             {getCaption()}
           </AppText>
         </CompassDial>
       </Card>
-      {grade === null && (
+      {angleDeg !== null && (
         <WrappingRow>
           <StatTile
             label="Field strength"
             value={`${fieldMicrotesla?.toFixed(0) ?? '–'} µT`}
           />
-          <StatTile label="Time left" value={formatTimeLeft(remainingMs)} />
+          {grade ? (
+            <StatTile label="Needed" value={`Over ${threshold}`} />
+          ) : (
+            <StatTile label="Time left" value={formatTimeLeft(remainingMs)} />
+          )}
         </WrappingRow>
       )}
     </>

@@ -19,18 +19,29 @@ function describeGrade({result, reason}: MagnetometerGrade): string {
   }[reason];
 }
 
+function getPrompt(grade: MagnetometerGrade | null): {
+  title: string;
+  instruction: string;
+} {
+  if (grade?.result === 'pass' || grade?.reason === 'missing') {
+    return {
+      title: grade.result === 'pass' ? 'Turn measured' : 'No compass found',
+      instruction: 'Map apps use the compass to show which way you are facing.',
+    };
+  }
+  return {
+    title: 'Turn the phone slowly',
+    instruction:
+      'Hold it flat and make a half turn, away from magnets and metal.',
+  };
+}
+
 export function MagnetometerStep(): React.JSX.Element {
   const test = useMagnetometerTest();
   const {grade} = test;
-  const isMissing = grade?.reason === 'missing';
   return (
     <StepFrame
-      title={isMissing ? 'No compass found' : 'Turn the phone slowly'}
-      instruction={
-        isMissing
-          ? 'Maps uses it to show which way you are facing.'
-          : 'Hold it flat and make a half turn, away from magnets and metal.'
-      }
+      {...getPrompt(grade)}
       proposal={
         grade &&
         createSensorProposal([grade], {

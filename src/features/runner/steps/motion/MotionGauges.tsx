@@ -79,7 +79,7 @@ function createStyles(colors: ThemeColors) {
       justifyContent: 'space-around',
       rowGap: spacing.sm,
     },
-    reading: {alignItems: 'center', minWidth: 104},
+    reading: {flexGrow: 1, flexBasis: 104, alignItems: 'center'},
     figures: {fontVariant: ['tabular-nums']},
     timeLeft: {marginTop: spacing.sm},
     dials: {

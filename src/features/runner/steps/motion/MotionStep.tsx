@@ -16,6 +16,14 @@ function getPrompt({phaseName, grades}: MotionTest): {
   title: string;
   instruction: string;
 } {
+  const needsRetry = MOTION_KEYS.some(key => grades[key]?.result === 'warn');
+  if (phaseName === 'finished' && !needsRetry) {
+    return {
+      title: 'Movement measured',
+      instruction:
+        'These sensors rotate the screen, count steps and steady the camera.',
+    };
+  }
   if (phaseName === 'rest' || grades.accelerometer?.reason === 'notStill') {
     return {
       title: 'Hold the phone still',

@@ -19,7 +19,7 @@ describe('GpsStep', () => {
   });
 
   it.each([
-    ['weak', /No location fix came within 100 m/],
+    ['weak', /No location fix was accurate to 100 m/],
     ['noFix', /No location fix arrived in 30 seconds/],
     ['cached', /old, stored location/],
     ['mocked', /simulating/],
