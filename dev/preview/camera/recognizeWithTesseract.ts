@@ -16,7 +16,10 @@ async function startWorker(): Promise<Worker> {
     cacheMethod: 'none',
   });
   // Like ML Kit, this mode returns a label and its distant value as separate lines.
-  await worker.setParameters({tessedit_pageseg_mode: PSM.SPARSE_TEXT});
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.SPARSE_TEXT,
+    user_defined_dpi: '300',
+  });
   return worker;
 }
 

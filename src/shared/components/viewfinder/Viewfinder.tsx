@@ -2,7 +2,7 @@ import React from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {fixedColors, radius} from '../../../config/designTokens';
+import {darkColors, fixedColors, radius} from '../../../config/designTokens';
 import type {CameraViewProps} from '../../../services/device/camera';
 import type {CameraSession} from '../../hooks/useCameraSession';
 import {useServices} from '../../providers/ServicesProvider';
@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
     borderRadius: radius.hero,
+    borderWidth: 1,
+    borderColor: darkColors.border,
     backgroundColor: fixedColors.viewfinder,
   },
 });

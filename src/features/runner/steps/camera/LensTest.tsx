@@ -12,7 +12,7 @@ import {useCameraSession} from '../../../../shared/hooks/useCameraSession';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 import {StepFrame} from '../../StepFrame';
 import {CameraModuleCard} from './CameraModuleCard';
-import {LENS_CONTENT, ZOOMED_LENS_HINT} from './lensContent';
+import {LENS_CONTENT, ZOOMED_LENS_INSTRUCTION} from './lensContent';
 import {PhotoReview} from './PhotoReview';
 import {useTestPhoto} from './useTestPhoto';
 
@@ -63,7 +63,11 @@ export function LensTest({lens}: {lens: Lens}): React.JSX.Element {
   return (
     <StepFrame
       title={title}
-      instruction={instruction}
+      instruction={
+        session.selection?.isReachedByZoom
+          ? ZOOMED_LENS_INSTRUCTION
+          : instruction
+      }
       primaryAction={takePhotoAction}>
       {state.status === 'failed' && (
         <Notice
@@ -82,9 +86,6 @@ export function LensTest({lens}: {lens: Lens}): React.JSX.Element {
           <Pill tone="neutral" label={`${name} · Live`} />
         </View>
       </Viewfinder>
-      {session.selection?.isReachedByZoom && (
-        <Notice message={ZOOMED_LENS_HINT} />
-      )}
     </StepFrame>
   );
 }

@@ -56,8 +56,7 @@ export function PhotoReview({
         <Image
           source={{uri: fileSystem.getFileUri(photo.uri)}}
           // Android otherwise decodes the photo at the size of the view.
-          resizeMethod="resize"
-          resizeMultiplier={PHOTO_MAGNIFICATION}
+          resizeMethod="none"
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

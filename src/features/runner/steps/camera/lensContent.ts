@@ -30,5 +30,6 @@ export const LENS_CONTENT: Record<Lens, LensContent> = {
   },
 };
 
-export const ZOOMED_LENS_HINT =
-  'This phone picks the lens itself. Cover the main lens with a finger: the picture should stay.';
+/** A logical camera may crop its main lens in place of the one under test. */
+export const ZOOMED_LENS_INSTRUCTION =
+  'Aim at something bright and far, then **cover the main lens**. The picture should stay.';
