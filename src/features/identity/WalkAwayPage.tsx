@@ -9,10 +9,10 @@ import {CheckScaffold} from '../../shared/components/CheckScaffold';
 import {Entrance} from '../../shared/components/Entrance';
 import {InstructionList} from '../../shared/components/InstructionList';
 import {SectionLabel} from '../../shared/components/SectionLabel';
-import {WrappingRow} from '../../shared/components/WrappingRow';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import type {CheckFlow} from '../../shared/hooks/useCheckFlow';
 import {useServices} from '../../shared/providers/ServicesProvider';
+import {TextActions} from './TextActions';
 
 const TITLE = 'Walk away now';
 
@@ -51,18 +51,12 @@ export function WalkAwayPage({
       footer={
         <>
           <Button label="See verdict" onPress={flow.finishInspection} />
-          <WrappingRow>
-            <Button
-              label="Change my answer"
-              variant="text"
-              onPress={onChangeAnswer}
-            />
-            <Button
-              label="Keep testing"
-              variant="text"
-              onPress={flow.continueToNextCheck}
-            />
-          </WrappingRow>
+          <TextActions
+            actions={[
+              {label: 'Change my answer', onPress: onChangeAnswer},
+              {label: 'Keep testing', onPress: flow.continueToNextCheck},
+            ]}
+          />
         </>
       }>
       <Entrance>

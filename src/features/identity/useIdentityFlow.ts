@@ -7,12 +7,21 @@ import type {IdentityKind} from '../../domain/inspection/types';
 import {useCheckFlow} from '../../shared/hooks/useCheckFlow';
 import type {CheckFlow} from '../../shared/hooks/useCheckFlow';
 
+const CANNOT_SHOW_LABEL = "This phone can't show it";
+
+interface FlowAction {
+  label: string;
+  onPress(): void;
+}
+
 export interface IdentityFlow<Kind extends IdentityKind> extends CheckFlow {
   storedCheck: IdentityCheckOfKind<Kind>;
   isCritical: boolean;
   /** Stores `answer`, then calls `onCriticalFail` if it is one, or else moves on. */
   answerCheck(answer: IdentityAnswer, onCriticalFail?: () => void): void;
-  skipCheck(reason?: string): void;
+  skipAction: FlowAction;
+  /** Skips the check and records that the phone has no page for it. */
+  cannotShowAction: FlowAction;
 }
 
 export function useIdentityFlow<Kind extends IdentityKind>(
@@ -36,6 +45,13 @@ export function useIdentityFlow<Kind extends IdentityKind>(
     storedCheck: getIdentityCheck(flow.record, kind),
     isCritical,
     answerCheck,
-    skipCheck: reason => answerCheck(createSkippedAnswer(kind, reason)),
+    skipAction: {
+      label: 'Skip',
+      onPress: () => answerCheck(createSkippedAnswer(kind)),
+    },
+    cannotShowAction: {
+      label: CANNOT_SHOW_LABEL,
+      onPress: () => answerCheck(createSkippedAnswer(kind, CANNOT_SHOW_LABEL)),
+    },
   };
 }

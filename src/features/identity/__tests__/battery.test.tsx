@@ -71,6 +71,12 @@ it('keeps the capacity when a second page has only the cycle count', async () =>
   expect(getFieldText('Cycle count')).toBe('640');
 });
 
+it('keeps a notice that a second image does not show', async () => {
+  await chooseScreenshot(app, SAMPLE_IMAGES.unknownBattery);
+  await chooseScreenshot(app, SAMPLE_IMAGES.healthyBattery);
+  expect(screen.getByText('Unknown battery')).toBeOnTheScreen();
+});
+
 it('stores the corrected value, not the one that was read', async () => {
   await chooseScreenshot(app, SAMPLE_IMAGES.wornBattery);
   await typeText(CAPACITY_FIELD, '86');

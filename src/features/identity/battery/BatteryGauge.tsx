@@ -1,6 +1,6 @@
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {chartColors, spacing} from '../../../config/designTokens';
 import {gradeBattery} from '../../../domain/identity';
 import type {BatteryReading} from '../../../domain/identity';
@@ -13,6 +13,9 @@ import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
 import {useTheme} from '../../../shared/providers/ThemeProvider';
 import {describeBattery} from './describeBattery';
 
+/** With less width at the default font scale, the text moves below the ring. */
+const MIN_TEXT_WIDTH = 120;
+
 interface BatteryGaugeProps {
   reading: BatteryReading;
   /** Shown until `reading` gives a result. May contain `**bold**` spans. */
@@ -24,6 +27,7 @@ export function BatteryGauge({
   instruction,
 }: BatteryGaugeProps): React.JSX.Element {
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   const {capacityPercent} = reading;
   const result = gradeBattery(reading);
   const description = describeBattery(reading);
@@ -42,12 +46,12 @@ export function BatteryGauge({
             strokeWidth={1.5}
           />
         ) : (
-          <AppText variant="title" maxFontSizeMultiplier={1.2}>
+          <AppText variant="title" maxFontSizeMultiplier={1}>
             {`${capacityPercent}%`}
           </AppText>
         )}
       </ProgressRing>
-      <View style={styles.text}>
+      <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         {description && (
           <ResultPill result={result} label={description.label} />
         )}
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
   },
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: spacing.sm},
+  text: {flexGrow: 1, flexShrink: 1, gap: spacing.sm},
 });

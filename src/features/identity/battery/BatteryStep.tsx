@@ -15,7 +15,7 @@ import {CapturePage} from '../capture/CapturePage';
 import {SourceImage} from '../capture/SourceImage';
 import {useStoredPageCapture} from '../capture/useStoredPageCapture';
 import {BATTERY_PATHS} from '../settingsPaths';
-import {CANNOT_SHOW_LABEL, SkipActions} from '../SkipActions';
+import {TextActions} from '../TextActions';
 import {useCheckForm} from '../useCheckForm';
 import {useIdentityFlow} from '../useIdentityFlow';
 import {
@@ -36,7 +36,7 @@ const ANDROID_INSTRUCTION =
   "Find the **health percentage**, not the charge level. Many Android phones don't show it.";
 
 const SUBJECT = {
-  title: 'Photograph the battery page',
+  title: 'Photograph the page',
   instruction: 'Show the **capacity** and any message above it.',
 };
 
@@ -74,16 +74,8 @@ export function BatteryStep(): React.JSX.Element {
               )
             }
           />
-          <SkipActions
-            alternative={
-              hasValue
-                ? undefined
-                : {
-                    label: CANNOT_SHOW_LABEL,
-                    onPress: () => flow.skipCheck(CANNOT_SHOW_LABEL),
-                  }
-            }
-            onSkip={flow.skipCheck}
+          <TextActions
+            actions={[!hasValue && flow.cannotShowAction, flow.skipAction]}
           />
         </>
       }>

@@ -6,6 +6,8 @@ import {parseBatteryPage} from '../../../domain/ocr';
 import type {TextLine} from '../../../domain/ocr/types';
 import {readCapacityPercent} from '../../../domain/verdict';
 
+const NOTICE_ORDER: BatteryNotice[] = ['service', 'unknownPart'];
+
 export interface BatteryForm extends Provenance {
   capacityText: string;
   cycleCountText: string;
@@ -46,7 +48,10 @@ export function readBatteryPage(lines: TextLine[]): BatteryReading | null {
     : null;
 }
 
-/** Some phones show the cycle count on a page of its own, which changes only that field. */
+/**
+ * A page with only the cycle count changes only that field. Earlier notices are
+ * kept, because a second image may have cropped them.
+ */
 export function applyBatteryPage(
   form: BatteryForm,
   reading: BatteryReading,
@@ -60,7 +65,9 @@ export function applyBatteryPage(
   return {
     capacityText: String(reading.capacityPercent ?? ''),
     cycleCountText,
-    notices: reading.notices,
+    notices: NOTICE_ORDER.filter(notice =>
+      [...form.notices, ...reading.notices].includes(notice),
+    ),
     source: 'image',
     sourceImagePath: imagePath,
   };

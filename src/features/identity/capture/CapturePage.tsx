@@ -92,7 +92,7 @@ export function CapturePage(props: CapturePageProps): React.JSX.Element {
             icon={ScanText}
             tone="warn"
             title="We couldn't read this"
-            message="Nothing was recorded. It says nothing about the phone."
+            message="That's no fault of the phone, and nothing was recorded."
           />
           <InstructionList
             instructions={[subject.instruction, ...RETAKE_TIPS[origin]]}

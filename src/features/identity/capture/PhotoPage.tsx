@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import React from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../shared/components/Button';
 import {CameraFrame} from '../../../shared/components/CameraFrame';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
@@ -11,6 +12,8 @@ import type {PageCapture} from './usePageCapture';
 import {useShutter} from './useShutter';
 
 export const MANUAL_ENTRY_LABEL = 'Enter it by hand';
+
+const VIEWFINDER_HEIGHT_RATIO = 0.45;
 
 export interface CaptureSubject {
   title: string;
@@ -30,6 +33,7 @@ export function PhotoPage({
   subject,
 }: PhotoPageProps): React.JSX.Element {
   const permission = usePermission('camera');
+  const {height} = useWindowDimensions();
   const {frameProps, buttonProps} = useShutter(capture);
   return (
     <CheckScaffold
@@ -49,7 +53,11 @@ export function PhotoPage({
       }>
       <Heading title={subject.title} description={subject.instruction} />
       {permission.isGranted ? (
-        <CameraFrame label="Camera" height={420} {...frameProps} />
+        <CameraFrame
+          label="Camera"
+          height={height * VIEWFINDER_HEIGHT_RATIO}
+          {...frameProps}
+        />
       ) : (
         <PermissionPrompt
           permission={permission}

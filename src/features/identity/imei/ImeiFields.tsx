@@ -1,6 +1,6 @@
 import React, {useState} from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {fontFamilies} from '../../../config/designTokens';
 import {parseImei} from '../../../domain/imei';
 import {ResultPill} from '../../../shared/components/ResultPill';
@@ -8,6 +8,9 @@ import {TextField} from '../../../shared/components/TextField';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
 import {getImeiError} from './imeiForm';
 import type {ImeiEntry} from './imeiForm';
+
+/** Large text widens the pill beyond this, where it would cover the last digits. */
+const MAX_PILL_WIDTH = 76;
 
 interface ImeiFieldsProps {
   /** One for each possible field. */
@@ -71,6 +74,15 @@ function ImeiField({
 }: ImeiFieldProps): React.JSX.Element {
   const [isFocused, setIsFocused] = useState(false);
   const isValid = parseImei(text).status === 'valid';
+  const [hasSpaceForPill, setHasSpaceForPill] = useState(true);
+  const validPill = hasSpaceForPill && (
+    <View
+      onLayout={({nativeEvent}) =>
+        setHasSpaceForPill(nativeEvent.layout.width <= MAX_PILL_WIDTH)
+      }>
+      <ResultPill result="pass" label="Valid" />
+    </View>
+  );
   useAnnouncement(isValid ? `${label}: valid` : null);
   return (
     <TextField
@@ -83,7 +95,8 @@ function ImeiField({
       autoCorrect={false}
       isValid={isValid}
       error={getImeiError(text, isSubmitted || !isFocused)}
-      trailing={isValid ? <ResultPill result="pass" label="Valid" /> : actions}
+      hint={isValid && !hasSpaceForPill ? 'Valid' : undefined}
+      trailing={isValid ? validPill : actions}
       onChangeText={onChangeText}
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}

@@ -72,7 +72,7 @@ export function ImeiFormFields({
         <Notice
           tone="neutral"
           icon={CircleDashed}
-          title="This will be Not verified"
+          title="The match stays Not verified"
           message="Recent phones have no printed IMEI. The one in Settings still goes in your report."
           action={{
             label: 'I have a box, receipt or listing',
@@ -108,13 +108,6 @@ export function ImeiFormFields({
               settings: {...settings, texts: [...settings.texts, '']},
             })
           }
-        />
-      )}
-      {hasLabel && isEntryEmpty(label) && (
-        <Button
-          label="There is nothing to compare it with"
-          variant="text"
-          onPress={() => updateForm({hasLabel: false})}
         />
       )}
       {isMatch && (

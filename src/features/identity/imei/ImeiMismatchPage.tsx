@@ -12,10 +12,10 @@ import {CheckScaffold} from '../../../shared/components/CheckScaffold';
 import {Heading} from '../../../shared/components/Heading';
 import {InstructionList} from '../../../shared/components/InstructionList';
 import {ResultPill} from '../../../shared/components/ResultPill';
-import {WrappingRow} from '../../../shared/components/WrappingRow';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
 import type {CheckFlow} from '../../../shared/hooks/useCheckFlow';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
+import {TextActions} from '../TextActions';
 
 const TITLE = "The IMEIs don't match";
 
@@ -49,15 +49,16 @@ export function ImeiMismatchPage({
       footer={
         <>
           <Button label="Scan again" icon={ScanBarcode} onPress={onRescan} />
-          <WrappingRow>
-            <Button label="Edit the numbers" variant="text" onPress={onEdit} />
-            <Button
-              label="They really differ"
-              variant="text"
-              tone="fail"
-              onPress={onConfirmMismatch}
-            />
-          </WrappingRow>
+          <TextActions
+            actions={[
+              {label: 'Edit the numbers', onPress: onEdit},
+              {
+                label: 'They really differ',
+                tone: 'fail',
+                onPress: onConfirmMismatch,
+              },
+            ]}
+          />
         </>
       }>
       <Heading

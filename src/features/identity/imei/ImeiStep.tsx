@@ -8,7 +8,7 @@ import {Heading} from '../../../shared/components/Heading';
 import {CapturePage} from '../capture/CapturePage';
 import {usePageCapture} from '../capture/usePageCapture';
 import type {PageCapture} from '../capture/usePageCapture';
-import {SkipActions} from '../SkipActions';
+import {TextActions} from '../TextActions';
 import {useCheckForm} from '../useCheckForm';
 import {useIdentityFlow} from '../useIdentityFlow';
 import {WalkAwayPage} from '../WalkAwayPage';
@@ -128,7 +128,16 @@ export function ImeiStep(): React.JSX.Element {
             isDisabled={getRequiredEntries(form).some(isEntryEmpty)}
             onPress={submitForm}
           />
-          <SkipActions onSkip={flow.skipCheck} />
+          <TextActions
+            actions={[
+              form.hasLabel &&
+                isEntryEmpty(form.label) && {
+                  label: 'There is nothing to compare it with',
+                  onPress: () => setForm({...form, hasLabel: false}),
+                },
+              flow.skipAction,
+            ]}
+          />
         </>
       }>
       <EarlierAnswer result={flow.storedCheck.result} />

@@ -15,7 +15,7 @@ import {Pill} from '../../../shared/components/Pill';
 import {SettingsPath} from '../../../shared/components/SettingsPath';
 import {WrappingRow} from '../../../shared/components/WrappingRow';
 import {ExampleComparison} from '../illustrations/ExampleComparison';
-import {SkipActions} from '../SkipActions';
+import {TextActions} from '../TextActions';
 import {useIdentityFlow} from '../useIdentityFlow';
 import {WalkAwayPage} from '../WalkAwayPage';
 import {getLockGuide} from './getLockGuide';
@@ -68,7 +68,7 @@ export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
               onPress={() => answerLock('warn')}
             />
           </WrappingRow>
-          <SkipActions onSkip={flow.skipCheck} />
+          <TextActions actions={[flow.skipAction]} />
         </>
       }>
       <EarlierAnswer result={flow.storedCheck.result} />

@@ -10,7 +10,7 @@ import {CaptureButtons} from '../capture/CaptureButtons';
 import {CapturePage} from '../capture/CapturePage';
 import {useStoredPageCapture} from '../capture/useStoredPageCapture';
 import {PARTS_PATHS} from '../settingsPaths';
-import {CANNOT_SHOW_LABEL, SkipActions} from '../SkipActions';
+import {TextActions} from '../TextActions';
 import {useCheckForm} from '../useCheckForm';
 import {useIdentityFlow} from '../useIdentityFlow';
 import {applyPartsPage, createPartsForm, readPartsPage} from './partsForm';
@@ -23,7 +23,7 @@ const ANDROID_DESCRIPTION =
   "Most Android phones don't list repairs. A few show **Part status** under Component health.";
 
 const SUBJECT = {
-  title: 'Photograph the parts page',
+  title: 'Photograph the page',
   instruction:
     'Show the **parts history**, or the serial number and the rows below it.',
 };
@@ -37,20 +37,16 @@ export function PartsStep(): React.JSX.Element {
   const {phoneFamily, target} = flow.record.inspection;
   const {parts, ...provenance} = form;
   const isIphone = phoneFamily === 'iphone';
+  const hasParts = parts.length > 0;
 
   const confirmAction = {
-    label: parts.length > 0 ? 'Confirm parts' : 'No repairs listed',
+    label: hasParts ? 'Confirm parts' : 'No repairs listed',
     onPress: () => flow.answerCheck(createPartsAnswer(parts, provenance)),
   };
-  const cannotShowAction = {
-    label: CANNOT_SHOW_LABEL,
-    onPress: () => flow.skipCheck(CANNOT_SHOW_LABEL),
-  };
   // On Android an absent list is no evidence, so the primary action is not a pass.
-  const [primaryAction, secondaryAction] =
-    isIphone || parts.length > 0
-      ? [confirmAction, cannotShowAction]
-      : [cannotShowAction, confirmAction];
+  const primaryAction =
+    isIphone || hasParts ? confirmAction : flow.cannotShowAction;
+  const secondaryAction = isIphone ? flow.cannotShowAction : confirmAction;
 
   if (capture.status !== 'idle') {
     return <CapturePage flow={flow} capture={capture} subject={SUBJECT} />;
@@ -61,7 +57,9 @@ export function PartsStep(): React.JSX.Element {
       footer={
         <>
           <Button {...primaryAction} />
-          <SkipActions alternative={secondaryAction} onSkip={flow.skipCheck} />
+          <TextActions
+            actions={[!hasParts && secondaryAction, flow.skipAction]}
+          />
         </>
       }>
       <EarlierAnswer result={flow.storedCheck.result} />
@@ -71,7 +69,7 @@ export function PartsStep(): React.JSX.Element {
       />
       <SettingsPath segments={PARTS_PATHS[phoneFamily]} />
       <PartsSummary form={form} phoneFamily={phoneFamily} />
-      {parts.length > 0 && (
+      {hasParts && (
         <SectionLabel>
           {form.source === 'image' ? 'Read from your image' : 'Listed parts'}
         </SectionLabel>
