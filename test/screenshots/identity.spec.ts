@@ -20,12 +20,19 @@ test('the IMEI check', async ({page}) => {
   await updateScenario(page, {cameraScene: 'boxLabel'});
   await page.getByLabel('Second IMEI on the box').waitFor();
   await captureScreen(page, 'identity-imei-scanned');
-  const settingsField = page.getByLabel('Settings › General › About');
-  await settingsField.fill('490154203237518');
-  await captureScreen(page, 'identity-imei-match');
-  await settingsField.fill('490154203267119');
+  await page.getByLabel('Settings › General › About').fill('490154203267119');
   await press(page, 'Compare');
   await captureScreen(page, 'identity-imei-mismatch');
+});
+
+test('matching IMEIs', async ({page}) => {
+  await openApp(page, {cameraScene: 'simTray'});
+  await startInspection(page);
+  await press(page, 'No barcode? Read the digits');
+  await page.getByText('Valid').waitFor();
+  await chooseSample(page, 'About, two IMEIs');
+  await page.getByText('The IMEIs match', {exact: true}).waitFor();
+  await captureScreen(page, 'identity-imei-match');
 });
 
 test('the IMEI check without the camera', async ({page}) => {
