@@ -51,6 +51,20 @@ async function applyVariant(
   await page.waitForTimeout(LAYOUT_SETTLE_MS);
 }
 
+/** A browser renders text directly inside a `View`, but a phone throws. */
+function findTextOutsideText(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        '[class*="css-"]:not([dir], [dir] span, textarea)',
+      ),
+    ]
+      .flatMap(view => [...view.childNodes])
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .map(node => node.textContent),
+  );
+}
+
 /**
  * Writes `screenshots/<name>.<variant>.png` for each variant of the current screen,
  * and fails the test on a serious accessibility violation. `SCREENSHOT_VARIANTS`
@@ -71,5 +85,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await applyVariant(page, VARIANTS[0]);
   expect
     .soft(await findAccessibilityViolations(page), `Accessibility of ${name}`)
+    .toEqual([]);
+  expect
+    .soft(await findTextOutsideText(page), `Text outside <Text> in ${name}`)
     .toEqual([]);
 }
