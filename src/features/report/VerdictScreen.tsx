@@ -109,7 +109,7 @@ export function VerdictScreen({
             <ChecklistCard
               model={model}
               onPress={() => navigation.navigate('Checklist')}
-            />{' '}
+            />
             {mode === 'buying' && target === 'thisPhone' && (
               <Notice
                 icon={Send}
