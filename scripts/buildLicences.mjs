@@ -9,7 +9,7 @@ const OUTPUT_PATH = 'src/assets/licences.json';
 const INSTALL_ONLY_PACKAGES = ['patch-package'];
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 const ADDRESS_OR_FLAG_PATTERN = /\s*(<.*|\(http.*|\p{Regional_Indicator})/gu;
-const COPYRIGHT_LINE_PATTERN = /^[ \t]*(Copyright (\(c\)|©|\d{4})|©).*$/gim;
+const COPYRIGHT_LINE_PATTERN = /^[ \t]*(Copyright (\(c\)|©|\d{4}|<)|©).*$/gim;
 
 function listPackageDirectories() {
   const directPackages = Object.keys(readJson('package.json').dependencies)
