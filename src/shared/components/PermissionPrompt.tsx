@@ -17,8 +17,6 @@ interface PermissionPromptProps {
   permission: Permission;
   /** One sentence that says what the step does with the permission. */
   reason: string;
-  /** Omit it on a screen that has its own Skip button. */
-  onSkip?: () => void;
 }
 
 type PromptState = Exclude<PermissionState, 'granted'>;
@@ -42,11 +40,13 @@ function getTitle(label: string, state: PromptState): string {
   }[state];
 }
 
-/** Explains a permission that is not fully granted and offers the way forward. */
+/**
+ * Explains a permission that is not fully granted and offers the way forward.
+ * Skip is in the footer of the screen that shows it.
+ */
 export function PermissionPrompt({
   permission,
   reason,
-  onSkip,
 }: PermissionPromptProps): React.JSX.Element | null {
   const {record} = useActiveInspection();
   const {run} = useAsyncAction();
@@ -100,7 +100,6 @@ export function PermissionPrompt({
             onPress={requestPermission}
           />
         )}
-        {onSkip && <Button label="Skip" variant="text" onPress={onSkip} />}
       </View>
     </Card>
   );
