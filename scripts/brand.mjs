@@ -8,7 +8,7 @@ import {createIosFiles} from './brand/iosFiles.mjs';
 
 const logo = JSON.parse(await readFile('src/assets/brand/logo.json', 'utf8'));
 const tokens = await importTypeScript('src/config/designTokens.ts');
-const {findChromium} = await importTypeScript('dev/server/findChromium.ts');
+const {findChromium} = await importTypeScript('dev/server/findChromium.mts');
 
 const browser = await chromium.launch({executablePath: findChromium()});
 try {
