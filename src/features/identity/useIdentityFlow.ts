@@ -47,7 +47,11 @@ export function useIdentityFlow<Kind extends IdentityKind>(
     answerCheck,
     skipAction: {
       label: 'Skip',
-      onPress: () => answerCheck(createSkippedAnswer(kind)),
+      onPress: () =>
+        flow.submitSkip({
+          type: 'answerIdentityCheck',
+          answer: createSkippedAnswer(kind),
+        }),
     },
     cannotShowAction: {
       label: CANNOT_SHOW_LABEL,

@@ -63,17 +63,18 @@ export function StepFrame({
     chosenResult: ChosenResult,
     observation?: UserObservation,
   ): void {
-    flow.submitAnswer({
-      type: 'answerTest',
-      answer: createTestAnswer({
-        key: testKey,
-        attempts: attemptCount,
-        chosenResult,
-        observation,
-        proposal,
-        partialComponents,
-      }),
+    const answer = createTestAnswer({
+      key: testKey,
+      attempts: attemptCount,
+      chosenResult,
+      observation,
+      proposal,
+      partialComponents,
     });
+    const isPlainSkip =
+      answer.result === 'skipped' && answer.source === 'user' && !observation;
+    const submit = isPlainSkip ? flow.submitSkip : flow.submitAnswer;
+    submit({type: 'answerTest', answer});
   }
 
   function retryStep(): void {

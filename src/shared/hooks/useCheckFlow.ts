@@ -1,5 +1,8 @@
 import type {InspectionAction} from '../../domain/inspection/actions';
-import {getNextPendingCheckKey} from '../../domain/inspection/progress';
+import {
+  getCheckResult,
+  getNextPendingCheckKey,
+} from '../../domain/inspection/progress';
 import type {CheckKey, InspectionRecord} from '../../domain/inspection/types';
 import {useActiveInspection} from '../providers/ActiveInspectionProvider';
 import {useAsyncAction} from './useAsyncAction';
@@ -14,6 +17,8 @@ export interface CheckFlow {
    * `onStored`, it calls that instead and stays on this check.
    */
   submitAnswer(action: InspectionAction, onStored?: () => void): void;
+  /** Stores `action` only for a pending check, so that Skip never erases an answer. */
+  submitSkip(action: InspectionAction): void;
   /** Leaves a check whose answer is already stored. */
   continueToNextCheck(): void;
   /** Completes the inspection with the answers so far. */
@@ -43,15 +48,26 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
     return nextKey ? openCheck(nextKey) : completeInspection();
   }
 
+  function submitAnswer(action: InspectionAction, onStored?: () => void): void {
+    void run(async () => {
+      await applyAction(action);
+      await (onStored ?? openNextCheck)();
+    });
+  }
+
+  function continueToNextCheck(): void {
+    void run(openNextCheck);
+  }
+
   return {
     checkKey,
     record,
-    submitAnswer: (action, onStored) =>
-      void run(async () => {
-        await applyAction(action);
-        await (onStored ?? openNextCheck)();
-      }),
-    continueToNextCheck: () => void run(openNextCheck),
+    submitAnswer,
+    submitSkip: action =>
+      getCheckResult(record, checkKey) === 'pending'
+        ? submitAnswer(action)
+        : continueToNextCheck(),
+    continueToNextCheck,
     finishInspection: () => void run(completeInspection),
     retryWrite: retry,
   };

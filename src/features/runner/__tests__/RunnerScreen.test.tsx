@@ -75,6 +75,14 @@ describe('the runner', () => {
     expect(screen.getByText('Earlier answer: Pass')).toBeOnTheScreen();
   });
 
+  it('keeps an earlier Fail when the step is skipped on a later visit', async () => {
+    await openStep('gps');
+    await press('Fail');
+    await openCheck('gps');
+    await press('Skip');
+    expect(await findOverviewRow('GPS, Fail')).toBeOnTheScreen();
+  });
+
   it('opens the previous step on the Android back button', async () => {
     const app = await openStep('gps');
     await app.pressAndroidBack();
