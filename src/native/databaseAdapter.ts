@@ -24,6 +24,7 @@ function convertToError({message}: SQLite.SQLError): Error {
  * `sqlBatch` keeps executing after a failed statement. A full disk can roll the
  * transaction back by itself, and the remaining statements would then commit on
  * their own. So each statement is sent only after the previous one succeeded.
+ * The library queues every other query and transaction until this one ends.
  */
 function executeInSequence(
   transaction: Transaction,

@@ -41,12 +41,12 @@ beforeEach(async () => {
 });
 
 // The library remembers an open database, so this test has to come first.
-it('rejects when the file cannot be opened', async () => {
+it("rejects with SQLite's message when the file cannot be opened", async () => {
   NativeModules.SQLite.open = (_options, _onSuccess, onError) =>
-    setImmediate(onError, 'Unable to open database');
+    setImmediate(onError, 'Unable to open database: file is not a database');
 
   await expect(createDatabaseAdapter().open()).rejects.toThrow(
-    'Could not open database',
+    /^Could not open database: .*file is not a database$/,
   );
 });
 
@@ -83,6 +83,18 @@ describe.each(['ios', 'android'])('createDatabaseAdapter on %s', platform => {
       ]),
     ).rejects.toThrow();
     expect(await database.query('SELECT name FROM items')).toEqual([]);
+  });
+
+  it('isolates a failing batch from a concurrent batch and query', async () => {
+    const database = await openDatabase();
+
+    const [, , queryOutcome] = await Promise.allSettled([
+      database.executeBatch(['a', 'b', 'a'].map(name => buildInsert(name))),
+      database.executeBatch(['c', 'd'].map(name => buildInsert(name))),
+      database.query('SELECT name FROM items'),
+    ]);
+
+    expect(queryOutcome.value).toEqual([{name: 'c'}, {name: 'd'}]);
   });
 
   it("rejects a failed query with an Error that has SQLite's message", async () => {
