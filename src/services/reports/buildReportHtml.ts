@@ -75,7 +75,6 @@ function layOutPages(model: ReportModel, contentSize: PaperSize): Block[] {
     buildSpeakerSection(model.speakerBandLevelsDb, widthPt),
     buildChecklistSection(model.checklist, widthPt),
     buildTextSection('Notes', model.notes, widthPt),
-    buildLimitationsSection(model.limitations, widthPt),
   ];
 
   const explanation = buildTextSection(
@@ -88,15 +87,25 @@ function layOutPages(model: ReportModel, contentSize: PaperSize): Block[] {
   } else {
     appendix.unshift(explanation);
   }
+
+  // The limitations end the report, unless they would be alone on the last page.
+  const limitations = buildLimitationsSection(model.limitations, widthPt);
+  const appendixPages = paginateSections(appendix, heightPt);
+  const closedPages = paginateSections([...appendix, limitations], heightPt);
+  const hasLimitationsOnPageOne =
+    closedPages.length > appendixPages.length &&
+    fitsOnePage([...summary, limitations]);
+  const closingSections = hasLimitationsOnPageOne ? [limitations] : [];
+
   const overview = buildOverviewSections(model, widthPt).find(section =>
-    fitsOnePage([...summary, section]),
+    fitsOnePage([...summary, section, ...closingSections]),
   );
   if (overview) {
     summary.push(overview);
   }
   return [
-    ...paginateSections(summary, heightPt),
-    ...paginateSections(appendix, heightPt),
+    ...paginateSections([...summary, ...closingSections], heightPt),
+    ...(hasLimitationsOnPageOne ? appendixPages : closedPages),
   ];
 }
 

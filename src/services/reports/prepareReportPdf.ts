@@ -56,7 +56,11 @@ async function renderVerifiedPdf(
   if ('status' in pdf) {
     throw new RenderTimeoutError(`No PDF after ${PDF_RENDER_TIMEOUT_MS} ms`);
   }
-  if (pdf.pageCount !== pageCount) {
+  // A page that the print engine adds has no watermark, but loses no content.
+  const isPageCountValid = isWatermarked
+    ? pdf.pageCount === pageCount
+    : pdf.pageCount >= pageCount;
+  if (!isPageCountValid) {
     await fileSystem.remove(pdf.path);
     throw new Error(`Expected ${pageCount} pages, rendered ${pdf.pageCount}`);
   }

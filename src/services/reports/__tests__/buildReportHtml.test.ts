@@ -73,6 +73,21 @@ describe('the later pages', () => {
     },
   );
 
+  it('show an unanswered checklist item as not verified', () => {
+    const {pageTexts} = buildReport(buildSampleRecord('negotiate'));
+
+    expect(pageTexts.at(-1)).toContain('Phone call Not verified Cable');
+  });
+
+  it('leave the limitations to page one when they would add a page', () => {
+    const {pageTexts} = buildReport(buildSampleRecord('buy'));
+
+    expect(pageTexts).toEqual([
+      expect.stringContaining('What this report cannot tell you'),
+      expect.stringContaining('Hardware tests'),
+    ]);
+  });
+
   it('keep every line of notes that span pages', () => {
     const lines = Array.from({length: 300}, (_, index) => `line-${index}`);
 
@@ -98,6 +113,23 @@ describe('the document', () => {
 
     expect(html).not.toContain('<script');
     expect(html).toContain(`>${escapeHtml(HOSTILE_TITLE)}</text>`);
+  });
+
+  it.each([
+    ['title', '13 آيفون Pro!'],
+    ['notes', 'המוכר הסכים ל-iPhone במחיר 380.'],
+  ])('lays out a right-to-left %s from the right', (field, text) => {
+    const {html} = buildReport(buildInspection({[field]: text}));
+
+    expect(html).toContain(`text-anchor="end">\u202b${text}\u202c</text>`);
+  });
+
+  it('keeps a left-to-right note that quotes Arabic on the left', () => {
+    const notes = 'Bought at سوق الجمعة';
+
+    const {html} = buildReport(buildInspection({notes}));
+
+    expect(html).toContain(`text-anchor="start">${notes}</text>`);
   });
 
   it('forbids scripts and network requests', () => {

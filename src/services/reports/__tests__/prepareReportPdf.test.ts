@@ -128,6 +128,23 @@ describe('an export that does not succeed', () => {
     expect(listPdfs(app)).toEqual([]);
   });
 
+  it('accepts an extra page in a PDF that needs no watermark', async () => {
+    const app = await launchWithSavedReport();
+    app.updateScenario({pdfRendering: 'extraPage'});
+
+    expect((await app.exportPdf(app.getRecord(), true)).status).toBe('ready');
+  });
+
+  it('rejects a missing page in a PDF that needs no watermark', async () => {
+    const app = await launchWithSavedReport();
+    const path = await app.fileSystem.writeTemporaryFile('short.pdf', '%PDF');
+    app.renderPdf.mockResolvedValue({path, pageCount: 1});
+
+    expect(await app.exportPdf(app.getRecord(), true)).toEqual({
+      status: 'renderFailed',
+    });
+  });
+
   it('notices a file that the renderer reported but did not write', async () => {
     const app = await launchWithSavedReport();
     const path = `${app.fileSystem.temporaryDirectory}/unwritten.pdf`;

@@ -1,4 +1,5 @@
 import {lightColors} from '../../../config/designTokens';
+import {RESULT_LABELS} from '../../../domain/inspection/results';
 import type {CheckResult} from '../../../domain/inspection/types';
 import type {ReportCheck, ReportChecklist} from '../../../domain/report';
 import {
@@ -18,6 +19,8 @@ import type {Section} from '../layout/paginate';
 import {drawHeading} from './textSections';
 
 const COLUMN_GAP_PT = 10;
+
+type ChecklistItem = ReportChecklist['items'][number];
 
 interface Column<Item> {
   label: string;
@@ -100,7 +103,7 @@ const CHECK_COLUMNS: readonly Column<ReportCheck>[] = [
   },
 ];
 
-const CHECKLIST_COLUMNS: readonly Column<ReportChecklist['items'][number]>[] = [
+const CHECKLIST_COLUMNS: readonly Column<ChecklistItem>[] = [
   {label: 'Check', start: 0, drawCell: drawTitleCell},
   {label: 'Result', start: 0.35, drawCell: drawResultCell},
   {
@@ -123,11 +126,18 @@ export function buildCheckSections(
   ];
 }
 
+/** The app words a pending item as a task, which the recipient cannot do. */
+function describeForRecipient(item: ChecklistItem): ChecklistItem {
+  return item.result === 'pending'
+    ? {...item, resultLabel: RESULT_LABELS.pending, caption: ''}
+    : item;
+}
+
 /** The checklist is optional, so it appears only once an item is answered. */
 export function buildChecklistSection(
   {title, items, answeredCount}: ReportChecklist,
   widthPt: number,
 ): Section {
-  const shownItems = answeredCount > 0 ? items : [];
+  const shownItems = answeredCount > 0 ? items.map(describeForRecipient) : [];
   return buildTable(title, CHECKLIST_COLUMNS, shownItems, widthPt);
 }

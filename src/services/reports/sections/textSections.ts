@@ -11,7 +11,7 @@ import {
 } from '../layout/blocks';
 import type {Block} from '../layout/blocks';
 import type {Section} from '../layout/paginate';
-import {wrapText} from '../layout/textMetrics';
+import {drawUserParagraph} from '../layout/userText';
 
 const PARAGRAPH_GAP_PT = 6;
 const PANEL_PADDING_PT = 12;
@@ -32,13 +32,12 @@ export function buildTextSection(
     rows: paragraphs.flatMap((paragraph, paragraphIndex) =>
       paragraph
         .split('\n')
-        .flatMap(line => wrapText(line, TEXT_STYLES.body, widthPt))
-        .map((line, lineIndex) => {
-          const row = drawLine(line, TEXT_STYLES.body);
-          return paragraphIndex > 0 && lineIndex === 0
+        .flatMap(line => drawUserParagraph(line, TEXT_STYLES.body, widthPt))
+        .map((row, rowIndex) =>
+          paragraphIndex > 0 && rowIndex === 0
             ? offsetBlock(row, 0, PARAGRAPH_GAP_PT)
-            : row;
-        }),
+            : row,
+        ),
     ),
   };
 }

@@ -19,6 +19,7 @@ import type {Block, TextStyle} from '../layout/blocks';
 import {drawResultMark} from '../layout/marks';
 import type {Section} from '../layout/paginate';
 import {measureText} from '../layout/textMetrics';
+import {drawUserParagraph} from '../layout/userText';
 
 const CARD_PADDING_PT = 18;
 const MARK_SIZE_PT = 40;
@@ -121,7 +122,7 @@ export function buildVerdictSection(
   widthPt: number,
 ): Section {
   const blocks = [
-    drawParagraph(model.title, TEXT_STYLES.title, widthPt),
+    stackBlocks(drawUserParagraph(model.title, TEXT_STYLES.title, widthPt)),
     drawVerdictCard(model, widthPt),
     drawDetails(model, widthPt),
   ];
