@@ -1,10 +1,14 @@
+import {getChecklistResult} from '../checklist/checklistItems';
 import {formatCount, formatSentence} from '../format/formatText';
-import type {Finding} from '../verdict';
-import {listSubjects, summarizeFindings} from './buildHeadline';
+import {ADVICE_WORDING} from './adviceWording';
 import {CONSEQUENCES} from './faultWording';
+import {listSubjects, omitFindings, summarizeFindings} from './joinFindings';
 import type {ReportContext} from './reportContext';
 
 const MAX_CONSEQUENCE_COUNT = 2;
+
+/** The sentences of one paragraph; a falsy sentence is omitted. */
+type Paragraph = (string | false | null | undefined)[];
 
 /** Returns the paragraphs of "What this means". */
 export function buildExplanation(context: ReportContext): string[] {
@@ -19,67 +23,48 @@ export function buildExplanation(context: ReportContext): string[] {
     .filter(Boolean);
 }
 
-/** Sentences grouped by paragraph; a falsy sentence is omitted. */
-type Paragraphs = (string | false | undefined)[][];
-
-function explainRed({findings, record, isBuying}: ReportContext): Paragraphs {
-  const consequences = findings
+function explainRed({findings, record, isBuying}: ReportContext): Paragraph[] {
+  return findings
     .filter(finding => finding.severity === 'critical')
     .slice(0, MAX_CONSEQUENCE_COUNT)
-    .map(finding => CONSEQUENCES[finding.key]?.[record.inspection.mode]);
-  return [[...consequences, isBuying && 'No discount makes up for that.']];
+    .map(({key}, index, shownFindings) => [
+      CONSEQUENCES[key]?.[record.inspection.mode],
+      isBuying &&
+        index === shownFindings.length - 1 &&
+        'No discount makes up for that.',
+    ]);
 }
 
-function explainYellow(context: ReportContext): Paragraphs {
-  const {countedFindings, unconfirmedLockKeys, unverifiedKeys, isBuying} =
-    context;
-  const hasFindingType = (type: Finding['type']): boolean =>
-    countedFindings.some(finding => finding.type === type);
-  const hasMinorFault = countedFindings.some(
-    finding => finding.severity === 'minor' && !finding.isUnconfirmed,
-  );
-  const wording = isBuying ? BUYER_WORDING : OWNER_WORDING;
+function explainYellow(context: ReportContext): Paragraph[] {
+  const wording = ADVICE_WORDING[context.record.inspection.mode];
   return [
-    [
-      unconfirmedLockKeys.length > 0 &&
-        wording.describeLocks(listSubjects(unconfirmedLockKeys)),
-    ],
-    [
-      hasFindingType('wornBattery') && wording.wornBattery,
-      hasFindingType('unknownPart') && wording.unknownPart,
-      hasMinorFault && wording.minorFault,
-      countedFindings.some(finding => finding.isUnconfirmed) &&
-        'What could not be confirmed may be fine, so try it again if you can.',
-    ],
+    [describeUnconfirmedLocks(context)],
+    describeAdvice(context),
     [
       wording.describeDiscount(context.discountPct),
-      unverifiedKeys.length > 0 && describeUnverified(unverifiedKeys.length),
+      describeUnverified(context),
     ],
   ];
 }
 
-function explainGreen(context: ReportContext): Paragraphs {
-  const {countedFindings, unverifiedKeys, isBuying} = context;
-  const [finding] = countedFindings;
-  const wording = isBuying ? BUYER_WORDING : OWNER_WORDING;
+function explainGreen(context: ReportContext): Paragraph[] {
+  const {inspection, checklistAnswers} = context.record;
+  const wording = ADVICE_WORDING[inspection.mode];
   return [
+    [wording.green, ...describeAdvice(context), describeUnverified(context)],
+    [describeUnconfirmedLocks(context)],
     [
-      wording.green,
-      finding && !finding.isUnconfirmed && wording.singleFault,
-      finding?.isUnconfirmed &&
-        'One check could not be confirmed, so try it again if you can.',
-      unverifiedKeys.length > 0 && describeUnverified(unverifiedKeys.length),
+      wording.describeLastStep(
+        getChecklistResult(checklistAnswers, 'imeiBlacklist') === 'pass',
+        getChecklistResult(checklistAnswers, 'eraseAndActivate') === 'pass',
+      ),
     ],
-    [wording.lastStep],
   ];
 }
 
-function explainIncomplete(context: ReportContext): Paragraphs {
-  const {countedFindings, missingEvidence, isBuying} = context;
-  const {additionalTestCount, requiredKeys} = missingEvidence;
-  const otherFindings = countedFindings.filter(
-    finding => !requiredKeys.some(key => key === finding.key),
-  );
+function explainIncomplete(context: ReportContext): Paragraph[] {
+  const {additionalTestCount, requiredKeys} = context.missingEvidence;
+  const otherFindings = omitFindings(context.countedFindings, requiredKeys);
   const tasks = [
     requiredKeys.length > 0 && `check ${listSubjects(requiredKeys)}`,
     additionalTestCount > 0 &&
@@ -87,45 +72,53 @@ function explainIncomplete(context: ReportContext): Paragraphs {
   ].filter(Boolean);
   return [
     [
-      (isBuying ? BUYER_WORDING : OWNER_WORDING).incomplete,
+      ADVICE_WORDING[context.record.inspection.mode].incomplete,
       `For a verdict, ${tasks.join(', then ')}.`,
       otherFindings.length > 0 &&
-        formatSentence(`so far, ${summarizeFindings(otherFindings)}`),
+        formatSentence(`also, ${summarizeFindings(otherFindings)}`),
     ],
   ];
 }
 
-function describeUnverified(checkCount: number): string {
-  return `With ${formatCount(checkCount, 'check')} not verified, there may be more to find.`;
+/** Returns one sentence for each kind of finding, except an unconfirmed lock. */
+function describeAdvice(context: ReportContext): Paragraph {
+  const {mode} = context.record.inspection;
+  const wording = ADVICE_WORDING[mode];
+  const findings = omitFindings(
+    context.countedFindings,
+    context.unconfirmedLockKeys,
+  );
+  const repairableCount = omitFindings(findings, [
+    'listingMatch',
+    'carrierLock',
+  ]).filter(
+    finding => finding.severity === 'minor' && !finding.isUnconfirmed,
+  ).length;
+  return [
+    findings.some(({type}) => type === 'wornBattery') && wording.wornBattery,
+    findings.some(({type}) => type === 'unknownPart') && wording.unknownPart,
+    repairableCount === 1 && wording.singleFault,
+    repairableCount > 1 && wording.multipleFaults,
+    findings.some(({key}) => key === 'listingMatch') && wording.lessStorage,
+    findings.some(({key}) => key === 'carrierLock') &&
+      CONSEQUENCES.carrierLock?.[mode],
+    findings.some(finding => finding.isUnconfirmed) &&
+      'What could not be confirmed may be fine, so try it again if you can.',
+  ];
 }
 
-const BUYER_WORDING = {
-  describeLocks: (locks: string): string =>
-    `Confirm ${locks} first: a locked phone is worth nothing to you at any price.`,
-  describeDiscount: (discountPct: number): string =>
-    `Asking for ${discountPct}% off is fair.`,
-  wornBattery: 'Expect to charge it often and to replace the battery soon.',
-  unknownPart:
-    'An unverified part can be of lower quality, and the phone may have lost its water resistance.',
-  minorFault: 'You would have to repair the faults or live with them.',
-  green: 'Nothing that was checked rules this phone out.',
-  singleFault: 'Decide whether you can live with its one fault.',
-  lastStep:
-    'OnceOver cannot see blacklists or unpaid finance, so pay only once the IMEI is looked up and the phone is erased.',
-  incomplete: 'Too little is confirmed to call this phone safe to pay for.',
-};
+function describeUnconfirmedLocks({
+  record,
+  unconfirmedLockKeys,
+}: ReportContext): string | null {
+  const {describeLocks} = ADVICE_WORDING[record.inspection.mode];
+  return unconfirmedLockKeys.length > 0
+    ? describeLocks(listSubjects(unconfirmedLockKeys))
+    : null;
+}
 
-const OWNER_WORDING: typeof BUYER_WORDING = {
-  describeLocks: locks =>
-    `Confirm ${locks} first: a careful buyer will not pay before that.`,
-  describeDiscount: discountPct =>
-    `As it is, expect a buyer to ask for about ${discountPct}% off.`,
-  wornBattery: 'Replace the battery, or state its health in your listing.',
-  unknownPart:
-    'Disclose the replaced parts and keep the repair receipts to hand.',
-  minorFault: 'Fix the faults or disclose them.',
-  green: 'Your phone is in good shape, and this report can back up your price.',
-  singleFault: 'Fix its one fault or mention it in your listing.',
-  lastStep: 'Back it up, sign out and erase it before you hand it over.',
-  incomplete: 'Too little is confirmed to convince a buyer or an insurer.',
-};
+function describeUnverified({unverifiedKeys}: ReportContext): string | null {
+  return unverifiedKeys.length > 0
+    ? `With ${formatCount(unverifiedKeys.length, 'check')} not verified, there may be more to find.`
+    : null;
+}

@@ -1,13 +1,8 @@
 import {formatList} from '../format/formatText';
-import {
-  COMPONENT_TITLES,
-  CHECKS,
-  getCheck,
-  isIdentityKind,
-} from '../inspection/checks';
-import {getCheckResult, getTestResult} from '../inspection/progress';
+import {COMPONENT_TITLES, CHECKS, getCheck} from '../inspection/checks';
+import {getCheckResult} from '../inspection/progress';
 import type {CheckKey, InspectionRecord} from '../inspection/types';
-import {isUnverified} from '../verdict';
+import {findComponents, isUnverified, isWarnOrFail} from '../verdict';
 import type {ReportContext} from './reportContext';
 import type {ReportGap} from './types';
 
@@ -18,10 +13,9 @@ export function buildNotVerified({record}: ReportContext): ReportGap[] {
     if (isUnverified(result)) {
       return [{key, title, caption: describeGap(record, key)}];
     }
-    const isFaulty = result === 'warn' || result === 'fail';
-    return (isFaulty ? getUntestedComponentTitles(record, key) : []).map(
-      componentTitle => ({key, title: componentTitle, caption: 'Skipped'}),
-    );
+    return (
+      isWarnOrFail(result) ? getUntestedComponentTitles(record, key) : []
+    ).map(componentTitle => ({key, title: componentTitle, caption: 'Skipped'}));
   });
 }
 
@@ -64,10 +58,7 @@ function getUntestedComponentTitles(
   record: InspectionRecord,
   key: CheckKey,
 ): string[] {
-  const components = isIdentityKind(key)
-    ? []
-    : (getTestResult(record, key).components ?? []);
-  return components
+  return findComponents(record, key)
     .filter(component => isUnverified(component.result))
     .map(component => COMPONENT_TITLES[component.key]);
 }

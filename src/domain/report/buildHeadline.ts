@@ -1,4 +1,4 @@
-import {formatCount, formatList, formatSentence} from '../format/formatText';
+import {formatSentence} from '../format/formatText';
 import {
   HARDWARE_TESTS,
   isCriticalCheck,
@@ -7,14 +7,12 @@ import {
 import {getCheckResult} from '../inspection/progress';
 import type {CheckKey} from '../inspection/types';
 import {LOCK_KINDS} from '../verdict';
-import type {DescribedFinding} from './describeFinding';
-import {CHECK_SUBJECTS} from './faultWording';
+import {listSubjects, omitFindings, summarizeFindings} from './joinFindings';
 import type {ReportContext} from './reportContext';
 import type {ReportVerdict} from './types';
 
 type Headline = Pick<ReportVerdict, 'alert' | 'headline'>;
 
-const MAX_CLAUSE_COUNT = 2;
 const PAYMENT_ALERT = "Don't pay yet.";
 
 export function buildHeadline(context: ReportContext): Headline {
@@ -33,22 +31,6 @@ export function buildHeadline(context: ReportContext): Headline {
   }
 }
 
-/** Joins the first clauses of `findings` and counts the remainder. */
-export function summarizeFindings(
-  findings: readonly DescribedFinding[],
-): string {
-  const clauses = findings.map(finding => finding.clause);
-  const remainingCount = clauses.length - MAX_CLAUSE_COUNT;
-  const summary = formatList(clauses.slice(0, MAX_CLAUSE_COUNT));
-  return remainingCount > 0
-    ? `${summary}, plus ${formatCount(remainingCount, 'more finding')}`
-    : summary;
-}
-
-export function listSubjects(keys: readonly CheckKey[]): string {
-  return formatList(keys.map(key => CHECK_SUBJECTS[key]));
-}
-
 function buildRedHeadline({findings, isBuying}: ReportContext): Headline {
   const criticalFindings = findings.filter(
     finding => finding.severity === 'critical',
@@ -61,15 +43,16 @@ function buildRedHeadline({findings, isBuying}: ReportContext): Headline {
 
 function buildYellowHeadline(context: ReportContext): Headline {
   const {countedFindings, unconfirmedLockKeys, isBuying} = context;
-  if (areLocksClear(context)) {
+  const lockClause = describeClearLocks(context);
+  if (lockClause) {
     return {
       alert: null,
-      headline: `The locks are clear, but ${summarizeFindings(countedFindings)}.`,
+      headline: formatSentence(
+        `${lockClause}, but ${summarizeFindings(countedFindings)}`,
+      ),
     };
   }
-  const otherFindings = countedFindings.filter(
-    finding => !unconfirmedLockKeys.some(key => key === finding.key),
-  );
+  const otherFindings = omitFindings(countedFindings, unconfirmedLockKeys);
   const hasUnconfirmedLock = unconfirmedLockKeys.length > 0;
   const clauses = [
     hasUnconfirmedLock ? describeUnconfirmed(unconfirmedLockKeys) : '',
@@ -91,7 +74,7 @@ function buildGreenHeadline(context: ReportContext): string {
     ? `one thing to know: ${finding.clause}`
     : 'no faults were found';
   return joinSentences([
-    areLocksClear(context) ? 'the locks are clear' : '',
+    describeClearLocks(context),
     summary,
     importantKeys.length > 0
       ? `not verified: ${listSubjects(importantKeys)}`
@@ -104,18 +87,31 @@ function buildIncompleteHeadline(context: ReportContext): string {
   const runCount = HARDWARE_TESTS.filter(
     ({key}) => !context.unverifiedKeys.includes(key),
   ).length;
-  if (additionalTestCount === 0) {
-    return formatSentence(describeUnconfirmed(requiredKeys));
-  }
   const lockKeys = requiredKeys.filter(isIdentityKind);
+  const testKeys = requiredKeys.filter(key => !isIdentityKind(key));
   return joinSentences([
     lockKeys.length > 0 ? describeUnconfirmed(lockKeys) : '',
-    `${runCount === 0 ? 'none' : `only ${runCount}`} of the ${HARDWARE_TESTS.length} tests ${runCount > 1 ? 'were' : 'was'} run`,
+    additionalTestCount > 0
+      ? `${runCount === 0 ? 'none' : `only ${runCount}`} of the ${HARDWARE_TESTS.length} tests ${runCount > 1 ? 'were' : 'was'} run`
+      : describeUntested(testKeys),
   ]);
 }
 
-function areLocksClear({record}: ReportContext): boolean {
-  return LOCK_KINDS.every(kind => getCheckResult(record, kind) === 'pass');
+/**
+ * Returns an empty string unless every lock passed. In `own` mode a lock passes
+ * while the owner is still signed in, so the clause does not call it clear.
+ */
+function describeClearLocks({record, isBuying}: ReportContext): string {
+  if (LOCK_KINDS.some(kind => getCheckResult(record, kind) !== 'pass')) {
+    return '';
+  }
+  return isBuying ? 'the locks are clear' : 'no lock prevents a sale';
+}
+
+function describeUntested(keys: readonly CheckKey[]): string {
+  return keys.length > 0
+    ? `${listSubjects(keys)} ${keys.length > 1 ? 'were' : 'was'} not tested`
+    : '';
 }
 
 function describeUnconfirmed(keys: readonly CheckKey[]): string {

@@ -1,6 +1,8 @@
 import {MIN_BATTERY_CAPACITY_PERCENT} from '../../config/verdictRules';
 import {getAnswerSummary} from '../checklist/answerSummaries';
 import {getChecklistItem} from '../checklist/checklistItems';
+import {formatList} from '../format/formatText';
+import {isCapacityLow} from '../identity';
 import {COMPONENT_TITLES, getCheck, isIdentityKind} from '../inspection/checks';
 import {getIdentityCheck, getTestResult} from '../inspection/progress';
 import type {
@@ -8,15 +10,23 @@ import type {
   InspectionRecord,
   ResultSource,
 } from '../inspection/types';
-import {readCapacityPercent} from '../verdict';
+import {findComponents, readCapacityPercent} from '../verdict';
 import type {Finding} from '../verdict';
-import {CHECK_SUBJECTS, FAULT_CAPTIONS, FAULT_CLAUSES} from './faultWording';
+import {
+  CHECK_SUBJECTS,
+  COMPONENT_SUBJECTS,
+  FAULT_CAPTIONS,
+  FAULT_CLAUSES,
+} from './faultWording';
 
 export interface FindingWording {
   title: string;
   caption: string;
   /** Completes "I found that ...". */
   clause: string;
+  /** Findings with the same `pluralPredicate` merge their `subjects` into one clause. */
+  subjects?: string[];
+  pluralPredicate?: string;
   /** True when no fault was observed: an Unsure answer or an inconclusive test. */
   isUnconfirmed: boolean;
 }
@@ -50,8 +60,7 @@ export function describeFinding(
 function describeWornBattery(record: InspectionRecord): FindingWording {
   const {value} = getIdentityCheck(record, 'battery');
   const capacityPercent = readCapacityPercent(value);
-  const isBelowMinimum =
-    capacityPercent !== null && capacityPercent < MIN_BATTERY_CAPACITY_PERCENT;
+  const isBelowMinimum = isCapacityLow(capacityPercent);
   const reason = isBelowMinimum
     ? `Below ${MIN_BATTERY_CAPACITY_PERCENT}%`
     : 'Service notice in Settings';
@@ -79,13 +88,17 @@ function describeUnknownPart({
     const clause = 'a part is not verified as original';
     return {title: 'Unknown part', caption, clause, isUnconfirmed: false};
   }
-  // "Face ID" and "Touch ID" are product names and keep their capitals.
-  const name = / ID$/.test(part.name) ? part.name : part.name.toLowerCase();
+  // "Face ID" and "Touch ID" keep their capitals and take no article.
+  const isProductName = part.name.endsWith(' ID');
+  const name = isProductName ? part.name : part.name.toLowerCase();
+  const subject = isProductName ? name : `the ${name}`;
   const status = part.status === 'unverified' ? 'Unverified' : 'Unknown';
   return {
     title: `${status} part: ${name}`,
     caption,
-    clause: `the ${name} is not a verified original part`,
+    clause: `${subject} is not a verified original part`,
+    subjects: [subject],
+    pluralPredicate: 'are not verified original parts',
     isUnconfirmed: false,
   };
 }
@@ -99,7 +112,7 @@ function describeChecklistItem({
     title: getChecklistItem(key).title,
     caption: getAnswerSummary(key, result),
     clause: hasLessStorage
-      ? 'it has less storage than advertised'
+      ? 'the phone has less storage than advertised'
       : FAULT_CLAUSES[key],
     isUnconfirmed: false,
   };
@@ -109,29 +122,47 @@ function describeCheck(
   {key, componentKey, result}: FindingOf<'check'>,
   record: InspectionRecord,
 ): FindingWording {
-  const title = componentKey
-    ? COMPONENT_TITLES[componentKey]
-    : getCheck(key).title;
-  if (result === 'warn' && isUnconfirmedWarning(record, key)) {
-    return {
-      title,
-      caption: 'Could not be confirmed',
-      clause: `${CHECK_SUBJECTS[key]} could not be confirmed`,
-      isUnconfirmed: true,
-    };
+  if (result === 'warn') {
+    return describeWarning(key, record);
   }
-  const isFail = result === 'fail';
-  const reason = isFail ? (FAULT_CAPTIONS[key] ?? 'Failed') : 'Below par';
   return {
-    title,
+    title: componentKey ? COMPONENT_TITLES[componentKey] : getCheck(key).title,
     caption:
       (componentKey ? null : getMeasuredDetail(record, key)) ??
-      appendSource(reason, record, key),
-    clause: isFail
-      ? FAULT_CLAUSES[componentKey ?? key]
-      : `${CHECK_SUBJECTS[key]} is below par`,
+      appendSource(FAULT_CAPTIONS[key] ?? 'Failed', record, key),
+    clause: FAULT_CLAUSES[componentKey ?? key],
     isUnconfirmed: false,
   };
+}
+
+function describeWarning(
+  key: CheckKey,
+  record: InspectionRecord,
+): FindingWording {
+  const isUnconfirmed = isUnconfirmedWarning(record, key);
+  const subjects = getWarningSubjects(record, key);
+  const predicate = isUnconfirmed ? 'could not be confirmed' : 'may be faulty';
+  return {
+    title: getCheck(key).title,
+    caption: isUnconfirmed
+      ? 'Could not be confirmed'
+      : (getMeasuredDetail(record, key) ??
+        appendSource('May be faulty', record, key)),
+    clause: `${formatList(subjects)} ${predicate}`,
+    subjects,
+    pluralPredicate: predicate,
+    isUnconfirmed,
+  };
+}
+
+/** Names the components with a `warn` result or, without any, the whole check. */
+function getWarningSubjects(record: InspectionRecord, key: CheckKey): string[] {
+  const componentSubjects = findComponents(record, key)
+    .filter(component => component.result === 'warn')
+    .map(component => COMPONENT_SUBJECTS[component.key]);
+  return componentSubjects.length > 0
+    ? componentSubjects
+    : [CHECK_SUBJECTS[key]];
 }
 
 /** A `warn` on an identity check that is not a major finding is an Unsure answer. */

@@ -10,8 +10,8 @@ export const FAULT_CLAUSES: Record<
   CheckKey | ComponentKey | ChecklistKey,
   string
 > = {
-  imei: 'the IMEI in Settings differs from the one it was compared with',
-  activationLock: "this phone is still tied to its owner's account",
+  imei: 'the IMEI does not match',
+  activationLock: "this phone is still tied to someone else's account",
   findMy: 'Find My is still switched on',
   carrierLock: 'the phone is locked to one carrier',
   parts: 'a part has been replaced',
@@ -42,7 +42,7 @@ export const FAULT_CLAUSES: Record<
   deviceManagement: 'a company or lender controls this phone',
   imeiBlacklist: 'the IMEI is blacklisted',
   voiceCall: 'phone calls do not work properly',
-  wiredCharging: 'it does not charge by cable',
+  wiredCharging: 'the phone does not charge by cable',
   physicalCondition: 'the phone is physically damaged',
   proofOfPurchase: 'there is no proof of purchase',
   eraseAndActivate: 'the phone was not erased and activated',
@@ -73,6 +73,16 @@ export const CHECK_SUBJECTS: Record<CheckKey, string> = {
   connectivity: 'the wireless connection',
 };
 
+export const COMPONENT_SUBJECTS: Record<ComponentKey, string> = {
+  accelerometer: 'the accelerometer',
+  gyroscope: 'the gyroscope',
+  microphone: 'the microphone',
+  speaker: 'the speaker',
+  wifi: 'Wi-Fi',
+  bluetooth: 'Bluetooth',
+  cellular: 'the mobile connection',
+};
+
 /** Short captions for a `fail` result that has no `detail` of its own. */
 export const FAULT_CAPTIONS: Partial<Record<CheckKey, string>> = {
   imei: 'The numbers differ',
@@ -83,7 +93,7 @@ export const FAULT_CAPTIONS: Partial<Record<CheckKey, string>> = {
   multitouch: 'Does not respond everywhere',
 };
 
-/** What a critical finding means, for a buyer and for an owner. */
+/** What a critical finding means. Each text names its subject, because any may follow another. */
 export const CONSEQUENCES: Partial<
   Record<CheckKey | ChecklistKey, Record<InspectionMode, string>>
 > = {
@@ -94,8 +104,8 @@ export const CONSEQUENCES: Partial<
   },
   activationLock: {
     buying:
-      'The account holder can lock or erase it after you pay, and no shop can remove the lock.',
-    own: 'Nobody else can set this phone up while it is signed in. Recover the account password and sign out before you hand it over.',
+      'The account holder can lock or erase the phone after you pay, and no shop can remove the lock.',
+    own: 'A buyer cannot set up a phone that is tied to another account. Ask the account holder to remove it, or take your proof of purchase to the maker.',
   },
   findMy: {
     buying:
@@ -104,12 +114,12 @@ export const CONSEQUENCES: Partial<
   },
   carrierLock: {
     buying:
-      'It may not accept your SIM, and a carrier lock often means that the phone is not paid off. Only the carrier can unlock it.',
-    own: 'Ask your carrier to unlock it, or name the carrier in your listing.',
+      'The phone may not accept your SIM, and a carrier lock often means that it is not paid off. Only the carrier can unlock it.',
+    own: 'Ask your carrier to unlock the phone, or name the carrier in your listing.',
   },
   deadPixels: {
     buying:
-      'A display fault often spreads, and a new display is one of the most expensive repairs.',
+      'A display fault can spread, and a new display is one of the most expensive repairs.',
     own: 'Get a quote for a new display, or show the fault in your listing.',
   },
   multitouch: {
@@ -119,27 +129,27 @@ export const CONSEQUENCES: Partial<
   },
   biometrics: {
     buying:
-      'The unlock sensor is paired with the main board, so it is costly and sometimes impossible to repair.',
+      'The unlock sensor is often paired with the main board, so it is costly and sometimes impossible to repair.',
     own: 'Ask the maker about repairing the unlock sensor, or say in your listing that it does not work.',
   },
   listingMatch: {
     buying:
-      'It may be a cheaper model or a fake. If this part of the listing is untrue, you cannot rely on the rest.',
+      'The phone may be a cheaper model or a fake. If this part of the listing is untrue, you cannot rely on the rest.',
     own: 'Correct the model and storage in your listing before you meet a buyer.',
   },
   deviceManagement: {
     buying:
-      'They can lock or erase it remotely, and the control comes back after every reset.',
+      'The company or lender can lock or erase the phone remotely, and that control comes back after every reset.',
     own: 'Ask the company or lender to release the phone first. A reset does not remove their control.',
   },
   imeiBlacklist: {
     buying:
-      'It was reported lost, stolen or unpaid. Networks can refuse it, and you may have to give it back.',
-    own: 'Ask your carrier why it is listed and have the entry removed before you sell.',
+      'The phone was reported lost, stolen or unpaid. Networks can refuse it, and you may have to give it back.',
+    own: 'Ask your carrier why the IMEI is listed and have the entry removed before you sell.',
   },
   eraseAndActivate: {
     buying:
       'Only an erase and a fresh activation prove that the phone is free of its owner. Without that, it may be locked the day you reset it.',
-    own: 'Erase it and check that setup no longer asks for your account. A careful buyer will not pay before that.',
+    own: 'Erase the phone and check that setup no longer asks for your account. A careful buyer will not pay before that.',
   },
 };

@@ -1,9 +1,10 @@
-import {MIN_BATTERY_CAPACITY_PERCENT} from '../../config/verdictRules';
 import {CHECKLIST_ITEMS, getChecklistResult} from '../checklist/checklistItems';
+import {isCapacityLow, isFlaggedPart} from '../identity';
 import {CHECKS, isCriticalCheck} from '../inspection/checks';
 import type {CheckKey, Part} from '../inspection/types';
 import {
   findCheckResult,
+  findComponents,
   findIdentityCheck,
   isWarnOrFail,
   readCapacityPercent,
@@ -44,10 +45,7 @@ function collectCheckFindings(input: VerdictInput, key: CheckKey): Finding[] {
   const finding = {type: 'check', key, severity, result} as const;
 
   // A step result other than `fail` overrules any failed component.
-  const components =
-    input.testResults.find(testResult => testResult.key === key)?.components ??
-    [];
-  const failedComponents = components.filter(
+  const failedComponents = findComponents(input, key).filter(
     component => result === 'fail' && component.result === 'fail',
   );
   return failedComponents.length > 0
@@ -62,10 +60,7 @@ function collectBatteryFindings(input: VerdictInput): Finding[] {
   const check = findIdentityCheck(input, 'battery');
   const notices = check?.details?.notices ?? [];
   const capacityPercent = readCapacityPercent(check?.value ?? '');
-  const isWorn =
-    notices.includes('service') ||
-    (capacityPercent !== null &&
-      capacityPercent < MIN_BATTERY_CAPACITY_PERCENT);
+  const isWorn = notices.includes('service') || isCapacityLow(capacityPercent);
   const isUnknownPart = notices.includes('unknownPart');
   if (!isWorn && !isUnknownPart) {
     return collectCheckFindings(input, 'battery');
@@ -103,9 +98,7 @@ function collectPartFindings(input: VerdictInput): Finding[] {
 
 function getUnknownParts(input: VerdictInput): Part[] {
   const parts = findIdentityCheck(input, 'parts')?.details?.parts ?? [];
-  return parts.filter(
-    ({status}) => status === 'unknown' || status === 'unverified',
-  );
+  return parts.filter(isFlaggedPart);
 }
 
 function createPartFinding(

@@ -1,6 +1,7 @@
 import type {
   CheckKey,
   CheckResult,
+  ComponentResult,
   IdentityCheck,
   IdentityKind,
 } from '../inspection/types';
@@ -24,6 +25,14 @@ export function findCheckResult(
     input.identityChecks.find(check => check.kind === key) ??
     input.testResults.find(testResult => testResult.key === key);
   return row?.result ?? 'pending';
+}
+
+/** Returns an empty list for a check that has no components. */
+export function findComponents(
+  input: Pick<VerdictInput, 'testResults'>,
+  key: CheckKey,
+): ComponentResult[] {
+  return input.testResults.find(row => row.key === key)?.components ?? [];
 }
 
 export function isUnverified(result: CheckResult): boolean {

@@ -18,7 +18,7 @@ describe('red wording', () => {
     ).toMatchObject({
       label: 'Walk Away',
       alert: 'Walk away now.',
-      headline: "This phone is still tied to its owner's account.",
+      headline: "This phone is still tied to someone else's account.",
       explanation: [expect.stringContaining('no shop can remove the lock')],
     });
   });
@@ -61,7 +61,9 @@ describe('yellow wording', () => {
     const {verdict} = buildModel({
       checks: {gps: INCONCLUSIVE, biometrics: INCONCLUSIVE},
     });
-    expect(verdict.headline).toContain('the GPS could not be confirmed');
+    expect(verdict.headline).toContain(
+      'the GPS and face or fingerprint unlock could not be confirmed',
+    );
     expect([verdict.headline, ...verdict.explanation].join(' ')).not.toMatch(
       /fault/,
     );
@@ -104,7 +106,7 @@ describe('negotiation lines', () => {
     expect(
       buildModel({checks: WORN_BATTERY}).negotiationLines.slice(0, 2),
     ).toEqual([
-      'I checked the phone, and the battery is worn to 76%.',
+      'I checked the phone: the battery is worn to 76%.',
       'With that in mind, I can offer $399 instead of $420.',
     ]);
   });
