@@ -54,8 +54,25 @@ test('checklist on this phone', async ({page}) => {
   await captureScreen(page, 'checklist-this-phone-erase');
 });
 
+test('checklist of a saved report', async ({page}) => {
+  await seedDraft(
+    page,
+    buildInspection({status: 'completed', checks: {imei: 'skipped'}}),
+  );
+  await press(page, /^Continue/);
+  await press(page, 'Save report');
+  await press(page, /^Before you/);
+  await captureScreen(page, 'checklist-saved');
+  await press(page, /^IMEI blacklist/);
+  await captureScreen(page, 'checklist-saved-without-imei');
+});
+
 test('prepare the meeting', async ({page}) => {
   await openApp(page);
   await press(page, /^Prepare the meeting/);
   await captureScreen(page, 'checklist-meeting');
+  await updateScenario(page, {shareOutcome: 'fails'});
+  await press(page, 'Send to the seller');
+  await page.getByText(/^The share sheet couldn't be opened/).waitFor();
+  await captureScreen(page, 'checklist-meeting-share-failed');
 });

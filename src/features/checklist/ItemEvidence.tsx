@@ -73,7 +73,7 @@ function ImeiCard({imeis}: {imeis: readonly string[]}): React.JSX.Element {
           key={imei}
           selectable
           variant="title"
-          maxFontSizeMultiplier={1}
+          isCentered
           style={styles.imei}>
           {imei}
         </AppText>
@@ -145,7 +145,7 @@ function ChargingStatus(): React.JSX.Element {
     <Notice
       icon={Cable}
       title="Waiting for a cable"
-      message="This turns green when the phone gets power."
+      message="This turns green when the phone charges. A charge limit, such as 80%, can keep it waiting."
       isAnnounced
     />
   );
@@ -157,5 +157,11 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  imei: {maxWidth: '100%', letterSpacing: 0, fontVariant: ['tabular-nums']},
+  // At this size, 15 digits fit one line of a 390-point window at the largest font scale.
+  imei: {
+    maxWidth: '100%',
+    fontSize: 23,
+    letterSpacing: 0,
+    fontVariant: ['tabular-nums'],
+  },
 });

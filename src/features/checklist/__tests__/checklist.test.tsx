@@ -94,6 +94,18 @@ describe('guides', () => {
     expect(screen.getByText('Factory data reset')).toBeOnTheScreen();
   });
 
+  it('say that paused charging is no fault', async () => {
+    await openItem('Cable charging');
+    expect(screen.getByText(/paused by a charge limit/)).toBeOnTheScreen();
+  });
+
+  it('suggest Skip for an erase that is not due yet', async () => {
+    await openItem('Erase and activate', {mode: 'own'});
+    expect(
+      screen.getByText(/Not erasing it yet\? Choose Skip/),
+    ).toBeOnTheScreen();
+  });
+
   it('show the IMEI as selectable text', async () => {
     await openItem('IMEI blacklist');
     expect(screen.getByText('490154203237518')).toHaveProp('selectable', true);

@@ -28,7 +28,7 @@ export function getChargingGuide({
       : 'Buyers and trade-in services always try the port.',
     instructions: [
       `Connect a charger or power bank with a **${cable} cable**, not a wireless pad.`,
-      'Look for the **lightning bolt** on the battery icon.',
+      'Look for the **lightning bolt** on the battery icon. Charging that is paused by a charge limit or heat is **no fault**.',
       'Move the plug gently. Charging must **not cut out**.',
     ],
   };

@@ -11,7 +11,12 @@ const MANAGEMENT_PATHS: PathsByFamily = {
 };
 
 const ERASE_PATHS: PathsByFamily = {
-  iphone: ['Settings', 'General', 'Transfer or Reset', 'Erase All Content'],
+  iphone: [
+    'Settings',
+    'General',
+    'Transfer or Reset',
+    'Erase All Content and Settings',
+  ],
   samsung: ['Settings', 'General management', 'Reset', 'Factory data reset'],
   pixel: ['Settings', 'System', 'Reset options', 'Erase all data'],
   otherAndroid: ['Settings', 'System', 'Reset', 'Erase all data'],
@@ -49,17 +54,16 @@ export function getManagementGuide({
   isBuying,
   phoneFamily,
 }: GuideAudience): ChecklistGuide {
-  const financeApp =
-    phoneFamily === 'samsung' ? '**Knox Guard**' : 'a lender or carrier';
+  const financeApp = phoneFamily === 'samsung' ? '**Knox Guard**' : 'a lender';
   const searchInstructions =
     phoneFamily === 'iphone'
       ? [
-          'At the top of Settings, there must be no **"This iPhone is supervised"** line.',
+          'Neither the top of Settings nor About may say **"This iPhone is supervised"**.',
           'Under **VPN & Device Management**, there must be no management profile.',
         ]
       : [
           'The lock screen must not say **"This device belongs to your organization"**.',
-          `Under **Device admin apps**, there must be no company and nothing from ${financeApp}.`,
+          `Open or search for **Device admin apps**. There must be nothing from a company or ${financeApp}.`,
         ];
   return {
     question: 'Is it free of company and finance locks?',
@@ -121,14 +125,15 @@ export function getEraseGuide({
   const preparation = isIphone
     ? 'erase it'
     : 'remove every account and erase it';
+  const skipHint = isGuidanceOnly ? '' : ' Not erasing it yet? Choose Skip.';
   const question = isBuying
     ? 'Was it erased and activated in front of you?'
     : 'Is it erased, and does setup start without your account?';
   return {
     question: isGuidanceOnly ? 'Last, erase and activate it' : question,
     description: isBuying
-      ? 'Only this proves that the phone is free of its owner.'
-      : 'This protects your data and proves that the phone is free.',
+      ? `Only this proves that the phone is free of its owner.${skipHint}`
+      : `This protects your data and proves that no lock remains.${skipHint}`,
     settingsPath: ERASE_PATHS[phoneFamily],
     instructions: [
       isBuying
