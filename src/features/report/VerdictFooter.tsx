@@ -18,7 +18,7 @@ import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 
 const SAVED_MESSAGE = 'Report saved';
 
-/** In a narrower window, the two buttons share a row only without their icons. */
+/** At font scale 1. In a narrower window, the two buttons share a row only without their icons. */
 const MIN_ICON_WINDOW_WIDTH = 350;
 
 const SHORT_TITLES: Partial<Record<ChecklistKey, string>> = {
@@ -49,7 +49,8 @@ export function VerdictFooter({
   const openTitles = getOpenCriticalItems(record).map(
     item => SHORT_TITLES[item.key] ?? item.title,
   );
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const {width, fontScale} = useWindowDimensions();
+  const hasIcons = width >= MIN_ICON_WINDOW_WIDTH * fontScale;
   useAnnouncement(isSaved ? SAVED_MESSAGE : null);
   return (
     <>
@@ -62,16 +63,12 @@ export function VerdictFooter({
         />
       )}
       {!isSaved && openTitles.length > 0 && (
-        // The limits keep the content above the footer visible.
         <AppText
           variant="caption"
           color="secondaryText"
           isCentered
-
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.2}
           style={styles.status}>
-          Still to check: {formatList(openTitles)}. Saving locks the answers.
+          Still to check before saving: {formatList(openTitles)}
         </AppText>
       )}
       <WrappingRow>

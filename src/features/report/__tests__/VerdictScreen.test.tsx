@@ -101,7 +101,9 @@ describe('Save report', () => {
       checklistAnswers: [{key: 'listingMatch', result: 'pass'}],
     });
     expect(
-      screen.getByText(/Still to check: company lock, blacklist and erase/),
+      screen.getByText(
+        /Still to check before saving: company lock, blacklist and erase/,
+      ),
     ).toBeOnTheScreen();
   });
 

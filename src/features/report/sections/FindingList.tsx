@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import React, {Fragment} from 'react';
 import {isChecklistKey} from '../../../domain/checklist/checklistItems';
+import {RESULT_LABELS} from '../../../domain/inspection/results';
 import type {ReportFinding} from '../../../domain/report';
 import {AppText} from '../../../shared/components/AppText';
 import {ListRow} from '../../../shared/components/ListRow';
@@ -9,7 +10,6 @@ import {RowGroup} from '../../../shared/components/RowGroup';
 import {SectionLabel} from '../../../shared/components/SectionLabel';
 import {getCheckIcon} from '../../../shared/theme/checkIcons';
 import {CHECKLIST_ICONS} from '../../../shared/theme/checklistIcons';
-import {RESULT_LABELS} from '../../../domain/inspection/results';
 
 interface FindingListProps {
   findings: readonly ReportFinding[];

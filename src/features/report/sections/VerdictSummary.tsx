@@ -45,7 +45,7 @@ export function VerdictSummary({
       {isGreen && nextSteps}
       {!offer && explanation}
       <GapList
-        label={offer ? 'Check these first' : 'What to check'}
+        label={offer ? 'Check first' : 'What to check'}
         gaps={nextChecks}
         tone="accent"
         collapsedRowCount={4}
