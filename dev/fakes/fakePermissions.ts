@@ -60,9 +60,14 @@ export function createFakePermissions(
       return status === 'blocked' && !isIos() ? 'denied' : status;
     },
     async requestPermission(name) {
-      if (getStatus(name) === 'denied') {
-        answerDialog(name);
+      if (getStatus(name) !== 'denied') {
+        return getStatus(name);
       }
+      // Only Android's dialog can be dismissed. The system state is unchanged.
+      if (!isIos() && scenarioStore.getScenario().permissionDialog === 'dismiss') {
+        return getSystemState(name) === 'notAsked' ? 'blocked' : 'denied';
+      }
+      answerDialog(name);
       return getStatus(name);
     },
     async openSettings() {

@@ -20,7 +20,7 @@ export type PermissionStatus =
 export interface Permissions {
   /** On Android a blocked permission reads as `denied`. */
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
-  /** On iOS a refusal is always `blocked`. */
+  /** `blocked` is also any refusal on iOS, and a dismissed first dialog on Android. */
   requestPermission(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;
 }

@@ -73,7 +73,13 @@ export function createPermissionFlow(
       return toState(status);
     },
     async request() {
-      const status = await permissions.requestPermission(name);
+      const reportedStatus = await permissions.requestPermission(name);
+      // Android reports a dismissed first dialog as `blocked`, yet shows it again.
+      const isFirstAndroidBlock =
+        platform === 'android' &&
+        reportedStatus === 'blocked' &&
+        (await readRefusal()) === null;
+      const status = isFirstAndroidBlock ? 'denied' : reportedStatus;
       await recordStatus(status);
       return toState(status);
     },

@@ -19,7 +19,7 @@ function createHarness(platform, cameraPermission) {
   });
   const setSystemState = state =>
     scenarioStore.updateScenario({cameraPermission: state});
-  return {flow, setSystemState};
+  return {flow, scenarioStore, setSystemState};
 }
 
 describe('on iOS', () => {
@@ -55,8 +55,16 @@ describe('on Android', () => {
     expect(await flow.readState()).toBe('blocked');
   });
 
+  it('allows a new request after the first dialog was dismissed', async () => {
+    const {flow, scenarioStore} = createHarness('android', 'notAsked');
+    scenarioStore.updateScenario({permissionDialog: 'dismiss'});
+    await flow.request();
+    expect(await flow.readState()).toBe('denied');
+  });
+
   it('allows a new request after Settings was opened', async () => {
     const {flow} = createHarness('android', 'blocked');
+    await flow.request();
     await flow.request();
     await flow.openSettings();
     expect(await flow.readState()).toBe('denied');
