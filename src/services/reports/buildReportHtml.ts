@@ -91,9 +91,9 @@ function layOutPages(model: ReportModel, contentSize: PaperSize): Block[] {
   // The limitations end the report, unless they would be alone on the last page.
   const limitations = buildLimitationsSection(model.limitations, widthPt);
   const appendixPages = paginateSections(appendix, heightPt);
-  const closedPages = paginateSections([...appendix, limitations], heightPt);
+  const lastPage: Section = {rows: appendixPages.slice(-1)};
   const hasLimitationsOnPageOne =
-    closedPages.length > appendixPages.length &&
+    !fitsOnePage([lastPage, limitations]) &&
     fitsOnePage([...summary, limitations]);
   const closingSections = hasLimitationsOnPageOne ? [limitations] : [];
 
@@ -105,7 +105,11 @@ function layOutPages(model: ReportModel, contentSize: PaperSize): Block[] {
   }
   return [
     ...paginateSections([...summary, ...closingSections], heightPt),
-    ...(hasLimitationsOnPageOne ? appendixPages : closedPages),
+    ...appendixPages.slice(0, -1),
+    ...paginateSections(
+      hasLimitationsOnPageOne ? [lastPage] : [lastPage, limitations],
+      heightPt,
+    ),
   ];
 }
 
