@@ -12,16 +12,20 @@ export const ROTATION = {promptAngleDeg: 55, timeoutMs: 15_000} as const;
 export const ACCELEROMETER = {
   restToleranceG: 0.1,
   maxRestDeviationG: 0.05,
+  /** Reached on a table; a hand that disturbs the gyroscope exceeds it. */
+  maxMotionlessDeviationG: 0.01,
   smoothingMs: 500,
   minAxisSpanG: 0.25,
-  /** Below this span, an axis did not respond to a confirmed tilt. */
-  stuckAxisSpanG: 0.1,
+  /** About 1° of tilt, which a hand exceeds even on an axis that it keeps level. */
+  stuckAxisSpanG: 0.02,
   /** An x and y span of this size confirms a tilt to the gyroscope grader. */
   confirmedTiltSpanG: 0.7,
 } as const;
 
 export const GYROSCOPE = {
   maxRestDeviationRadPerS: 0.1,
+  /** Reached on a table; a steady rotation by hand exceeds it. */
+  maxMotionlessDeviationRadPerS: 0.015,
   /** A larger steady rate is a rotation, not a zero-rate offset. */
   maxBiasRadPerS: 0.25,
   minAxisSpanDeg: 30,
@@ -36,8 +40,10 @@ export const MAGNETOMETER = {
   minHeadingSpanDeg: 45,
   smoothingMs: 200,
   minPointSpacingMicrotesla: 1,
-  /** Below this span an axis is stuck: a straight line also fits a large circle. */
+  /** A straight line, which one stuck axis traces, also fits a large circle. */
   minAxisSpanMicrotesla: 2,
+  /** Below this span, an axis did not respond to a confirmed half turn. */
+  stuckAxisSpanMicrotesla: 4,
   minRadiusMicrotesla: 8,
   maxRadiusMicrotesla: 70,
   /** The horizontal field assumed for progress until a circle is fitted. */
@@ -48,9 +54,10 @@ export const MAGNETOMETER = {
   minTangentialRatio: 0.85,
   /** The span at which a pass is final without a bias-corrected gyroscope. */
   conclusiveHeadingSpanDeg: 120,
-  /** A yaw of this size within `maxTiltSpanDeg` confirms a level half turn. */
+  /** A yaw of this size confirms a half turn. */
   confirmedTurnSpanDeg: 150,
-  maxTiltSpanDeg: 15,
+  /** Above this rotation about x or y, tilt explains a distorted circle. */
+  maxTiltSpanDeg: 45,
 } as const;
 
 export const GPS = {timeoutMs: 30_000, maxAccuracyMeters: 100} as const;

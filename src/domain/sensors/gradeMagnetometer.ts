@@ -62,10 +62,16 @@ export function gradeTurn(features: TurnFeatures): Grade<MagnetometerReason> {
   if (!reference || reference.spansDeg.z < MAGNETOMETER.confirmedTurnSpanDeg) {
     return {result: 'warn', reason: 'notTurned', measurement: null};
   }
+  if (
+    Math.min(fieldSpans.x, fieldSpans.y) < MAGNETOMETER.stuckAxisSpanMicrotesla
+  ) {
+    return {result: 'fail', reason: 'stuck', measurement: null};
+  }
+  // Nearby steel and Android's recalibration distort the circle as a fault does.
   const tiltSpanDeg = Math.max(reference.spansDeg.x, reference.spansDeg.y);
   return tiltSpanDeg > MAGNETOMETER.maxTiltSpanDeg
     ? {result: 'warn', reason: 'notLevel', measurement: null}
-    : {result: 'fail', reason: 'stuck', measurement: null};
+    : {result: 'warn', reason: 'interference', measurement: null};
 }
 
 /** Before a circle fits, the distance that the field moved approximates the arc. */

@@ -6,7 +6,7 @@ export const ZERO_VECTOR: Vector = {x: 0, y: 0, z: 0};
 export const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** A longer interval is a gap in the stream, over which nothing is known. */
-const MAX_SAMPLE_GAP_MS = 100;
+const MAX_SAMPLE_GAP_MS = 200;
 
 export function buildVector(getComponent: (axis: Axis) => number): Vector {
   return {x: getComponent('x'), y: getComponent('y'), z: getComponent('z')};
@@ -61,14 +61,20 @@ export function smoothSamples(
   return smoothed;
 }
 
+export interface RestWindow {
+  mean: Vector;
+  /** The variance of the axis that varies most. */
+  variance: number;
+}
+
 /**
- * Returns the mean of the rest window, which is the one whose worst axis deviates
- * least, or null when no window stays within `maxDeviation`.
+ * Returns the window whose worst axis deviates least, or null when no window stays
+ * within `maxDeviation`.
  */
-export function findRestMean(
+export function findRestWindow(
   samples: readonly SensorSample[],
   maxDeviation: number,
-): Vector | null {
+): RestWindow | null {
   const means = smoothSamples(samples, REST.windowMs);
   const meanSquares = smoothSamples(
     samples.map(({x, y, z, timestampMs}) => ({
@@ -79,8 +85,7 @@ export function findRestMean(
     })),
     REST.windowMs,
   );
-  let restMean: Vector | null = null;
-  let lowestVariance = maxDeviation ** 2;
+  let restWindow: RestWindow | null = null;
   means.forEach(({x, y, z}, index) => {
     const square = meanSquares[index];
     const variance = Math.max(
@@ -88,12 +93,11 @@ export function findRestMean(
       square.y - y * y,
       square.z - z * z,
     );
-    if (variance <= lowestVariance) {
-      lowestVariance = variance;
-      restMean = {x, y, z};
+    if (variance <= (restWindow?.variance ?? maxDeviation ** 2)) {
+      restWindow = {mean: {x, y, z}, variance};
     }
   });
-  return restMean;
+  return restWindow;
 }
 
 /** Integrates rates in rad/s, less `bias`, into an angle in degrees for each axis. */

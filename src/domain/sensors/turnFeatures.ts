@@ -7,7 +7,7 @@ import {
 } from './heading';
 import type {Circle} from './heading';
 import {
-  findRestMean,
+  findRestWindow,
   getAxisSpans,
   getDeviation,
   getMagnitude,
@@ -32,7 +32,10 @@ export interface TurnFeatures {
 
 /** Returns null when `rates` includes no rest, which a turn need not. */
 function findGyroscopeBias(rates: readonly SensorSample[]): Vector | null {
-  const restMean = findRestMean(rates, GYROSCOPE.maxRestDeviationRadPerS);
+  const restMean = findRestWindow(
+    rates,
+    GYROSCOPE.maxRestDeviationRadPerS,
+  )?.mean;
   return restMean && getMagnitude(restMean) <= GYROSCOPE.maxBiasRadPerS
     ? restMean
     : null;

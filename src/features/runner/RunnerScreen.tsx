@@ -38,7 +38,9 @@ function StepVisit({testKey}: {testKey: TestKey}): React.JSX.Element {
   }, [testKey, attemptCount]);
 
   const Step =
-    record.inspection.target === 'thisPhone' ? MEASURED_STEPS[testKey] : GuidedStep;
+    record.inspection.target === 'thisPhone'
+      ? MEASURED_STEPS[testKey]
+      : GuidedStep;
   return (
     <StepContext value={attempt}>
       <Step key={restartCount} />

@@ -48,12 +48,15 @@ describe('gradeTurn', () => {
   });
 
   it.each([
-    [{yawDeg: 150}, 'fail', 'stuck'],
-    [{yawDeg: 149}, 'warn', 'notTurned'],
-    [{yawDeg: 180, tiltDeg: 15}, 'fail', 'stuck'],
-    [{yawDeg: 180, tiltDeg: 16}, 'warn', 'notLevel'],
-    [{yawDeg: 180, fieldSpan: 140}, 'fail', 'stuck'],
-    [{yawDeg: 180, fieldSpan: 141}, 'warn', 'interference'],
+    [{yawDeg: 150, fieldSpan: 0}, 'fail', 'stuck'],
+    [{yawDeg: 149, fieldSpan: 0}, 'warn', 'notTurned'],
+    [{yawDeg: 180, fieldSpan: 3.9}, 'fail', 'stuck'],
+    [{yawDeg: 180, fieldSpan: 4}, 'warn', 'interference'],
+    [{yawDeg: 180, fieldSpan: 0, tiltDeg: 60}, 'fail', 'stuck'],
+    [{yawDeg: 180, tiltDeg: 45}, 'warn', 'interference'],
+    [{yawDeg: 180, tiltDeg: 46}, 'warn', 'notLevel'],
+    [{yawDeg: 0, fieldSpan: 140}, 'warn', 'notTurned'],
+    [{yawDeg: 0, fieldSpan: 141}, 'warn', 'interference'],
   ])(
     'grades a fixed heading with %j as %s (%s)',
     (features, result, reason) => {

@@ -91,12 +91,19 @@ describe('gradeMagnetometer on simulated phones', () => {
     ).toBeUndefined();
   });
 
-  it.each(['stuck', 'stuckAxis', 'drifting'])(
-    'fails a sensor that is %s',
-    fault => {
-      expect(simulateTurn({fault})).toEqual({fail: CASE_COUNT});
-    },
-  );
+  it.each(['stuck', 'stuckAxis'])('fails a sensor that is %s', fault => {
+    expect(simulateTurn({fault})).toEqual({fail: CASE_COUNT});
+  });
+
+  it('fails a stuck sensor in an unsteady hand', () => {
+    expect(
+      simulateTurn({fault: 'stuck', movement: createFlatTurn(180, 12)}),
+    ).toEqual({fail: CASE_COUNT});
+  });
+
+  it('warns on a drifting field, which nearby steel also produces', () => {
+    expect(simulateTurn({fault: 'drifting'})).toEqual({warn: CASE_COUNT});
+  });
 
   it.each(['stuck', 'stuckAxis', 'drifting'])(
     'warns on a sensor that is %s when no gyroscope confirms the turn',

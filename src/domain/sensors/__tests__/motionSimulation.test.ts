@@ -4,6 +4,7 @@ import {
   shake,
 } from '../../../../dev/fakes/motion/movements';
 import {gradeMotion} from '../gradeMotion';
+import {buildVector} from '../signals';
 import {
   CASE_COUNT,
   countOutcomes,
@@ -26,6 +27,13 @@ function settleThenFollowPrompts(random) {
     elapsedMs < 2000
       ? shake(elapsedMs * (1 - elapsedMs / 2000))
       : movement(elapsedMs - 2000);
+}
+
+/** Adds a sway of about 2°, which exceeds only the gyroscope's rest limit. */
+function followPromptsUnsteadily(random) {
+  const movement = followPrompts(random);
+  return elapsedMs =>
+    buildVector(axis => movement(elapsedMs)[axis] + shake(elapsedMs)[axis] / 6);
 }
 
 /** Counts the `<accelerometer result>/<gyroscope result>` pairs. */
@@ -70,6 +78,7 @@ describe('gradeMotion on simulated phones', () => {
   it.each([
     ['not moved', () => holdStill],
     ['never held still', () => shake],
+    ['in an unsteady hand', followPromptsUnsteadily],
     ['barely moved', () => createRestThenRotation({x: 20, y: 20, z: 20})],
     ['only spun flat', () => createRestThenRotation({x: 0, y: 0, z: 120})],
     ['only tipped forward', () => createRestThenRotation({x: 80, y: 0, z: 0})],

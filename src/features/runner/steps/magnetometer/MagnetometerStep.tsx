@@ -9,7 +9,8 @@ function describeGrade({result, reason}: MagnetometerGrade): string {
     responsive: 'The compass follows the turn.',
     notTurned: 'No clear half turn was measured in time.',
     notLevel: 'The phone tilted too much during the turn.',
-    interference: 'A magnet nearby, such as one in a case, hid the reading.',
+    interference:
+      'The reading was disturbed, as it is near metal or a magnetic case.',
     stuck: 'The phone made a half turn, but the compass did not follow it.',
     silent: 'The compass sent no readings.',
     missing:

@@ -36,7 +36,7 @@ function getPrompt({phaseName, grades}: MotionTest): {
     instruction:
       grades.gyroscope?.reason === 'missing'
         ? '**Tip** it upright and back, then **roll** it onto its side.'
-        : '**Tip** it upright, **roll** it onto its side, then **spin** it flat, to fill all three dials.',
+        : '**Tip** it upright and back, **roll** it onto its side, then **spin** it flat.',
   };
 }
 

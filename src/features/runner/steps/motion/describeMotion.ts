@@ -2,9 +2,10 @@ import {COMPONENT_TITLES} from '../../../../domain/inspection/checks';
 import type {StepProposal} from '../../../../domain/inspection/createTestAnswer';
 import type {ComponentResult} from '../../../../domain/inspection/types';
 import type {MotionGrade} from '../../../../domain/sensors/gradeMotion';
+import type {MotionKey} from '../../../../domain/sensors/motionFeatures';
 import {createSensorProposal} from '../sensors/createSensorProposal';
 import {MOTION_KEYS} from './startMotionMeasurement';
-import type {MotionComponentGrades, MotionKey} from './startMotionMeasurement';
+import type {MotionComponentGrades} from './startMotionMeasurement';
 
 const UNITS: Record<MotionKey, string> = {accelerometer: 'g', gyroscope: '°'};
 
@@ -12,7 +13,7 @@ function describeGrade(key: MotionKey, grade: MotionGrade): string {
   const name = COMPONENT_TITLES[key].toLowerCase();
   return {
     responsive: `The ${name} follows every movement.`,
-    notStill: 'The phone was not held still for long enough.',
+    notStill: 'The phone was not held still enough. Start with it on a table.',
     notMoved: 'The phone was not moved far enough in every direction.',
     miscalibrated: `The ${name} is more than 10% out at rest.`,
     noisy: `The ${name} jitters while the phone is still.`,

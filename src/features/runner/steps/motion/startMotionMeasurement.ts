@@ -1,6 +1,7 @@
 import {SENSOR_GRADING_INTERVAL_MS} from '../../../../config/sensors';
 import {gradeMotion} from '../../../../domain/sensors/gradeMotion';
 import type {MotionGrades} from '../../../../domain/sensors/gradeMotion';
+import type {MotionKey} from '../../../../domain/sensors/motionFeatures';
 import {
   advanceMotionPhase,
   INITIAL_MOTION_PHASE,
@@ -10,7 +11,6 @@ import type {SensorSample} from '../../../../domain/sensors/types';
 import type {MotionSensors} from '../../../../services/device/motionSensors';
 import {startSensorRecorder} from '../sensors/startSensorRecorder';
 
-export type MotionKey = 'accelerometer' | 'gyroscope';
 export type MotionComponentGrades = Partial<Pick<MotionGrades, MotionKey>>;
 
 export const MOTION_KEYS: readonly MotionKey[] = ['accelerometer', 'gyroscope'];
