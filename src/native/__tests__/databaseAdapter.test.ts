@@ -1,21 +1,7 @@
 import {NativeModules, Platform} from 'react-native';
 import initSqlJs from 'sql.js';
-import {selectRows} from '../../../dev/fakes/fakeDatabase';
 import {createDatabaseAdapter} from '../databaseAdapter';
-
-// The library's own JavaScript runs here, above a native module backed by sql.js.
-let connection;
-
-/** As on a phone, a failed statement does not stop the rest of its request. */
-function executeNativeStatement({qid, sql, params}) {
-  try {
-    const rows = selectRows(connection, sql, params);
-    return {qid, type: 'success', result: rows.length > 0 ? {rows} : {}};
-  } catch ({message}) {
-    const result = Platform.OS === 'ios' ? {code: 5, message} : {message};
-    return {qid, type: 'error', result};
-  }
-}
+import {installSqliteModule} from './installSqliteModule';
 
 async function openDatabase() {
   const database = createDatabaseAdapter();
@@ -32,12 +18,7 @@ function buildInsert(name, conflictClause = '') {
 }
 
 beforeEach(async () => {
-  connection = new (await initSqlJs()).Database();
-  NativeModules.SQLite = {
-    open: (_options, onSuccess) => setImmediate(onSuccess, 'Database opened'),
-    backgroundExecuteSqlBatch: ({executes}, onSuccess) =>
-      setImmediate(onSuccess, executes.map(executeNativeStatement)),
-  };
+  installSqliteModule(new (await initSqlJs()).Database());
 });
 
 // The library remembers an open database, so this test has to come first.
