@@ -94,10 +94,6 @@ export function getNextPendingCheckKey(
   return findPendingCheckKey(record, candidates);
 }
 
-export function hasAnyAnswer(record: InspectionRecord): boolean {
-  return CHECKS.some(check => getCheckResult(record, check.key) !== 'pending');
-}
-
 function findPendingCheckKey(
   record: InspectionRecord,
   checks: readonly CheckDefinition[],

@@ -15,6 +15,7 @@ import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {TextField} from '../../shared/components/TextField';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
+import {useBackAction} from '../../shared/hooks/useBackAction';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import {useFreeSave} from '../../shared/providers/StorageProvider';
@@ -32,7 +33,7 @@ export function SetupScreen({
   const {draft, startInspection} = useActiveInspection();
   const {isFreeSaveUsed} = useFreeSave();
   const {isPremium} = useSubscription();
-  const {openCheck} = useCheckNavigation();
+  const {openCheck, openHome} = useCheckNavigation();
   const form = useSetupForm();
   const startAction = useAsyncAction();
   const titleRef = useRef<TextInput>(null);
@@ -40,6 +41,11 @@ export function SetupScreen({
   // A price is ambiguous halfway through typing, so its error waits for blur or Start.
   const [isPriceFinished, setIsPriceFinished] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  useBackAction(() => {
+    Keyboard.dismiss();
+    setIsConfirmingLeave(true);
+  }, form.hasTypedText);
 
   const isSaveUnavailable = isFreeSaveUsed && !isPremium;
   const isQuick = route.params.isQuick || isSaveUnavailable;
@@ -144,6 +150,19 @@ export function SetupScreen({
         isDestructive
         onConfirm={() => form.setup && startChecks(form.setup)}
         onCancel={() => setIsConfirmingDiscard(false)}
+      />
+      <ConfirmSheet
+        isVisible={isConfirmingLeave}
+        title="Discard what you typed?"
+        message="The title and price are not kept until you start the checks."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirmingLeave(false);
+          openHome();
+        }}
+        onCancel={() => setIsConfirmingLeave(false)}
       />
     </Screen>
   );

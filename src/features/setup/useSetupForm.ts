@@ -38,6 +38,7 @@ interface SetupForm extends SetupFields {
   thisDevice: DeviceSummary;
   currencySymbol: string;
   titleText: string;
+  hasTypedText: boolean;
   titleError: string | null;
   priceError: string | null;
   /** Null while a field is invalid. */
@@ -74,6 +75,7 @@ export function useSetupForm(): SetupForm {
     ...fields,
     thisDevice,
     titleText,
+    hasTypedText: Boolean(editedTitle || priceText),
     currencySymbol: getCurrencySymbol(currencyCode, languageTag),
     titleError: title.status === 'invalid' ? title.message : null,
     priceError:

@@ -7,7 +7,6 @@ import {
   getPreviousCheckKey,
   getSectionChecks,
   getStepNumber,
-  hasAnyAnswer,
 } from '../../domain/inspection/progress';
 import {useBackAction} from '../hooks/useBackAction';
 import type {CheckFlow} from '../hooks/useCheckFlow';
@@ -54,7 +53,7 @@ export function CheckScaffold({
   }
 
   function leaveInspection(): void {
-    if (record.inspection.isQuick && hasAnyAnswer(record)) {
+    if (record.inspection.isQuick) {
       setOpenSheet('leave');
     } else {
       closeSheetThen(openHome);

@@ -89,6 +89,7 @@ describe('with an unfinished inspection', () => {
     await createDraft();
     await startInspection({isQuick: true});
     await leaveToHome('Leave');
+    await press('Leave and discard');
     expect(screen.getByText('Continue “First phone”')).toBeOnTheScreen();
   });
 });
