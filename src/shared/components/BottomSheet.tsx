@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import React from 'react';
+import React, {useContext, useEffect} from 'react';
 import type {ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
@@ -12,7 +12,10 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {fixedColors, radius, spacing} from '../../config/designTokens';
 import type {ThemeColors} from '../../config/designTokens';
-import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
+import {
+  RestartGuardContext,
+  useDoubleTapGuard,
+} from '../hooks/useDoubleTapGuard';
 import {useThemedStyles} from '../theme/useThemedStyles';
 import {AppText} from './AppText';
 import {Entrance} from './Entrance';
@@ -58,7 +61,10 @@ function SheetContent({
 }: Omit<BottomSheetProps, 'isVisible'>): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const pointerEvents = useDoubleTapGuard();
+  const {pointerEvents} = useDoubleTapGuard();
+  const restartScreenGuard = useContext(RestartGuardContext);
+  // Closing uncovers the screen's footer under the finger.
+  useEffect(() => restartScreenGuard, [restartScreenGuard]);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -1,9 +1,10 @@
 import type {LucideIcon} from 'lucide-react-native';
-import React from 'react';
+import React, {useContext} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {fixedColors, radius, sizes, spacing} from '../../config/designTokens';
 import type {ThemeColors, Tone} from '../../config/designTokens';
+import {RestartGuardContext} from '../hooks/useDoubleTapGuard';
 import {useTheme} from '../providers/ThemeProvider';
 import {AppText} from './AppText';
 import {SpringPressable} from './SpringPressable';
@@ -39,6 +40,7 @@ export function Button({
   style,
 }: ButtonProps): React.JSX.Element {
   const {colors} = useTheme();
+  const restartGuard = useContext(RestartGuardContext);
   const {color, ...surfaceColors} = isDisabled
     ? getButtonColors(colors, variant === 'text' ? 'text' : 'tinted', 'neutral')
     : getButtonColors(colors, variant, tone);
@@ -48,7 +50,10 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={() => {
+        restartGuard();
+        onPress();
+      }}
       style={[
         styles.button,
         variant === 'text' && styles.textButton,

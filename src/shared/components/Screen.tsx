@@ -4,7 +4,10 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../config/designTokens';
 import type {ThemeColors} from '../../config/designTokens';
-import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
+import {
+  RestartGuardContext,
+  useDoubleTapGuard,
+} from '../hooks/useDoubleTapGuard';
 import {useScrollToFocusedInput} from '../hooks/useScrollToFocusedInput';
 import {useThemedStyles} from '../theme/useThemedStyles';
 
@@ -29,7 +32,7 @@ export function Screen({
 }: ScreenProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const pointerEvents = useDoubleTapGuard();
+  const {pointerEvents, restartGuard} = useDoubleTapGuard();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   useScrollToFocusedInput(scrollRef, contentRef);
@@ -41,34 +44,36 @@ export function Screen({
       behavior="padding"
       keyboardVerticalOffset={spacing.sm - bottomPadding}
       style={[styles.screen, {paddingTop: insets.top, pointerEvents}]}>
-      {header ? <View style={styles.header}>{header}</View> : null}
-      {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          onContentSizeChange={() =>
-            isPinnedToEnd && scrollRef.current?.scrollToEnd()
-          }
-          contentContainerStyle={styles.scrollContainer}>
-          <View
-            ref={contentRef}
-            style={[
-              styles.content,
-              !footer && {paddingBottom: bottomPadding + spacing.md},
-            ]}>
-            {children}
+      <RestartGuardContext value={restartGuard}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            onContentSizeChange={() =>
+              isPinnedToEnd && scrollRef.current?.scrollToEnd()
+            }
+            contentContainerStyle={styles.scrollContainer}>
+            <View
+              ref={contentRef}
+              style={[
+                styles.content,
+                !footer && {paddingBottom: bottomPadding + spacing.md},
+              ]}>
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? (
+          <View style={[styles.footer, {paddingBottom: bottomPadding}]}>
+            {footer}
           </View>
-        </ScrollView>
-      ) : (
-        children
-      )}
-      {footer ? (
-        <View style={[styles.footer, {paddingBottom: bottomPadding}]}>
-          {footer}
-        </View>
-      ) : null}
+        ) : null}
+      </RestartGuardContext>
     </KeyboardAvoidingView>
   );
 }

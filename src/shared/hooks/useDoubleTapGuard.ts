@@ -1,18 +1,29 @@
-import {useEffect, useState} from 'react';
+import {createContext, useCallback, useEffect, useState} from 'react';
 import {DOUBLE_TAP_INTERVAL_MS} from '../../config/interaction';
 
+interface DoubleTapGuard {
+  pointerEvents: 'none' | 'auto';
+  restartGuard: () => void;
+}
+
+/** The `restartGuard` of the enclosing screen. */
+export const RestartGuardContext = createContext<() => void>(() => undefined);
+
 /**
- * Returns a `pointerEvents` value that ignores touches just after mounting, so
- * that the second tap of a double tap cannot answer the next screen's question.
+ * Ignores touches just after mounting and after `restartGuard`, so that the second
+ * tap of a double tap cannot press a control that the first moved under the finger.
  */
-export function useDoubleTapGuard(): 'none' | 'auto' {
+export function useDoubleTapGuard(): DoubleTapGuard {
   const [isGuarding, setIsGuarding] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(
-      () => setIsGuarding(false),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
-  return isGuarding ? 'none' : 'auto';
+    if (isGuarding) {
+      const timer = setTimeout(
+        () => setIsGuarding(false),
+        DOUBLE_TAP_INTERVAL_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isGuarding]);
+  const restartGuard = useCallback(() => setIsGuarding(true), []);
+  return {pointerEvents: isGuarding ? 'none' : 'auto', restartGuard};
 }

@@ -25,7 +25,7 @@ export function ColorSlides({
 }: ColorSlidesProps): React.JSX.Element {
   const {deviceControls} = useServices();
   const isScreenActive = useIsScreenActive();
-  const pointerEvents = useDoubleTapGuard();
+  const {pointerEvents} = useDoubleTapGuard();
   const {name, color, hint} = SLIDES[slideIndex];
   useFullScreen();
   useBackAction(onClose);

@@ -65,11 +65,10 @@ describe('the test photo', () => {
   });
 
   it('is deleted when it arrives after the step was left', async () => {
-    const {fileSystem} = await openStep('wideCamera');
+    const {fileSystem, pressAndroidBack} = await openStep('wideCamera');
     const writeFile = jest.spyOn(fileSystem, 'writeTemporaryFile');
     await press('Take photo');
-    fireEvent.press(screen.getByRole('button', {name: 'Skip'}));
-    await advanceTime(0);
+    await pressAndroidBack();
     await advanceTime(SETTLE_MS);
     expect(writeFile).toHaveBeenCalledTimes(1);
     expect(listPhotos(fileSystem)).toEqual([]);

@@ -1,4 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {
+  completeGrid,
+  sendTouches,
+  swipeRows,
+} from '../../../../../../test/driver/gridActions';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
 import {advanceTime, press} from '../../../../../../test/userActions';
 import {
@@ -8,9 +13,6 @@ import {
 } from '../../../../../config/touchGrid';
 import * as GridCellsModule from '../GridCells';
 
-/** The frame that the safe-area mock reports. */
-const SCREEN = {width: 320, height: 640};
-
 function openGrid() {
   return resumeInspection({
     target: 'thisPhone',
@@ -18,34 +20,10 @@ function openGrid() {
   });
 }
 
-function sendTouches(eventName, points) {
-  const touches = points.map(([pageX, pageY], identifier) => ({
-    identifier,
-    pageX,
-    pageY,
-  }));
-  fireEvent(screen.getByLabelText(/^Touch grid/), eventName, {
-    nativeEvent: {touches},
-  });
-}
-
-function swipeRows(rowCount) {
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-    const y = ((rowIndex + 0.5) * SCREEN.height) / GRID_ROW_COUNT;
-    sendTouches('responderStart', [[1, y]]);
-    sendTouches('responderMove', [[SCREEN.width - 1, y]]);
-    sendTouches('responderEnd', []);
-  }
-}
-
 describe('MultitouchStep', () => {
   it('proposes Pass after every cell and two fingers', async () => {
     await openGrid();
-    swipeRows(GRID_ROW_COUNT);
-    sendTouches('responderStart', [
-      [10, 10],
-      [200, 200],
-    ]);
+    completeGrid();
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
   });
 

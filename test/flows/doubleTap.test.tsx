@@ -1,0 +1,99 @@
+import {fireEvent} from '@testing-library/react-native';
+import {findControl, getScreenName, hasText} from '../driver/controls';
+import {createDriver} from '../driver/createDriver';
+import {pressTwice} from '../pressTwice';
+import {renderApp} from '../renderApp';
+import {resumeInspection} from '../resumeInspection';
+import {advanceTime, press, startInspection} from '../userActions';
+
+const SECOND_TAP_DELAY_MS = 200;
+
+/** The second tap hits `secondLabel`, which the first has moved under the finger. */
+async function doubleTap(firstLabel, secondLabel) {
+  await createDriver().tap(firstLabel);
+  await advanceTime(SECOND_TAP_DELAY_MS);
+  fireEvent.press(findControl(secondLabel));
+  await advanceTime(0);
+}
+
+function openCheck(key, scenario) {
+  return resumeInspection(
+    {target: 'thisPhone', checks: {[key]: 'pending'}},
+    scenario,
+  );
+}
+
+describe('two presses of one control', () => {
+  it.each(['New Inspection', 'Settings', 'Upgrade'])(
+    'open one screen from "%s" on Home',
+    async label => {
+      const app = await renderApp();
+
+      await pressTwice(label);
+      await app.pressAndroidBack();
+
+      expect(getScreenName()).toBe('Home');
+    },
+  );
+
+  it('start one inspection from the discard sheet', async () => {
+    const app = await resumeInspection({checks: {imei: 'pending'}});
+    await app.pressAndroidBack();
+    await startInspection();
+    const executeBatch = jest.spyOn(app.services.database, 'executeBatch');
+
+    await pressTwice('Discard and start');
+
+    expect(executeBatch).toHaveBeenCalledTimes(1);
+  });
+
+  it('delete one report from the delete sheet', async () => {
+    const {services} = await renderApp({scenario: {savedData: 'few'}});
+    await press(/^Pixel 8, blue/);
+    await press('Rename or delete');
+    await press('Delete');
+    const executeBatch = jest.spyOn(services.database, 'executeBatch');
+
+    await pressTwice('Delete report');
+
+    expect(executeBatch).toHaveBeenCalledTimes(1);
+    expect(getScreenName()).toBe('Home');
+  });
+});
+
+describe('a second tap on the control that replaced the first', () => {
+  it('does not answer the check behind a sheet that closed', async () => {
+    await openCheck('haptics');
+    await press('All checks');
+
+    await doubleTap(/^Haptics,/, 'Pass');
+
+    expect(getScreenName()).toBe('haptics');
+  });
+
+  it('does not pass the audio test after Start', async () => {
+    await openCheck('audio');
+
+    await doubleTap('Start', 'Pass');
+
+    expect(getScreenName()).toBe('audio');
+  });
+
+  it('does not pass the motion test after Retry', async () => {
+    await openCheck('motionSensors', {handling: 'shaking'});
+    await createDriver().waitUntil(() => hasText('Could not be confirmed'));
+
+    await doubleTap('Retry', 'Pass');
+
+    expect(getScreenName()).toBe('motionSensors');
+  });
+
+  it('does not leave the verdict after Save', async () => {
+    await openCheck('haptics');
+    await press('Pass');
+
+    await doubleTap('Save report', 'Done');
+
+    expect(hasText('Report saved')).toBe(true);
+  });
+});
