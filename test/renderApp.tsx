@@ -19,6 +19,8 @@ interface RenderOptions {
   disk?: FakeDisk;
   /** Runs before the first render, to store data or to adjust a fake. */
   prepare?: (services: FakeServices) => Promise<unknown> | unknown;
+  /** Throws after any render that leaves a string outside a Text element. */
+  shouldValidateText?: boolean;
 }
 
 export interface RenderedApp {
@@ -28,6 +30,8 @@ export interface RenderedApp {
   updateScenario(changes: Partial<Scenario>): Promise<void>;
   setAppState(state: 'active' | 'inactive' | 'background'): Promise<void>;
   pressAndroidBack(): Promise<void>;
+  /** Counts the AppState and BackHandler listeners. */
+  countSystemListeners(): number;
   /** Terminates the app and launches it again on the same disk. */
   relaunch(scenarioChanges?: Partial<Scenario>): Promise<RenderedApp>;
 }
@@ -60,6 +64,7 @@ export async function renderApp({
   scenario,
   disk = createMemoryDisk(),
   prepare,
+  shouldValidateText = false,
 }: RenderOptions = {}): Promise<RenderedApp> {
   const scenarioStore = createScenarioStore(scenario);
   const services = createFakeServices(scenarioStore, disk, sqlJs);
@@ -69,7 +74,9 @@ export async function renderApp({
 
   await seedSavedData(scenarioStore.getScenario().savedData, services);
   await prepare?.(services);
-  render(<App services={services} />);
+  render(<App services={services} />, {
+    unstable_validateStringsRenderedWithinText: shouldValidateText,
+  });
   await advanceTime(0);
 
   return {
@@ -92,11 +99,17 @@ export async function renderApp({
           [...backListeners].reverse().some(listener => listener());
         }
       }),
+    countSystemListeners: () => appStateListeners.length + backListeners.length,
     relaunch(scenarioChanges) {
       screen.unmount();
       return renderApp({
-        scenario: {...scenarioStore.getScenario(), ...scenarioChanges},
+        scenario: {
+          ...scenarioStore.getScenario(),
+          savedData: 'none',
+          ...scenarioChanges,
+        },
         disk,
+        shouldValidateText,
       });
     },
   };
