@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Line} from 'react-native-svg';
 import {SPEAKER_BAND_COUNT, SPEAKER_PASS_DB} from '../../config/audio';
-import {motion, spacing} from '../../config/designTokens';
+import {motion, radius, spacing} from '../../config/designTokens';
 import type {ThemeColors} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
 import {useThemedStyles} from '../theme/useThemedStyles';
@@ -123,7 +123,10 @@ function createStyles(colors: ThemeColors) {
     threshold: {position: 'absolute', left: 0, right: 0, gap: 2},
     label: {
       alignSelf: 'flex-start',
-      paddingRight: spacing.xs,
+      marginLeft: 2,
+      paddingHorizontal: 6,
+      borderRadius: radius.pill,
+      overflow: 'hidden',
       backgroundColor: colors.surface,
     },
     axis: {flexDirection: 'row', justifyContent: 'space-between'},

@@ -19,7 +19,7 @@ import {formatLevel, formatNoiseFloor} from './formatLevel';
 import {MicrophoneWaveform} from './MicrophoneWaveform';
 import {ReadingCard} from './ReadingCard';
 
-const CAPTION = 'above the room’s noise';
+const CAPTION = 'peak above the room’s noise';
 const CUE = 'Now speak or tap';
 
 interface LiveMicrophonePanelProps {

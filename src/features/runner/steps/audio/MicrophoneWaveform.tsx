@@ -11,7 +11,7 @@ import {spacing} from '../../../../config/designTokens';
 import {AppText} from '../../../../shared/components/AppText';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
 
-const HEIGHT = 132;
+const HEIGHT = 112;
 const CENTER_Y = HEIGHT / 2;
 const BAR_WIDTH = 3;
 /** Half the height of the band that stands for the noise floor. */

@@ -26,6 +26,13 @@ const FINDING_LABELS: Record<SpeakerFinding, string> = {
   rattle: 'Rattle',
 };
 
+const SOUND_LABELS: Partial<Record<SpeakerGrade['reason'], string>> = {
+  loud: 'Clean',
+  weak: 'Quiet',
+  tooQuiet: 'Faint',
+  noSweep: 'None',
+};
+
 function formatFrequency(frequencyHz: number): {value: string; unit: string} {
   return frequencyHz < 1000
     ? {value: frequencyHz.toFixed(0), unit: 'Hz'}
@@ -80,8 +87,6 @@ export function SpeakerResultPanel({
   noiseFloorDbfs,
 }: SpeakerResultPanelProps): React.JSX.Element {
   const finding = grade.findings.at(0);
-  // The absence of a finding is evidence only when the tone is well above the noise.
-  const soundWithoutFinding = grade.result === 'pass' ? 'Clean' : 'Faint';
   return (
     <>
       <ReadingCard
@@ -102,7 +107,11 @@ export function SpeakerResultPanel({
         <StatTile label="Needed" value={`+${SPEAKER_PASS_DB} dB`} />
         <StatTile
           label="Sound"
-          value={finding ? FINDING_LABELS[finding] : soundWithoutFinding}
+          value={
+            finding
+              ? FINDING_LABELS[finding]
+              : (SOUND_LABELS[grade.reason] ?? 'Unclear')
+          }
         />
       </WrappingRow>
     </>

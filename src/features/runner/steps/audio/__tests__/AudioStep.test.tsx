@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {
+  advanceTime,
+  openVerdict,
+  press,
+} from '../../../../../../test/userActions';
 
 const MICROPHONE_MS = 3000;
 const SPEAKER_MS = 11_500;
@@ -65,12 +69,14 @@ describe('measuring', () => {
     expect(screen.getByLabelText(/of 7 bands/)).toBeOnTheScreen();
   });
 
-  it('passes a healthy phone in a café and stores both levels', async () => {
+  it('passes a healthy phone in a café and shows both levels in the verdict', async () => {
     await runAudioStep({room: 'cafe'});
     await press('Pass');
-    await press('All checks');
+    await openVerdict();
+    await press(/^All 21 checks/);
 
-    expect(screen.getByLabelText(/^Speaker and microphone, Pass/)).toBeTruthy();
+    expect(screen.getByText(/Microphone: Pass, \+?\d+\sdB/)).toBeOnTheScreen();
+    expect(screen.getByText(/Speaker: Pass, \+?\d+\sdB/)).toBeOnTheScreen();
   });
 
   it.each([
