@@ -72,7 +72,6 @@ describe('measuring', () => {
   it('passes a healthy phone in a café and shows both levels in the verdict', async () => {
     await runAudioStep({room: 'cafe'});
     await press('Pass');
-    await openVerdict();
     await press(/^All 21 checks/);
 
     expect(screen.getByText(/Microphone: Pass, \+?\d+\sdB/)).toBeOnTheScreen();
