@@ -16,7 +16,7 @@ import {SettingsScreen} from './src/features/settings/SettingsScreen';
 import {SetupScreen} from './src/features/setup/SetupScreen';
 import type {DeviceServices} from './src/services/deviceServices';
 import {RootErrorBoundary} from './src/shared/components/RootErrorBoundary';
-import {useKeepAwakeDuringRun} from './src/shared/hooks/useKeepAwakeDuringRun';
+import {KeepAwakeDuringRun} from './src/shared/components/KeepAwakeDuringRun';
 import {ActiveInspectionProvider} from './src/shared/providers/ActiveInspectionProvider';
 import {ServicesProvider} from './src/shared/providers/ServicesProvider';
 import {StorageProvider} from './src/shared/providers/StorageProvider';
@@ -38,6 +38,7 @@ export function App({services}: {services: DeviceServices}): React.JSX.Element {
               <StoredThemeProvider>
                 <SubscriptionProvider>
                   <ActiveInspectionProvider>
+                    <KeepAwakeDuringRun />
                     <Navigator />
                   </ActiveInspectionProvider>
                 </SubscriptionProvider>
@@ -52,7 +53,6 @@ export function App({services}: {services: DeviceServices}): React.JSX.Element {
 
 function Navigator(): React.JSX.Element {
   const theme = useNavigationTheme();
-  useKeepAwakeDuringRun();
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator

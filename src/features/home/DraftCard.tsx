@@ -6,21 +6,21 @@ import {
   getSectionChecks,
   getStepNumber,
 } from '../../domain/inspection/progress';
-import type {CheckKey, InspectionRecord} from '../../domain/inspection/types';
+import type {CheckKey} from '../../domain/inspection/types';
+import {Entrance} from '../../shared/components/Entrance';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import {useTheme} from '../../shared/providers/ThemeProvider';
 
-export function DraftCard({
-  draft,
-}: {
-  draft: InspectionRecord;
-}): React.JSX.Element {
+export function DraftCard(): React.JSX.Element | null {
   const {colors} = useTheme();
-  const {resumeDraft} = useActiveInspection();
+  const {draft, resumeDraft} = useActiveInspection();
   const {openCheck, openVerdict} = useCheckNavigation();
+  if (!draft) {
+    return null;
+  }
   const resumeKey = getResumeCheckKey(draft);
 
   function resumeInspection(): void {
@@ -33,18 +33,20 @@ export function DraftCard({
   }
 
   return (
-    <RowGroup style={{borderColor: colors.accent}}>
-      <ListRow
-        icon={Play}
-        title={`Continue “${draft.inspection.title}”`}
-        caption={
-          resumeKey
-            ? describeNextCheck(resumeKey)
-            : 'The verdict is ready · not saved yet'
-        }
-        onPress={resumeInspection}
-      />
-    </RowGroup>
+    <Entrance index={1}>
+      <RowGroup style={{borderColor: colors.accent}}>
+        <ListRow
+          icon={Play}
+          title={`Continue “${draft.inspection.title}”`}
+          caption={
+            resumeKey
+              ? describeNextCheck(resumeKey)
+              : 'The verdict is ready · not saved yet'
+          }
+          onPress={resumeInspection}
+        />
+      </RowGroup>
+    </Entrance>
   );
 }
 

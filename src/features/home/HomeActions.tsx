@@ -5,13 +5,11 @@ import React from 'react';
 import {Entrance} from '../../shared/components/Entrance';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
-import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import {DraftCard} from './DraftCard';
 import {HeroCard} from './HeroCard';
 
 export function HomeActions(): React.JSX.Element {
   const navigation = useNavigation();
-  const {draft} = useActiveInspection();
   return (
     <>
       <Entrance>
@@ -19,11 +17,7 @@ export function HomeActions(): React.JSX.Element {
           onStart={() => navigation.navigate('Setup', {isQuick: false})}
         />
       </Entrance>
-      {draft && (
-        <Entrance index={1}>
-          <DraftCard draft={draft} />
-        </Entrance>
-      )}
+      <DraftCard />
       <Entrance index={2}>
         <RowGroup>
           <ListRow

@@ -12,7 +12,7 @@ import {IconButton} from '../../shared/components/IconButton';
 import {Screen} from '../../shared/components/Screen';
 import {SectionLabel} from '../../shared/components/SectionLabel';
 import {TextField} from '../../shared/components/TextField';
-import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
+import {useAppStorage} from '../../shared/providers/StorageProvider';
 import {useServices} from '../../shared/providers/ServicesProvider';
 import {useTheme} from '../../shared/providers/ThemeProvider';
 import {HomeActions} from './HomeActions';
@@ -27,7 +27,8 @@ export function HomeScreen(): React.JSX.Element {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {locale} = useServices();
-  const {endInspection} = useActiveInspection();
+  // `useActiveInspection` would render the hidden list again after every answer.
+  const {endInspection} = useAppStorage().session;
   const [searchText, setSearchText] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const {list, hasFailed, loadMore, reload} = useSavedSummaries(searchText);

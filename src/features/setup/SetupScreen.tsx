@@ -14,8 +14,8 @@ import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {TextField} from '../../shared/components/TextField';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
-import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useBackAction} from '../../shared/hooks/useBackAction';
+import {useRetryableAction} from '../../shared/hooks/useRetryableAction';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import {useFreeSave} from '../../shared/providers/StorageProvider';
@@ -35,7 +35,7 @@ export function SetupScreen({
   const {isPremium} = useSubscription();
   const {openCheck, openHome} = useCheckNavigation();
   const form = useSetupForm();
-  const startAction = useAsyncAction();
+  const startAction = useRetryableAction();
   const titleRef = useRef<TextInput>(null);
   const priceRef = useRef<TextInput>(null);
   // A price is ambiguous halfway through typing, so its error waits for blur or Start.

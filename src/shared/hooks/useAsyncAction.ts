@@ -1,41 +1,13 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
+import {useRetryableAction} from './useRetryableAction';
+import type {RetryableAction} from './useRetryableAction';
 
-export interface AsyncAction {
-  /** Runs `operation`, unless another one is still running. Never rejects. */
-  run(operation: () => Promise<void>): Promise<void>;
+export interface AsyncAction extends RetryableAction {
   isRunning: boolean;
-  /** Runs the failed operation again; null unless the last operation failed. */
-  retry: (() => void) | null;
 }
 
-/** Tracks a write that the user starts: ignores a double tap, and keeps a failure for Retry. */
+/** A retryable action whose progress is shown, for example by a busy button. */
 export function useAsyncAction(): AsyncAction {
-  const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
-  const [failure, setFailure] = useState<{
-    operation: () => Promise<void>;
-  } | null>(null);
-
-  async function run(operation: () => Promise<void>): Promise<void> {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
-    setIsRunning(true);
-    try {
-      await operation();
-      setFailure(null);
-    } catch {
-      setFailure({operation});
-    } finally {
-      isRunningRef.current = false;
-      setIsRunning(false);
-    }
-  }
-
-  return {
-    run,
-    isRunning,
-    retry: failure && (() => void run(failure.operation)),
-  };
+  return {...useRetryableAction(setIsRunning), isRunning};
 }

@@ -5,7 +5,7 @@ import {
 } from '../../domain/inspection/progress';
 import type {CheckKey, InspectionRecord} from '../../domain/inspection/types';
 import {useActiveInspection} from '../providers/ActiveInspectionProvider';
-import {useAsyncAction} from './useAsyncAction';
+import {useRetryableAction} from './useRetryableAction';
 import {useCheckNavigation} from './useCheckNavigation';
 import {useRunningRecord} from './useRunningRecord';
 
@@ -31,7 +31,7 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
   const record = useRunningRecord();
   const {applyAction} = useActiveInspection();
   const {openCheck, openVerdict} = useCheckNavigation();
-  const {run, retry} = useAsyncAction();
+  const {run, retry} = useRetryableAction();
 
   async function completeInspection(): Promise<void> {
     if (record.inspection.status === 'draft') {

@@ -2,9 +2,9 @@ import React, {
   createContext,
   useCallback,
   useEffect,
+  useLayoutEffect,
   useMemo,
   useState,
-  useSyncExternalStore,
 } from 'react';
 import type {ReactNode} from 'react';
 import type {
@@ -21,11 +21,7 @@ export interface ActiveInspection
     Pick<SessionState, 'record' | 'draft'>,
     Pick<
       InspectionSession,
-      | 'startInspection'
-      | 'resumeDraft'
-      | 'discardDraft'
-      | 'applyAction'
-      | 'endInspection'
+      'startInspection' | 'resumeDraft' | 'discardDraft' | 'applyAction'
     > {
   /** A blocked save completes by itself when the user becomes premium. */
   saveInspection(): Promise<SaveOutcome>;
@@ -42,9 +38,14 @@ export function ActiveInspectionProvider({
 }): React.JSX.Element {
   const {session} = useAppStorage();
   const {isPremium} = useSubscription();
-  const {record, draft, isSavePending} = useSyncExternalStore(
-    session.subscribe,
+  // Not `useSyncExternalStore`, which renders at once: an answer and the navigation
+  // that follows it then share one render, and the outgoing screen has none.
+  const [{record, draft, isSavePending}, setSessionState] = useState(
     session.getState,
+  );
+  useLayoutEffect(
+    () => session.subscribe(() => setSessionState(session.getState())),
+    [session],
   );
   const inspectionId = record?.inspection.id;
   const [failedSaveId, setFailedSaveId] = useState<string | null>(null);
@@ -70,7 +71,6 @@ export function ActiveInspectionProvider({
       resumeDraft: session.resumeDraft,
       discardDraft: session.discardDraft,
       applyAction: session.applyAction,
-      endInspection: session.endInspection,
     }),
     [record, draft, saveInspection, failedSaveId, inspectionId, session],
   );

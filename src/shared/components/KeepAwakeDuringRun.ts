@@ -3,7 +3,7 @@ import {useActiveInspection} from '../providers/ActiveInspectionProvider';
 import {useServices} from '../providers/ServicesProvider';
 
 /** Suspends the screen timeout while an inspection runs: a locked phone needs its owner. */
-export function useKeepAwakeDuringRun(): void {
+export function KeepAwakeDuringRun(): null {
   const {deviceControls} = useServices();
   const {record} = useActiveInspection();
   const isRunning = record !== null && record.inspection.status !== 'saved';
@@ -13,4 +13,5 @@ export function useKeepAwakeDuringRun(): void {
       return () => deviceControls.setKeepAwake(false);
     }
   }, [deviceControls, isRunning]);
+  return null;
 }
