@@ -5,13 +5,12 @@ import type {PermissionState} from '../../services/permissions/permissionFlow';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useAsyncAction} from '../hooks/useAsyncAction';
 import type {Permission} from '../hooks/usePermission';
-import {useActiveInspection} from '../providers/ActiveInspectionProvider';
 import {PERMISSION_APPEARANCE} from '../theme/permissionAppearance';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
-import {Notice} from './Notice';
+import {SettingsRestartNotice} from './SettingsRestartNotice';
 
 interface PermissionPromptProps {
   permission: Permission;
@@ -48,7 +47,6 @@ export function PermissionPrompt({
   permission,
   reason,
 }: PermissionPromptProps): React.JSX.Element | null {
-  const {record} = useActiveInspection();
   const {run} = useAsyncAction();
   const {state} = permission;
   const {icon, label} = PERMISSION_APPEARANCE[permission.name];
@@ -72,12 +70,7 @@ export function PermissionPrompt({
       <AppText color="secondaryText">
         {`${reason} ${INSTRUCTIONS[state]}`.trim()}
       </AppText>
-      {!isFirstRequest && record?.inspection.isQuick && (
-        <Notice
-          tone="warn"
-          message="A change in Settings can restart the app, which ends this Quick Check."
-        />
-      )}
+      {!isFirstRequest && <SettingsRestartNotice />}
       <View style={styles.actions}>
         {isFirstRequest ? (
           // App Review refuses "Allow" on a button that precedes the system dialog.

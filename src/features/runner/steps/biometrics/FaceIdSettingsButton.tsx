@@ -1,12 +1,10 @@
-import {AppText} from '../../../../shared/components/AppText';
 import {Button} from '../../../../shared/components/Button';
-import {useRunningRecord} from '../../../../shared/hooks/useRunningRecord';
+import {SettingsRestartNotice} from '../../../../shared/components/SettingsRestartNotice';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 
 /** Opens the app's page in Settings, where iOS keeps the Face ID permission. */
 export function FaceIdSettingsButton(): React.JSX.Element {
   const {permissions} = useServices();
-  const {isQuick} = useRunningRecord().inspection;
 
   function openSettings(): void {
     permissions
@@ -16,12 +14,8 @@ export function FaceIdSettingsButton(): React.JSX.Element {
 
   return (
     <>
+      <SettingsRestartNotice />
       <Button label="Open Settings" variant="tinted" onPress={openSettings} />
-      {isQuick && (
-        <AppText variant="caption" color="secondaryText" isCentered>
-          A change in Settings can restart the app, which ends this Quick Check.
-        </AppText>
-      )}
     </>
   );
 }
