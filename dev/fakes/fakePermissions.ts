@@ -33,7 +33,12 @@ export function createFakePermissions(
   let openSettingsCount = 0;
 
   function getSystemState(name: PermissionName): SystemState {
-    return scenarioStore.getScenario()[`${name}Permission`];
+    const scenario = scenarioStore.getScenario();
+    // iOS reports Location Services being off as a denied authorization.
+    if (name === 'location' && scenario.gps === 'locationOff' && isIos()) {
+      return 'blocked';
+    }
+    return scenario[`${name}Permission`];
   }
 
   function isIos(): boolean {
@@ -64,7 +69,10 @@ export function createFakePermissions(
         return getStatus(name);
       }
       // Only Android's dialog can be dismissed. The system state is unchanged.
-      if (!isIos() && scenarioStore.getScenario().permissionDialog === 'dismiss') {
+      if (
+        !isIos() &&
+        scenarioStore.getScenario().permissionDialog === 'dismiss'
+      ) {
         return getSystemState(name) === 'notAsked' ? 'blocked' : 'denied';
       }
       answerDialog(name);

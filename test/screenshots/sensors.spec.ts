@@ -27,7 +27,7 @@ const STATES = {
   gps: [
     ['pass', {}, PASS],
     ['weak', {gps: 'weak'}, INCONCLUSIVE, 30_000],
-    ['location-off', {gps: 'locationOff'}, 'Location is off'],
+    ['location-off', {phone: 'pixel', gps: 'locationOff'}, 'Location is off'],
     ['denied', {locationPermission: 'blocked'}, 'Open Settings'],
     ['approximate', {locationPermission: 'approximate'}, 'Open Settings'],
   ],

@@ -1,11 +1,13 @@
 import {GPS} from '../../../../config/sensors';
 import type {LocationReason} from '../../../../domain/sensors/gradeLocation';
+import {Notice} from '../../../../shared/components/Notice';
 import {PermissionPrompt} from '../../../../shared/components/PermissionPrompt';
 import {usePermission} from '../../../../shared/hooks/usePermission';
+import {useServices} from '../../../../shared/providers/ServicesProvider';
 import {StepFrame} from '../../StepFrame';
 import {createSensorProposal} from '../sensors/createSensorProposal';
 import {GpsGauges} from './GpsGauges';
-import {LocationOffCard} from './LocationOffCard';
+import {LOCATION_SETTINGS_PATHS, LocationOffCard} from './LocationOffCard';
 import {useGpsTest} from './useGpsTest';
 
 const DETAILS: Record<LocationReason, string> = {
@@ -19,6 +21,7 @@ const DETAILS: Record<LocationReason, string> = {
 };
 
 export function GpsStep(): React.JSX.Element {
+  const {deviceInfo} = useServices();
   const permission = usePermission('location');
   const hasPrecisePermission = permission.state === 'granted';
   const search = useGpsTest(hasPrecisePermission);
@@ -34,11 +37,21 @@ export function GpsStep(): React.JSX.Element {
 
   function renderContent(): React.JSX.Element {
     if (!hasPrecisePermission && !proposal) {
+      // iOS reports Location Services being off as a denied authorization.
+      const mayBeDisabled =
+        deviceInfo.platform === 'ios' && permission.state === 'blocked';
       return (
-        <PermissionPrompt
-          permission={permission}
-          reason="The test checks how accurately the phone finds itself."
-        />
+        <>
+          <PermissionPrompt
+            permission={permission}
+            reason="The test checks how accurately the phone finds itself."
+          />
+          {mayBeDisabled && (
+            <Notice
+              message={`No Location row there? Turn on ${LOCATION_SETTINGS_PATHS.ios.join(' › ')} first.`}
+            />
+          )}
+        </>
       );
     }
     return status === 'disabled' ? (

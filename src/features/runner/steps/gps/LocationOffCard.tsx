@@ -9,7 +9,7 @@ import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 
 const TITLE = 'Location is off';
-const SETTINGS_PATHS = {
+export const LOCATION_SETTINGS_PATHS = {
   ios: ['Settings', 'Privacy & Security', 'Location Services'],
   android: ['Settings', 'Location'],
 };
@@ -28,7 +28,7 @@ export function LocationOffCard(): React.JSX.Element {
       <AppText color="secondaryText">
         That is a setting, not a fault. Turn it on, then come back or tap Retry.
       </AppText>
-      <SettingsPath segments={SETTINGS_PATHS[deviceInfo.platform]} />
+      <SettingsPath segments={LOCATION_SETTINGS_PATHS[deviceInfo.platform]} />
     </Card>
   );
 }

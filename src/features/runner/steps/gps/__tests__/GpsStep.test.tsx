@@ -34,7 +34,7 @@ describe('GpsStep', () => {
   });
 
   it('treats Location off as a setting and searches on return', async () => {
-    const app = await searchForFix({gps: 'locationOff'}, 1000);
+    const app = await searchForFix({phone: 'pixel', gps: 'locationOff'}, 1000);
     expect(screen.getByText('Location is off')).toBeOnTheScreen();
 
     await app.setAppState('background');
@@ -42,6 +42,12 @@ describe('GpsStep', () => {
     await app.setAppState('active');
     await advanceTime(1600);
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it('names Location Services on an iPhone, which reports them as a denial', async () => {
+    await searchForFix({gps: 'locationOff'}, 0);
+
+    expect(screen.getByText(/Turn on .* Location Services/)).toBeOnTheScreen();
   });
 
   it.each(['blocked', 'approximate'])(
