@@ -14,7 +14,7 @@ export const LENS_CONTENT: Record<Lens, LensContent> = {
   },
   wide: {
     name: 'Wide',
-    title: 'Photograph some detail',
+    title: 'Photograph a detail',
     instruction:
       '**Tap to focus** on something near, then far. The picture should not shake.',
   },
@@ -32,4 +32,4 @@ export const LENS_CONTENT: Record<Lens, LensContent> = {
 
 /** A logical camera may crop its main lens in place of the one under test. */
 export const ZOOMED_LENS_INSTRUCTION =
-  'Aim at something bright and far, then **cover the main lens**. The picture should stay.';
+  'In bright light, point at something distant and **cover the main lens**. The picture should stay.';

@@ -58,7 +58,7 @@ export function CompassGauges({
       {angleDeg !== null && (
         <WrappingRow>
           <StatTile
-            label="Field strength"
+            label="Horizontal field"
             value={`${fieldMicrotesla?.toFixed(0) ?? '–'} µT`}
           />
           {grade ? (

@@ -24,7 +24,10 @@ function getPrompt({phaseName, grades}: MotionTest): {
         'These sensors rotate the screen, count steps and steady the camera.',
     };
   }
-  if (phaseName === 'rest' || grades.accelerometer?.reason === 'notStill') {
+  if (
+    phaseName === 'rest' ||
+    MOTION_KEYS.some(key => grades[key]?.reason === 'notStill')
+  ) {
     return {
       title: 'Hold the phone still',
       instruction:
