@@ -7,8 +7,8 @@ import type {
   CheckKey,
   CheckResult,
   IdentityCheck,
+  Inspection,
   InspectionRecord,
-  InspectionTarget,
   PartStatus,
   ResultSource,
   TestResult,
@@ -39,10 +39,10 @@ export function buildChecks(
   record: InspectionRecord,
   locale: string,
 ): ReportCheck[] {
-  const {target} = record.inspection;
+  const {inspection} = record;
   return [
     ...record.identityChecks.map((check): ReportCheck => ({
-      ...describeResult(check.kind, check.result, target),
+      ...describeResult(check.kind, check.result, inspection),
       ...describeIdentityReading(check),
       section: 'identity',
       source: describeSource(check),
@@ -50,7 +50,7 @@ export function buildChecks(
       components: [],
     })),
     ...record.testResults.map((testResult): ReportCheck => ({
-      ...describeResult(testResult.key, testResult.result, target),
+      ...describeResult(testResult.key, testResult.result, inspection),
       section: 'hardware',
       reading: formatReading(testResult, locale),
       detail: describeTestDetail(testResult),
@@ -86,14 +86,14 @@ export function buildTallies(checks: readonly ReportCheck[]): ReportTally[] {
 function describeResult(
   key: CheckKey,
   result: CheckResult,
-  target: InspectionTarget,
+  inspection: Inspection,
 ): Pick<ReportCheck, 'key' | 'title' | 'result' | 'resultLabel' | 'threshold'> {
   return {
     key,
     title: getCheck(key).title,
     result,
     resultLabel: RESULT_LABELS[result],
-    threshold: getThreshold(key, target),
+    threshold: getThreshold(key, inspection),
   };
 }
 

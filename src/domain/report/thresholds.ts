@@ -1,13 +1,13 @@
 import {MICROPHONE_PASS_DB, SPEAKER_PASS_DB} from '../../config/audio';
 import {ACCELEROMETER, GPS, MAGNETOMETER} from '../../config/sensors';
 import {MIN_BATTERY_CAPACITY_PERCENT} from '../../config/verdictRules';
-import type {CheckKey, InspectionTarget} from '../inspection/types';
+import type {CheckKey, Inspection} from '../inspection/types';
 
 /** The pass criterion of each check when a person judges it. */
 const GUIDED_THRESHOLDS: Record<CheckKey, string> = {
   imei: 'Matches an IMEI in Settings',
-  activationLock: "Free of the owner's account",
-  findMy: 'Off, or the owner can turn it off',
+  activationLock: "Signed out of the seller's account",
+  findMy: 'Turned off',
   carrierLock: 'Accepts any SIM',
   parts: 'No unknown or unverified part',
   battery: `Capacity of ${MIN_BATTERY_CAPACITY_PERCENT}% or more, no notice`,
@@ -35,8 +35,19 @@ const MEASURED_THRESHOLDS: Partial<Record<CheckKey, string>> = {
   audio: `Speaker ${SPEAKER_PASS_DB} dB and microphone ${MICROPHONE_PASS_DB} dB above the noise floor`,
 };
 
-export function getThreshold(key: CheckKey, target: InspectionTarget): string {
-  const measuredThreshold =
-    target === 'thisPhone' ? MEASURED_THRESHOLDS[key] : undefined;
-  return measuredThreshold ?? GUIDED_THRESHOLDS[key];
+/** In `own` mode, the owner stays signed in until the sale. */
+const OWNER_THRESHOLDS: Partial<Record<CheckKey, string>> = {
+  activationLock: "No account but the owner's",
+  findMy: 'The owner can turn it off',
+};
+
+export function getThreshold(
+  key: CheckKey,
+  {mode, target}: Inspection,
+): string {
+  return (
+    (mode === 'own' && OWNER_THRESHOLDS[key]) ||
+    (target === 'thisPhone' && MEASURED_THRESHOLDS[key]) ||
+    GUIDED_THRESHOLDS[key]
+  );
 }
