@@ -50,7 +50,7 @@ const SAFETY_TIPS = [
   {
     icon: Cable,
     title: 'Bring your own kit',
-    caption: 'Your SIM, a SIM pin, a cable and a power bank',
+    caption: 'Your SIM, a SIM eject tool, a cable and a power bank',
   },
   {
     icon: Banknote,

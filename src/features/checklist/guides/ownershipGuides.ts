@@ -125,15 +125,18 @@ export function getEraseGuide({
   const preparation = isIphone
     ? 'erase it'
     : 'remove every account and erase it';
-  const skipHint = isGuidanceOnly ? '' : ' Not erasing it yet? Choose Skip.';
+  const purpose = isBuying
+    ? 'Only this proves that the phone is free of its owner.'
+    : 'This protects your data and proves that no lock remains.';
+  const answerHint = isBuying
+    ? 'If the seller refuses, answer No.'
+    : 'Not erasing it yet? Choose Skip.';
   const question = isBuying
     ? 'Was it erased and activated in front of you?'
     : 'Is it erased, and does setup start without your account?';
   return {
     question: isGuidanceOnly ? 'Last, erase and activate it' : question,
-    description: isBuying
-      ? `Only this proves that the phone is free of its owner.${skipHint}`
-      : `This protects your data and proves that no lock remains.${skipHint}`,
+    description: isGuidanceOnly ? purpose : `${purpose} ${answerHint}`,
     settingsPath: ERASE_PATHS[phoneFamily],
     instructions: [
       isBuying
