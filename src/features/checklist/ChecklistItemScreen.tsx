@@ -58,6 +58,11 @@ function ItemPage({
   useAnnouncement(guide.question);
 
   function submitAnswer(result: ChecklistAnswer['result']): void {
+    // Skip keeps an earlier answer, so that it cannot turn a red verdict green.
+    if (result === 'skipped' && earlierResult !== 'pending') {
+      navigation.goBack();
+      return;
+    }
     void run(async () => {
       await applyAction({
         type: 'answerChecklistItem',

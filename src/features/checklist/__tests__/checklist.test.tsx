@@ -40,6 +40,15 @@ describe('answering', () => {
     expect(screen.getByRole('heading', {name: 'Buy'})).toBeOnTheScreen();
   });
 
+  it('keeps an earlier answer on Skip', async () => {
+    await openItem('IMEI blacklist', {
+      checklistAnswers: [{key: 'imeiBlacklist', result: 'fail'}],
+    });
+    await press('Skip');
+    await press('Back');
+    expect(screen.getByRole('heading', {name: 'Walk Away'})).toBeOnTheScreen();
+  });
+
   it('continues with the next unanswered item', async () => {
     await openItem('Model and storage', {
       checklistAnswers: [{key: 'deviceManagement', result: 'pass'}],
