@@ -73,6 +73,20 @@ test('a title with markup reaches the downloaded PDF as text', async ({
   expect(firstPage).toContain('<script>alert(1)</script>');
 });
 
+test('a failed export shows its error without scrolling the report', async ({
+  page,
+}) => {
+  await openApp(page, {savedData: 'few', pdfRendering: 'fails'});
+  await press(page, /^iPhone 13 Pro/);
+
+  await press(page, 'Export PDF');
+
+  await expect(
+    page.getByRole('button', {name: 'Retry export'}),
+  ).toBeInViewport();
+  await expect(page.getByRole('heading', {name: 'Negotiate'})).toBeInViewport();
+});
+
 test('the print route refuses a request from outside the preview page', async ({
   request,
 }) => {

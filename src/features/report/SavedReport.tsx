@@ -3,6 +3,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import React, {useState} from 'react';
 import type {InspectionRecord} from '../../domain/inspection/types';
+import {listRecordedChecklistItems} from '../../domain/report';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
@@ -36,6 +37,7 @@ export function SavedReport({
   onClose,
 }: SavedReportProps): React.JSX.Element {
   const model = useReportModel(record);
+  const checklistItems = listRecordedChecklistItems(model.checklist);
   const reportExport = useReportExport();
   const [lastMethod, setLastMethod] = useState<ExportMethod>('exportReport');
   const [openSheet, setOpenSheet] = useState<ReportSheetName | null>(null);
@@ -48,7 +50,6 @@ export function SavedReport({
 
   return (
     <Screen
-      isPinnedToEnd={reportExport.error !== null}
       header={
         <ScreenHeader
           title={model.title}
@@ -64,21 +65,27 @@ export function SavedReport({
         />
       }
       footer={
-        <WrappingRow>
-          <Button
-            label="Export PDF"
-            variant="outline"
-            icon={FileDown}
-            isBusy={busyMethod === 'exportReport'}
-            onPress={() => startExport('exportReport')}
+        <>
+          <ExportErrorNotice
+            error={reportExport.error}
+            onRetry={() => startExport(lastMethod)}
           />
-          <Button
-            label="Share"
-            icon={Share}
-            isBusy={busyMethod === 'shareReport'}
-            onPress={() => startExport('shareReport')}
-          />
-        </WrappingRow>
+          <WrappingRow>
+            <Button
+              label="Export PDF"
+              variant="outline"
+              icon={FileDown}
+              isBusy={busyMethod === 'exportReport'}
+              onPress={() => startExport('exportReport')}
+            />
+            <Button
+              label="Share"
+              icon={Share}
+              isBusy={busyMethod === 'shareReport'}
+              onPress={() => startExport('shareReport')}
+            />
+          </WrappingRow>
+        </>
       }>
       <VerdictSummary model={model} />
       <SectionLabel>Phone</SectionLabel>
@@ -98,15 +105,15 @@ export function SavedReport({
           ))}
         </>
       )}
-      <SectionLabel>{model.checklist.title}</SectionLabel>
-      <ChecklistRows items={model.checklist.items} />
+      {checklistItems.length > 0 && (
+        <>
+          <SectionLabel>{model.checklist.title}</SectionLabel>
+          <ChecklistRows items={checklistItems} />
+        </>
+      )}
       <AppText variant="caption" color="secondaryText">
         {model.limitations}
       </AppText>
-      <ExportErrorNotice
-        error={reportExport.error}
-        onRetry={() => startExport(lastMethod)}
-      />
       <ReportSheets
         inspection={record.inspection}
         openSheet={openSheet}

@@ -44,6 +44,17 @@ describe('a saved report', () => {
     expect(screen.queryByRole('button', {name: /^Battery/})).toBeNull();
   });
 
+  it('shows an unanswered checklist item as not verified', async () => {
+    await openReport();
+    expect(screen.getByText('Phone call')).toBeOnTheScreen();
+    expect(screen.queryByText('To do')).toBeNull();
+  });
+
+  it('leaves out a checklist without answers', async () => {
+    await openReport({...buildSampleRecord('negotiate'), checklistAnswers: []});
+    expect(screen.queryByText('Phone call')).toBeNull();
+  });
+
   it('says when an image is missing', async () => {
     const record = buildSampleRecord('negotiate');
     record.identityChecks.at(-1).sourceImagePath = 'missing.jpg';

@@ -1,7 +1,11 @@
 import {lightColors} from '../../../config/designTokens';
-import {RESULT_LABELS} from '../../../domain/inspection/results';
 import type {CheckResult} from '../../../domain/inspection/types';
-import type {ReportCheck, ReportChecklist} from '../../../domain/report';
+import {listRecordedChecklistItems} from '../../../domain/report';
+import type {
+  ReportCheck,
+  ReportChecklist,
+  ReportChecklistItem,
+} from '../../../domain/report';
 import {
   drawLabel,
   drawLine,
@@ -19,8 +23,6 @@ import type {Section} from '../layout/paginate';
 import {drawHeading} from './textSections';
 
 const COLUMN_GAP_PT = 10;
-
-type ChecklistItem = ReportChecklist['items'][number];
 
 interface Column<Item> {
   label: string;
@@ -103,7 +105,7 @@ const CHECK_COLUMNS: readonly Column<ReportCheck>[] = [
   },
 ];
 
-const CHECKLIST_COLUMNS: readonly Column<ChecklistItem>[] = [
+const CHECKLIST_COLUMNS: readonly Column<ReportChecklistItem>[] = [
   {label: 'Check', start: 0, drawCell: drawTitleCell},
   {label: 'Result', start: 0.35, drawCell: drawResultCell},
   {
@@ -126,18 +128,10 @@ export function buildCheckSections(
   ];
 }
 
-/** The app words a pending item as a task, which the recipient cannot do. */
-function describeForRecipient(item: ChecklistItem): ChecklistItem {
-  return item.result === 'pending'
-    ? {...item, resultLabel: RESULT_LABELS.pending, caption: ''}
-    : item;
-}
-
-/** The checklist is optional, so it appears only once an item is answered. */
 export function buildChecklistSection(
-  {title, items, answeredCount}: ReportChecklist,
+  checklist: ReportChecklist,
   widthPt: number,
 ): Section {
-  const shownItems = answeredCount > 0 ? items.map(describeForRecipient) : [];
-  return buildTable(title, CHECKLIST_COLUMNS, shownItems, widthPt);
+  const items = listRecordedChecklistItems(checklist);
+  return buildTable(checklist.title, CHECKLIST_COLUMNS, items, widthPt);
 }

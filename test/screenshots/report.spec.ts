@@ -1,0 +1,48 @@
+import {test} from '@playwright/test';
+import {buildSampleRecord} from '../../dev/fakes/sampleRecords';
+import {press, seedDraft, updateScenario} from '../browser/pageActions';
+import {captureScreen} from './captureScreen';
+
+async function openHome(page, inspectionFields = {}) {
+  const record = buildSampleRecord('negotiate');
+  Object.assign(record.inspection, inspectionFields);
+  await seedDraft(page, record);
+  await page.getByRole('button', {name: /^iPhone 13 Pro/}).waitFor();
+}
+
+test('report while it loads', async ({page}) => {
+  await openHome(page);
+  await page.evaluate(() => {
+    window.preview.services.database.query = () => new Promise(() => {});
+  });
+  await press(page, /^iPhone 13 Pro/);
+  await captureScreen(page, 'report-loading');
+});
+
+test('report that cannot be read', async ({page}) => {
+  await openHome(page);
+  await page.evaluate(() => {
+    window.preview.services.database.query = () =>
+      Promise.reject(new Error('disk I/O error'));
+  });
+  await press(page, /^iPhone 13 Pro/);
+  await captureScreen(page, 'report-read-failed');
+});
+
+test('export and write failures with long text', async ({page}) => {
+  await openHome(page, {
+    title: `iPhone 13 Pro ${'W'.repeat(46)}`,
+    notes: 'Scratch on the frame near the buttons. '.repeat(120),
+  });
+  await press(page, /^iPhone 13 Pro/);
+  await updateScenario(page, {pdfRendering: 'fails', diskSpace: 'full'});
+  await press(page, 'Export PDF');
+  await page.getByRole('button', {name: 'Retry export'}).waitFor();
+  await captureScreen(page, 'report-export-failed');
+  await updateScenario(page, {pdfRendering: 'hangs'});
+  await press(page, 'Share');
+  await captureScreen(page, 'report-exporting');
+  await press(page, 'Edit notes');
+  await press(page, 'Save');
+  await captureScreen(page, 'report-notes-failed');
+});
