@@ -27,7 +27,7 @@ import {PremiumBenefits} from './PremiumBenefits';
 import {useCheckout} from './useCheckout';
 import {usePlans} from './usePlans';
 
-/** Below this height, in points at the font scale, the plans need the room of the extras. */
+/** Below this window height, in points, the benefits omit their secondary text. */
 const COMPACT_HEIGHT = 700;
 
 export function PaywallScreen({
@@ -39,7 +39,7 @@ export function PaywallScreen({
   const {plans, reloadPlans} = usePlans();
   const checkout = useCheckout();
   const isFocused = useIsFocused();
-  const {height, fontScale} = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
 
   // Covers a purchase, a restore and an approval that arrives later.
@@ -55,7 +55,6 @@ export function PaywallScreen({
   const product =
     products.find(({planId}) => planId === selectedPlanId) ?? products[0];
   const hasLoadFailed = plans.status !== 'loading' && !product;
-  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const isSellersPhone =
     record?.inspection.mode === 'buying' &&
     record.inspection.target === 'thisPhone';
@@ -77,26 +76,6 @@ export function PaywallScreen({
             />
           }
         />
-      }
-      footer={
-        <View style={styles.footer}>
-          {product && (
-            <>
-              <Button
-                label={getPurchaseLabel(product)}
-                isBusy={checkout.runningOperation === 'purchase'}
-                onPress={() => checkout.startPurchase(product.planId)}
-              />
-              <AppText variant="caption" color="secondaryText" isCentered>
-                {describeRenewal(product)}
-              </AppText>
-            </>
-          )}
-          {hasLoadFailed && (
-            <Button label="Retry" icon={RotateCw} onPress={reloadPlans} />
-          )}
-          {!isCompact && <LegalLinks />}
-        </View>
       }>
       {isSellersPhone && (
         <Notice
@@ -107,8 +86,8 @@ export function PaywallScreen({
         />
       )}
       <PremiumBenefits
-        hasLogo={!isCompact && !isSellersPhone}
-        hasCaptions={!isCompact}
+        hasLogo={!isCompact && !isSellersPhone && !checkout.noticeKey}
+        isCompact={isCompact}
       />
       <PlanList
         plans={plans}
@@ -116,17 +95,35 @@ export function PaywallScreen({
         onSelect={setSelectedPlanId}
       />
       {checkout.noticeKey && <StoreNotice noticeKey={checkout.noticeKey} />}
-      {product && !checkout.noticeKey && !isSellersPhone && (
+      {product && !checkout.noticeKey && !isSellersPhone && !isCompact && (
         <AppText variant="caption" color="secondaryText" isCentered>
           The store account signed in on this phone pays.
         </AppText>
       )}
-      {isCompact && <LegalLinks />}
+      {/* The actions scroll: as a fixed footer, they hide the plans at large text sizes. */}
+      <View style={styles.actions}>
+        {product && (
+          <>
+            <Button
+              label={getPurchaseLabel(product)}
+              isBusy={checkout.runningOperation === 'purchase'}
+              onPress={() => checkout.startPurchase(product.planId)}
+            />
+            <AppText variant="caption" color="secondaryText" isCentered>
+              {describeRenewal(product)}
+            </AppText>
+          </>
+        )}
+        {hasLoadFailed && (
+          <Button label="Retry" icon={RotateCw} onPress={reloadPlans} />
+        )}
+        <LegalLinks />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   restore: {marginRight: -spacing.md},
-  footer: {gap: spacing.md},
+  actions: {marginTop: 'auto', gap: spacing.md},
 });

@@ -11,12 +11,12 @@ import {RowGroup} from '../../shared/components/RowGroup';
 
 interface PremiumBenefitsProps {
   hasLogo: boolean;
-  hasCaptions: boolean;
+  isCompact: boolean;
 }
 
 export function PremiumBenefits({
   hasLogo,
-  hasCaptions,
+  isCompact,
 }: PremiumBenefitsProps): React.JSX.Element {
   return (
     <>
@@ -25,9 +25,11 @@ export function PremiumBenefits({
         <AppText role="heading" variant="title" isCentered>
           Keep every report
         </AppText>
-        <AppText color="secondaryText" isCentered>
-          Every test stays free. Premium adds:
-        </AppText>
+        {!isCompact && (
+          <AppText color="secondaryText" isCentered>
+            Every test stays free. Premium adds:
+          </AppText>
+        )}
       </View>
       <Entrance>
         <RowGroup>
@@ -35,14 +37,14 @@ export function PremiumBenefits({
             icon={InfinityIcon}
             title="Unlimited saved reports"
             caption={
-              hasCaptions ? 'Keep one for each phone you look at' : undefined
+              isCompact ? undefined : 'Keep one for each phone you look at'
             }
           />
           <ListRow
             icon={FileCheck}
             title="PDFs without a watermark"
             caption={
-              hasCaptions ? 'For buyers, insurers and trade-ins' : undefined
+              isCompact ? undefined : 'For buyers, insurers and trade-ins'
             }
           />
         </RowGroup>
