@@ -14,5 +14,8 @@ export const permissionOptions = {
   microphonePermission: {label: 'Microphone', values: STATES},
   locationPermission: {label: 'Location', values: [...STATES, 'approximate']},
   bluetoothPermission: {label: 'Bluetooth', values: STATES},
-  permissionDialog: {label: 'Answer when asked', values: ['allow', 'refuse', 'dismiss']},
+  permissionDialog: {
+    label: 'Answer when asked',
+    values: ['allow', 'refuse', 'dismiss'],
+  },
 } as const satisfies ScenarioOptions;

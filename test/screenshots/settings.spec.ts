@@ -64,3 +64,10 @@ test('the permission prompt', async ({page}) => {
   await press(page, 'Ask again');
   await captureScreen(page, 'permission-blocked');
 });
+
+test('a restricted permission', async ({page}) => {
+  await openApp(page, {cameraPermission: 'restricted'});
+  await startInspection(page, {phone: 'This phone'});
+  await openCheck(page, 'frontCamera');
+  await captureScreen(page, 'permission-restricted');
+});

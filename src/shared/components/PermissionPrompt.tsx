@@ -10,7 +10,7 @@ import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
 import {IconTile} from './IconTile';
-import {SettingsRestartNotice} from './SettingsRestartNotice';
+import {OpenSettingsButton} from './OpenSettingsButton';
 
 interface PermissionPromptProps {
   permission: Permission;
@@ -23,10 +23,10 @@ type PromptState = Exclude<PermissionState, 'granted'>;
 const INSTRUCTIONS: Record<PromptState, string> = {
   notAsked: '',
   denied: '',
-  blocked: 'Turn it on in Settings, then come back.',
+  blocked: 'Allow access in Settings.',
   restricted:
-    'Screen Time or a work profile limits it on this phone. That is not a hardware fault.',
-  approximate: 'Turn on precise location in Settings, then come back.',
+    'Screen Time or a work profile limits access on this phone. That is not a hardware fault.',
+  approximate: 'Turn on precise location in Settings.',
 };
 
 function getTitle(label: string, state: PromptState): string {
@@ -70,30 +70,19 @@ export function PermissionPrompt({
       <AppText color="secondaryText">
         {`${reason} ${INSTRUCTIONS[state]}`.trim()}
       </AppText>
-      {!isFirstRequest && <SettingsRestartNotice />}
-      <View style={styles.actions}>
-        {isFirstRequest ? (
-          // App Review refuses "Allow" on a button that precedes the system dialog.
-          <Button
-            label="Continue"
-            accessibilityLabel={`Continue to the ${permission.name} permission`}
-            onPress={requestPermission}
-          />
-        ) : (
-          <Button
-            label="Open Settings"
-            variant="tinted"
-            onPress={permission.openSettings}
-          />
-        )}
-        {state === 'denied' && (
-          <Button
-            label="Ask again"
-            variant="text"
-            onPress={requestPermission}
-          />
-        )}
-      </View>
+      {state === 'denied' && (
+        <Button label="Ask again" onPress={requestPermission} />
+      )}
+      {isFirstRequest ? (
+        // App Review refuses "Allow" on a button that precedes the system dialog.
+        <Button
+          label="Continue"
+          accessibilityLabel={`Continue to the ${permission.name} permission`}
+          onPress={requestPermission}
+        />
+      ) : (
+        <OpenSettingsButton onPress={permission.openSettings} />
+      )}
     </Card>
   );
 }
@@ -101,5 +90,4 @@ export function PermissionPrompt({
 const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   title: {flex: 1},
-  actions: {gap: spacing.xs},
 });

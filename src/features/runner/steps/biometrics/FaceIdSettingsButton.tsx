@@ -1,5 +1,4 @@
-import {Button} from '../../../../shared/components/Button';
-import {SettingsRestartNotice} from '../../../../shared/components/SettingsRestartNotice';
+import {OpenSettingsButton} from '../../../../shared/components/OpenSettingsButton';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 
 /** Opens the app's page in Settings, where iOS keeps the Face ID permission. */
@@ -12,10 +11,5 @@ export function FaceIdSettingsButton(): React.JSX.Element {
       .catch(error => console.warn('Opening Settings failed', error));
   }
 
-  return (
-    <>
-      <SettingsRestartNotice />
-      <Button label="Open Settings" variant="tinted" onPress={openSettings} />
-    </>
-  );
+  return <OpenSettingsButton onPress={openSettings} />;
 }
