@@ -32,12 +32,12 @@ const PRIVACY: LegalDocument = {
     {
       icon: Smartphone,
       title: 'What is stored',
-      body: 'Each inspection’s title, price, notes, IMEI, phone model, answers and readings, its battery and parts images, and its PDF. A Quick Check is not kept unless you save it.',
+      body: 'Each inspection’s title, price, notes, IMEI, phone model, answers and readings, its battery and parts images, and its PDF. An image keeps whatever it shows, such as a serial or SIM number. A Quick Check is not kept unless you save it.',
     },
     {
       icon: EyeOff,
       title: 'What is never stored',
-      body: 'Your location, sound recordings, the names of Bluetooth devices, SIM numbers and camera test photos. A picture of an IMEI is deleted once it is read. Face and fingerprint data never reach the app.',
+      body: 'Your location, sound recordings, the names of Bluetooth devices and camera test photos. The app deletes its copy of an IMEI picture once it is read. Face and fingerprint data never reach the app.',
     },
     {
       icon: Share,
@@ -52,12 +52,12 @@ const PRIVACY: LegalDocument = {
     {
       icon: ScanText,
       title: 'Text recognition',
-      body: 'Google’s ML Kit reads images on the phone, and does not send them or their text anywhere. It may send Google diagnostics: the phone model, system and app version, timings, errors and an identifier for this installation. On Android the app has no internet permission.',
+      body: 'Google’s ML Kit reads images on the phone, and does not send them or their text anywhere. It may send diagnostics to Google: the phone model, system and app version, timings, errors and an identifier for this installation. On Android the app has no internet permission.',
     },
     {
       icon: Trash,
       title: 'Deleting your data',
-      body: 'Delete one report from its page, or all of them in Settings. The app then remembers only your settings, your subscription and whether the free save was used.',
+      body: 'Delete one report from its page, or all of them in Settings. The app then remembers only your settings, your subscription and whether the free save was used. Screenshots in your photo library and PDFs that you shared are not deleted.',
     },
   ],
 };
