@@ -14,6 +14,7 @@ import {WrappingRow} from '../../shared/components/WrappingRow';
 interface StepActionsProps {
   proposal?: StepProposal | null;
   primaryAction?: ButtonProps | ButtonProps[];
+  isBlocked?: boolean;
   onChoose: (result: ChosenResult) => void;
   onRetry: () => void;
 }
@@ -22,6 +23,7 @@ interface StepActionsProps {
 export function StepActions({
   proposal,
   primaryAction,
+  isBlocked,
   onChoose,
   onRetry,
 }: StepActionsProps): React.JSX.Element {
@@ -69,6 +71,9 @@ export function StepActions({
         primaryButtons.every(button => button.label !== label),
       ),
     );
+  }
+  if (isBlocked) {
+    return renderRows([{...skip, variant: 'outline'}], [fail, pass, retry]);
   }
   if (accept && proposal?.isInconclusive) {
     return renderRows(

@@ -36,6 +36,8 @@ interface StepFrameProps {
   partialComponents?: ComponentResult[];
   /** Leads the footer while the step waits for it, such as Start. */
   primaryAction?: ButtonProps | ButtonProps[];
+  /** A permission or a setting prevents the test, so Skip leads in place of Pass and Fail. */
+  isBlocked?: boolean;
   /** Replaces the default Retry, which remounts the whole step. */
   onRetry?: () => void;
   /** Replaces Fail, for a step that first asks what failed. */
@@ -51,6 +53,7 @@ export function StepFrame({
   proposal,
   partialComponents,
   primaryAction,
+  isBlocked,
   onRetry,
   onFail,
   children,
@@ -95,6 +98,7 @@ export function StepFrame({
         <StepActions
           proposal={proposal}
           primaryAction={primaryAction}
+          isBlocked={isBlocked}
           onChoose={result =>
             result === 'fail' && onFail ? onFail() : chooseResult(result)
           }

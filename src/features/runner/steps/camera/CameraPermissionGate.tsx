@@ -19,7 +19,7 @@ export function CameraPermissionGate({
   return permission.isGranted ? (
     children
   ) : (
-    <StepFrame title={title}>
+    <StepFrame title={title} isBlocked={permission.state !== 'checking'}>
       <PermissionPrompt permission={permission} reason={reason} />
     </StepFrame>
   );

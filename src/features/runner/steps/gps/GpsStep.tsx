@@ -34,6 +34,8 @@ export function GpsStep(): React.JSX.Element {
           unit: 'm',
         })
       : null;
+  const needsPermission =
+    !hasPrecisePermission && permission.state !== 'checking' && !proposal;
 
   function renderContent(): React.JSX.Element {
     if (!hasPrecisePermission && !proposal) {
@@ -65,7 +67,8 @@ export function GpsStep(): React.JSX.Element {
     <StepFrame
       title={grade.result === 'pass' ? 'Location found' : 'Get a location fix'}
       instruction="It is quickest by a window or outside. Your location is never stored."
-      proposal={proposal}>
+      proposal={proposal}
+      isBlocked={needsPermission || status === 'disabled'}>
       {renderContent()}
     </StepFrame>
   );

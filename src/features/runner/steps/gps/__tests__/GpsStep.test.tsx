@@ -63,6 +63,16 @@ describe('GpsStep', () => {
     },
   );
 
+  it('leads with Skip, not Pass and Fail, without the permission', async () => {
+    await searchForFix({locationPermission: 'blocked'}, 1000);
+
+    expect(
+      screen
+        .getAllByText(/^(Skip|Fail|Pass)$/)
+        .map(text => text.props.children),
+    ).toEqual(['Skip', 'Fail', 'Pass']);
+  });
+
   it('starts by itself once the permission is granted', async () => {
     await searchForFix({locationPermission: 'notAsked'}, 0);
     await press('Continue to the location permission');
