@@ -1,5 +1,4 @@
-import {formatList} from '../../../../domain/format/formatText';
-import {COMPONENT_TITLES} from '../../../../domain/inspection/checks';
+import {formatList, formatSentence} from '../../../../domain/format/formatText';
 import type {StepProposal} from '../../../../domain/inspection/createTestAnswer';
 import type {ComponentResult} from '../../../../domain/inspection/types';
 import {RADIO_KEYS} from '../../../../domain/sensors/gradeConnectivity';
@@ -9,6 +8,13 @@ import type {
 } from '../../../../domain/sensors/gradeConnectivity';
 import {createSensorProposal} from '../sensors/createSensorProposal';
 import type {ConnectivityTest} from './useConnectivityTest';
+
+/** As written inside a sentence. */
+const RADIO_NAMES: Record<RadioKey, string> = {
+  wifi: 'Wi-Fi',
+  bluetooth: 'Bluetooth',
+  cellular: 'cellular',
+};
 
 const DETAILS: Record<RadioKey, Partial<Record<RadioReason, string>>> = {
   wifi: {notConnected: 'No Wi-Fi network was joined.'},
@@ -41,15 +47,17 @@ export function createConnectivityProposal(
   test: ConnectivityTest,
 ): StepProposal | null {
   const {grades} = test;
-  const workingTitles = RADIO_KEYS.filter(
+  const workingNames = RADIO_KEYS.filter(
     key => grades[key].result === 'pass',
-  ).map(key => COMPONENT_TITLES[key]);
+  ).map(key => RADIO_NAMES[key]);
   const sentences = RADIO_KEYS.flatMap(
     key => DETAILS[key][grades[key].reason] ?? [],
   );
-  if (workingTitles.length > 0) {
+  if (workingNames.length > 0) {
     sentences.unshift(
-      `${formatList(workingTitles)} ${workingTitles.length === 1 ? 'works' : 'work'}.`,
+      formatSentence(
+        `${formatList(workingNames)} ${workingNames.length === 1 ? 'works' : 'work'}`,
+      ),
     );
   }
   return createSensorProposal(Object.values(grades), {

@@ -15,7 +15,7 @@ describe('ConnectivityStep', () => {
 
     await advanceTime(500);
     expect(
-      screen.getByText('Wi-Fi, Bluetooth and Cellular work.'),
+      screen.getByText('Wi-Fi, Bluetooth and cellular work.'),
     ).toBeOnTheScreen();
     expect(screen.getByText('7 devices nearby')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('ConnectivityStep', () => {
       screen.getByRole('button', {name: 'Open Settings'}),
     ).toBeOnTheScreen();
     expect(
-      screen.getByText('Wi-Fi and Cellular work. Bluetooth access was off.'),
+      screen.getByText('Wi-Fi and cellular work. Bluetooth access was off.'),
     ).toBeOnTheScreen();
   });
 });
