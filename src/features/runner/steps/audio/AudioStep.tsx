@@ -10,7 +10,7 @@ import {useAudioTest} from './useAudioTest';
 
 export function AudioStep(): React.JSX.Element {
   const permission = usePermission('microphone');
-  const {countAttempt} = useStepAttempt();
+  const {attemptCount, countAttempt} = useStepAttempt();
   const test = useAudioTest();
 
   if (!permission.isGranted) {
@@ -28,8 +28,11 @@ export function AudioStep(): React.JSX.Element {
     countAttempt();
     test.retry();
   });
+  // A new frame for each attempt scrolls the cue into view, and its double-tap
+  // guard keeps a second tap on Start from landing on Pass or Fail.
   return (
     <StepFrame
+      key={test.run ? attemptCount : 'introduction'}
       {...frameProps}
       partialComponents={getAudioComponents(test.evidence)}
       onRetry={test.retry}>

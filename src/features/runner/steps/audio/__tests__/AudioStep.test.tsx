@@ -1,10 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {
-  advanceTime,
-  openVerdict,
-  press,
-} from '../../../../../../test/userActions';
+import {press} from '../../../../../../test/userActions';
 
 const MICROPHONE_MS = 3000;
 const SPEAKER_MS = 11_500;
@@ -17,10 +13,17 @@ function openAudioStep(scenario = {}) {
   );
 }
 
+/** Renders once for each recording, not for each of its 100 ms chunks. */
+async function advanceRecordings(durationMs) {
+  const firstPartMs = Math.min(durationMs, MICROPHONE_MS);
+  await act(() => jest.advanceTimersByTimeAsync(firstPartMs));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs - firstPartMs));
+}
+
 async function runAudioStep(scenario, durationMs = MICROPHONE_MS + SPEAKER_MS) {
   const app = await openAudioStep(scenario);
   await press('Start');
-  await advanceTime(durationMs);
+  await advanceRecordings(durationMs);
   return app;
 }
 
@@ -59,7 +62,7 @@ describe('measuring', () => {
     await runAudioStep({}, 400);
     expect(screen.getByText('Quiet for a moment')).toBeOnTheScreen();
 
-    await advanceTime(100);
+    await advanceRecordings(100);
     expect(screen.getByText('Now speak or tap')).toBeOnTheScreen();
   });
 
@@ -114,7 +117,7 @@ describe('with a dead microphone', () => {
     await runAudioStep({microphone: 'dead'}, MICROPHONE_MS);
 
     await press('Check the speaker by ear');
-    await advanceTime(10_000);
+    await advanceRecordings(10_000);
     await press('Yes');
 
     expect(screen.getByText('Speaker: Pass')).toBeOnTheScreen();
@@ -129,7 +132,7 @@ describe('stopping in mid-sweep', () => {
 
     await app.updateScenario({audioSession: 'healthy'});
     await press('Retry');
-    await advanceTime(SPEAKER_MS);
+    await advanceRecordings(SPEAKER_MS);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
   });
