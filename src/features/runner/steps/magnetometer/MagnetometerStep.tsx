@@ -10,7 +10,7 @@ function describeGrade({result, reason}: MagnetometerGrade): string {
     notTurned: 'No clear half turn was measured in time.',
     notLevel: 'The phone tilted too much during the turn.',
     interference:
-      'The reading was disturbed, as it is near metal or a magnetic case.',
+      'The reading was disturbed. Metal or a magnetic case can do that.',
     stuck: 'The phone made a half turn, but the compass did not follow it.',
     silent: 'The compass sent no readings.',
     missing:
