@@ -25,16 +25,16 @@ function normalizeSeparators(text: string): string {
     .trim();
 }
 
-function getGroupSeparator(locale: string): string {
-  // Five digits, because Spanish and Polish do not group a four-digit number.
-  const sample = new Intl.NumberFormat(locale).format(10_000);
+function getDecimalSeparator(locale: string): string {
+  const sample = new Intl.NumberFormat(locale).format(1.5);
   return normalizeSeparators(sample).replace(/\d/g, '');
 }
 
 /** Returns null unless the separators in `text` have exactly one reading. */
 function parseUnsignedAmount(text: string, locale: string): number | null {
+  // Any other separator groups thousands: de-AT writes both `1 200` and `1.200`.
   const loneSeparator = LONE_SEPARATOR.exec(text)?.[1];
-  if (loneSeparator && loneSeparator !== getGroupSeparator(locale)) {
+  if (loneSeparator && loneSeparator === getDecimalSeparator(locale)) {
     return null;
   }
   const [, integer = '', decimalSeparator, fraction = ''] =

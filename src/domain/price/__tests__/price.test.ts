@@ -37,6 +37,9 @@ describe('parsePrice', () => {
     ['1,200', 'en-US'],
     ['1.200', 'de-DE'],
     ['1.200', 'es-ES'],
+    ['1.200', 'de-AT'],
+    ['1.200', 'pt-PT'],
+    ['1,200', 'ar-SA'],
   ])('reads %j as grouped thousands in %s', (input, locale) => {
     expect(parsePrice(input, locale)).toEqual({status: 'valid', amount: 1200});
   });
@@ -79,6 +82,7 @@ describe('parsePrice', () => {
     const region = fc.constantFrom(
       ['USD', 'en-US'],
       ['EUR', 'de-DE'],
+      ['EUR', 'de-AT'],
       ['EUR', 'fr-FR'],
       ['INR', 'en-IN'],
       ['CHF', 'de-CH'],
