@@ -7,7 +7,7 @@ export type IntegerParseResult =
   | {status: 'invalid'; message: string};
 
 /** The percent sign precedes the number in Turkish, and is U+066A in Arabic. */
-const PERCENT_SIGN = /^[%\u066a] *| *[%\u066a]$/;
+const PERCENT_SIGN = /^[%\u066a]|[%\u066a]$/;
 const GROUPED_THOUSANDS = /^(\d)[., ](\d{3})$/;
 
 function parseInteger(
@@ -26,7 +26,7 @@ function parseInteger(
 
 export function parseCapacity(input: string): IntegerParseResult {
   return parseInteger(
-    normalizeDigits(input).trim().replace(PERCENT_SIGN, ''),
+    normalizeDigits(input).trim().replace(PERCENT_SIGN, '').trim(),
     {min: 1, max: 100},
     'Enter a whole percentage from 1 to 100.',
   );
