@@ -38,6 +38,30 @@ describe('a guided step', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['biometrics', 'This model has neither'],
+    ['magnetometer', 'This model has no compass'],
+  ])('cannot record %s as Unsupported on an iPhone', async (key, name) => {
+    await openStep(key, {phoneFamily: 'iphone'});
+    expect(screen.queryByRole('button', {name})).toBeNull();
+  });
+
+  it('records a missing compass as Unsupported on another Android phone', async () => {
+    await openStep('magnetometer', {phoneFamily: 'otherAndroid'});
+    await press('This model has no compass');
+    expect(
+      await findOverviewRow('Magnetometer, Unsupported'),
+    ).toBeOnTheScreen();
+  });
+
+  it('records the motion sensors as Not verified without a Panorama mode', async () => {
+    await openStep('motionSensors', {phoneFamily: 'otherAndroid'});
+    await press('It rotates; no Panorama mode');
+    expect(
+      await findOverviewRow('Motion sensors, Not verified'),
+    ).toBeOnTheScreen();
+  });
+
   it('counts each failed component towards the verdict', async () => {
     await resumeInspection({checks: {audio: 'pending'}});
     await press('Fail');

@@ -6,13 +6,14 @@ import {useStepAttempt} from '../stepContext';
 import {StepFrame} from '../StepFrame';
 import {FailedComponentsSheet} from './FailedComponentsSheet';
 import {GuideIllustration} from './GuideIllustration';
-import {getInstructions} from './testGuide';
+import {getAlternativeAnswers, getInstructions} from './testGuide';
 import {TEST_GUIDES} from './testGuides';
 
 /** A test of another phone: the user follows the guide and answers. It reads no hardware. */
 export function GuidedStep(): React.JSX.Element {
   const {phoneFamily} = useRunningRecord().inspection;
   const guide = TEST_GUIDES[useStepAttempt().testKey];
+  const alternativeAnswers = getAlternativeAnswers(guide, phoneFamily);
   const [isAskingWhatFailed, setIsAskingWhatFailed] = useState(false);
 
   return (
@@ -23,7 +24,7 @@ export function GuidedStep(): React.JSX.Element {
         <>
           <GuideIllustration guide={guide} />
           <InstructionList instructions={getInstructions(guide, phoneFamily)} />
-          {guide.alternativeAnswers?.map(({label, result, ...observation}) => (
+          {alternativeAnswers.map(({label, result, observation}) => (
             <Button
               key={label}
               label={label}

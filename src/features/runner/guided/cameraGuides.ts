@@ -10,11 +10,12 @@ import type {AlternativeAnswer, TestGuide} from './testGuide';
 const LENS_ABSENT: AlternativeAnswer = {
   label: 'It doesn’t have this lens',
   result: 'unsupported',
-  detail: 'This phone does not have this lens.',
+  observation: {detail: 'This phone does not have this lens.'},
 };
 
+/** A phone switches to its main camera shortly after another lens is covered. */
 const COVER_EACH_LENS =
-  'Cover each back lens in turn: a **different lens** than at 1× should block the picture.';
+  'Cover each back lens in turn. A **different lens** than at 1× should block the picture for a moment.';
 
 function shareInstructions(instructions: string[]): TestGuide['instructions'] {
   return {iphone: instructions, android: instructions};
@@ -74,12 +75,12 @@ export const telephotoCameraGuide: TestGuide = {
   question: 'Does the zoom camera work?',
   instructions: {
     iphone: [
+      'Check the model: only **Pro** models, the X, the XS and the 7 and 8 Plus have this lens.',
       'In **Camera**, aim at something **far and bright** and tap the highest zoom button.',
       COVER_EACH_LENS,
-      'Only **Pro** models, the X, the XS and the 7 and 8 Plus have this lens.',
     ],
     android: [
-      'In **Camera**, aim at something **far and bright** and tap **3×** or higher.',
+      'In **Camera**, aim at something **far and bright** and tap the highest zoom button.',
       COVER_EACH_LENS,
       'If the same lens is used at every zoom, the model may have no zoom lens.',
     ],
@@ -106,7 +107,7 @@ export const flashlightGuide: TestGuide = {
     ],
   },
   faultSigns:
-    'it stays dark, flickers, or the button is greyed out on a charged phone.',
+    'it stays dark, flickers, or the button is greyed out on a cool, charged phone.',
   Scene: FlashlightScene,
   healthyCaption: 'Bright and steady',
   faultyCaption: 'Stays dark',

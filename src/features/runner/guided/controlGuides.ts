@@ -8,6 +8,9 @@ import type {TestGuide} from './testGuide';
 
 const PRESS_VOLUME =
   'Press **volume up** and **volume down**. The slider should move each time.';
+const TRY_PATTERNS = 'Tap **two or three patterns** while you hold the phone.';
+const SPEAKER_ALONE_CHECK =
+  'Unsure which part is at fault? Play a **ringtone** to hear the speaker alone.';
 const SPEAKER_CHECK =
   'Play it back at **full volume**, with no headphones connected.';
 
@@ -35,16 +38,22 @@ export const hapticsGuide: TestGuide = {
   question: 'Does it vibrate cleanly?',
   instructions: {
     iphone: [
-      'Open **Settings › Sounds & Haptics › Ringtone › Haptics**.',
-      'Tap **two or three patterns** while you hold the phone.',
+      'Open **Settings › Sounds & Haptics › Ringtone › Haptics** (or Vibration).',
+      TRY_PATTERNS,
+      'Nothing? Turn on **Accessibility › Touch › Vibration** and try again.',
     ],
     samsung: [
       'Open **Settings › Sounds and vibration › Call vibration**.',
-      'Tap **two or three patterns** while you hold the phone.',
+      TRY_PATTERNS,
+      'Nothing? Turn up **Vibration intensity** and try again.',
     ],
-    android: [
+    pixel: [
       'Open **Settings › Sound & vibration › Vibration & haptics**.',
       'Turn vibration on and move the **ring** slider while you hold the phone.',
+    ],
+    android: [
+      'Search **Settings** for **Vibration** and turn it on for calls.',
+      'Press a volume key and switch to **Vibrate** while you hold the phone.',
     ],
   },
   faultSigns:
@@ -60,17 +69,17 @@ export const audioGuide: TestGuide = {
     iphone: [
       'Open **Voice Memos** and record a sentence. The **waveform** should jump.',
       SPEAKER_CHECK,
-      'Unsure which part is at fault? Play a **ringtone** to hear the speaker alone.',
+      SPEAKER_ALONE_CHECK,
     ],
     samsung: [
       'Open **Voice Recorder** and record a sentence. The **waveform** should jump.',
       SPEAKER_CHECK,
-      'Unsure which part is at fault? Play a **ringtone** to hear the speaker alone.',
+      SPEAKER_ALONE_CHECK,
     ],
     android: [
       'Record a sentence in **Recorder**, or as a video in **Camera**.',
       SPEAKER_CHECK,
-      'Unsure which part is at fault? Play a **ringtone** to hear the speaker alone.',
+      SPEAKER_ALONE_CHECK,
     ],
   },
   faultSigns: 'the sound is missing, faint, muffled or crackling.',
@@ -80,7 +89,8 @@ export const audioGuide: TestGuide = {
   componentKeys: ['microphone', 'speaker'],
 };
 
-const CELLULAR_CHECK = 'With a SIM in, turn **Wi-Fi off** and load a web page.';
+const CELLULAR_CHECK =
+  'With a SIM in and **mobile data on**, turn Wi-Fi off and load a web page.';
 
 export const connectivityGuide: TestGuide = {
   question: 'Do Wi-Fi, Bluetooth and mobile data work?',
@@ -95,9 +105,14 @@ export const connectivityGuide: TestGuide = {
       'In **Connections › Bluetooth**, look for a device in pairing mode, such as your earbuds.',
       CELLULAR_CHECK,
     ],
-    android: [
+    pixel: [
       'In **Settings › Network & internet**, join a Wi-Fi network or your own hotspot.',
       'In **Connected devices › Pair new device**, look for your earbuds or phone.',
+      CELLULAR_CHECK,
+    ],
+    android: [
+      'In Quick Settings, hold **Wi-Fi** or **Internet** and join a network or your own hotspot.',
+      'Hold **Bluetooth** there and look for a new device, such as your earbuds.',
       CELLULAR_CHECK,
     ],
   },
@@ -111,12 +126,14 @@ export const connectivityGuide: TestGuide = {
     {
       label: 'Wi-Fi and Bluetooth work; no SIM',
       result: 'skipped',
-      detail: 'Wi-Fi and Bluetooth work. There was no SIM to try.',
-      components: [
-        {key: 'wifi', result: 'pass', measurement: null, unit: null},
-        {key: 'bluetooth', result: 'pass', measurement: null, unit: null},
-        {key: 'cellular', result: 'skipped', measurement: null, unit: null},
-      ],
+      observation: {
+        detail: 'Wi-Fi and Bluetooth work. There was no SIM to try.',
+        components: [
+          {key: 'wifi', result: 'pass', measurement: null, unit: null},
+          {key: 'bluetooth', result: 'pass', measurement: null, unit: null},
+          {key: 'cellular', result: 'skipped', measurement: null, unit: null},
+        ],
+      },
     },
   ],
 };

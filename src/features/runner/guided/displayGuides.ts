@@ -2,24 +2,27 @@ import {DeadPixelsScene, MultitouchScene} from './scenes/displayScenes';
 import type {TestGuide} from './testGuide';
 
 const SAMSUNG_TEST_MENU = 'In **Phone**, dial *#0*# to open the test menu.';
+/** Sensor noise in a dark photo resembles stuck pixels, and this test is critical. */
+const BLACK_PHOTO_CHECK =
+  'Take a photo with the lens covered and **zoom in** on the black. Specks that move with it are no fault.';
 
 export const deadPixelsGuide: TestGuide = {
   question: 'Is the screen clean and even?',
   instructions: {
     iphone: [
-      'Wipe the glass and turn the **brightness** all the way up in Control Centre.',
-      'Open a blank page in **Safari** or **Notes** and look over the whole white area.',
-      'Take a photo with the lens covered, open it in **Photos** and look over the black.',
+      'Wipe the glass. In **Settings › Display & Brightness**, choose Light and full brightness.',
+      'Open a new note in **Notes** and look over the whole white area.',
+      BLACK_PHOTO_CHECK,
     ],
     samsung: [
       SAMSUNG_TEST_MENU,
-      'Tap **Red**, **Green** and **Blue**, and look over the whole screen each time.',
-      'No menu? Use a blank page in **Samsung Notes** and a photo with the lens covered.',
+      'Wipe the glass. Tap **Red**, **Green** and **Blue**, and look over the whole screen each time.',
+      'No menu? Turn the brightness up and look over a blank page in **Samsung Notes**, with Dark mode off and on.',
     ],
     android: [
-      'Wipe the glass and turn the **brightness** all the way up in Quick Settings.',
+      'Wipe the glass. In **Settings › Display**, turn dark theme off and brightness up.',
       'In **Chrome**, go to **about:blank** and look over the whole white page.',
-      'Take a photo with the lens covered, open it in **Photos** and look over the black.',
+      BLACK_PHOTO_CHECK,
     ],
   },
   faultSigns:
@@ -39,7 +42,7 @@ export const multitouchGuide: TestGuide = {
     ],
     samsung: [
       SAMSUNG_TEST_MENU,
-      'Tap **Touch** and trace every square. No menu? Drag an app icon over the whole Home screen.',
+      'Tap **Touch** and trace every square; a volume key exits. No menu? Drag an app icon over the whole Home screen.',
       'In **Gallery**, pinch with **two fingers** to zoom in and out.',
     ],
     android: [

@@ -1,3 +1,4 @@
+import type {PhoneFamily} from '../../../domain/inspection/types';
 import {
   BiometricsScene,
   CompassScene,
@@ -5,6 +6,12 @@ import {
   MotionScene,
 } from './scenes/sensorScenes';
 import type {TestGuide} from './testGuide';
+
+/** Every iPhone and Pixel has a gyroscope, a compass and biometrics, so a missing one is a fault. */
+const FAMILIES_WITH_OPTIONAL_SENSORS: PhoneFamily[] = [
+  'samsung',
+  'otherAndroid',
+];
 
 export const motionSensorsGuide: TestGuide = {
   question: 'Does the phone feel it when you turn it?',
@@ -17,7 +24,7 @@ export const motionSensorsGuide: TestGuide = {
     android: [
       'Turn on **Auto-rotate** in Quick Settings.',
       'Open a photo and turn the phone on its side. It should **rotate** (accelerometer).',
-      'In **Camera › Panorama**, start a shot and turn. The **guide** should follow (gyroscope).',
+      'In **Camera**, find **Panorama** among the modes, start a shot and turn. The **guide** should follow (gyroscope).',
     ],
   },
   faultSigns: 'the picture never rotates, or the panorama guide does not move.',
@@ -25,6 +32,20 @@ export const motionSensorsGuide: TestGuide = {
   healthyCaption: 'Rotates',
   faultyCaption: 'Stuck',
   componentKeys: ['accelerometer', 'gyroscope'],
+  alternativeAnswers: [
+    {
+      label: 'It rotates; no Panorama mode',
+      result: 'skipped',
+      families: FAMILIES_WITH_OPTIONAL_SENSORS,
+      observation: {
+        detail: 'The screen rotates. There was no way to try the gyroscope.',
+        components: [
+          {key: 'accelerometer', result: 'pass', measurement: null, unit: null},
+          {key: 'gyroscope', result: 'skipped', measurement: null, unit: null},
+        ],
+      },
+    },
+  ],
 };
 
 export const magnetometerGuide: TestGuide = {
@@ -37,7 +58,7 @@ export const magnetometerGuide: TestGuide = {
     ],
     android: [
       'Take off any **magnetic case** and step away from metal.',
-      'Open **Google Maps**, tap the location button and hold the phone flat.',
+      'With **Location** on, open **Google Maps**, tap the location button and hold the phone flat.',
       'Make a **half turn**. The **blue beam** should swing round with you.',
     ],
   },
@@ -49,7 +70,8 @@ export const magnetometerGuide: TestGuide = {
     {
       label: 'This model has no compass',
       result: 'unsupported',
-      detail: 'This phone has no compass.',
+      families: FAMILIES_WITH_OPTIONAL_SENSORS,
+      observation: {detail: 'This phone has no compass.'},
     },
   ],
 };
@@ -59,12 +81,12 @@ export const gpsGuide: TestGuide = {
   instructions: {
     iphone: [
       'Turn on **Settings › Privacy & Security › Location Services**.',
-      'By a window or outside, open **Maps** and tap the location arrow.',
+      'By a window or outside, open **Maps**, tap the location arrow and allow **precise** location.',
       'Within **30 seconds** the blue dot should settle on your street.',
     ],
     android: [
       'Turn on **Location** in Quick Settings.',
-      'By a window or outside, open **Google Maps** and tap the location button.',
+      'By a window or outside, open **Google Maps**, tap the location button and allow **precise** location.',
       'Within **30 seconds** the blue dot should settle on your street.',
     ],
   },
@@ -76,8 +98,7 @@ export const gpsGuide: TestGuide = {
     {
       label: 'No position, but we are indoors',
       result: 'warn',
-      isInconclusive: true,
-      detail: 'No location fix indoors.',
+      observation: {isInconclusive: true, detail: 'No location fix indoors.'},
     },
   ],
 };
@@ -88,10 +109,6 @@ export const biometricsGuide: TestGuide = {
     iphone: [
       'Lock the phone. Have its owner unlock it with **Face ID** or **Touch ID**, not the passcode.',
       'Nothing set up? Add your own in **Settings › Face ID & Passcode** (or Touch ID), then remove it.',
-    ],
-    samsung: [
-      'Lock the phone. Have its owner unlock it with a **fingerprint** or **face**, not the PIN.',
-      'Nothing set up? Add your own in **Settings › Security and privacy › Biometrics**, then remove it.',
     ],
     android: [
       'Lock the phone. Have its owner unlock it with a **fingerprint** or **face**, not the PIN.',
@@ -107,13 +124,16 @@ export const biometricsGuide: TestGuide = {
     {
       label: 'Nothing is set up to try',
       result: 'warn',
-      isInconclusive: true,
-      detail: 'No face or fingerprint is set up: enrol to test.',
+      observation: {
+        isInconclusive: true,
+        detail: 'No face or fingerprint is set up: enrol to test.',
+      },
     },
     {
       label: 'This model has neither',
       result: 'unsupported',
-      detail: 'This phone has no face or fingerprint unlock.',
+      families: FAMILIES_WITH_OPTIONAL_SENSORS,
+      observation: {detail: 'This phone has no face or fingerprint unlock.'},
     },
   ],
 };

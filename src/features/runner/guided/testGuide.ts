@@ -7,9 +7,12 @@ import type {ComponentKey, PhoneFamily} from '../../../domain/inspection/types';
 import type {SceneProps} from './scenes/scene';
 
 /** An answer other than Pass, Fail and Skip. */
-export interface AlternativeAnswer extends UserObservation {
+export interface AlternativeAnswer {
   label: string;
   result: ChosenResult;
+  observation: UserObservation;
+  /** The families that are offered this answer; all of them by default. */
+  families?: PhoneFamily[];
 }
 
 /** How to test one part of another phone with its built-in apps. */
@@ -34,4 +37,13 @@ export function getInstructions(
   family: PhoneFamily,
 ): string[] {
   return instructions[family] ?? instructions.android;
+}
+
+export function getAlternativeAnswers(
+  {alternativeAnswers = []}: TestGuide,
+  family: PhoneFamily,
+): AlternativeAnswer[] {
+  return alternativeAnswers.filter(
+    ({families}) => families?.includes(family) ?? true,
+  );
 }
