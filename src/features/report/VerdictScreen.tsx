@@ -13,7 +13,7 @@ import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
-import {useBackAction} from '../../shared/hooks/useBackAction';
+import {BackInterceptor} from '../../shared/components/BackInterceptor';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useReportExport} from '../../shared/hooks/useReportExport';
 import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
@@ -45,7 +45,6 @@ export function VerdictScreen({
     !isSaved && (saveAction.retry !== null || hasDeferredSaveFailed);
   const breakdownTitle = `All ${model.checks.length} checks`;
 
-  useBackAction(() => setOpenSheet('leave'), isLostOnLeave);
   useVerdictFeedback(model.verdict);
 
   function saveReport(): void {
@@ -145,6 +144,9 @@ export function VerdictScreen({
         )}
         <CheckBreakdown model={model} onOpenCheck={onOpenCheck} />
       </BottomSheet>
+      {isLostOnLeave && (
+        <BackInterceptor onBack={() => setOpenSheet('leave')} />
+      )}
       <LeaveQuickCheckSheet
         isVisible={openSheet === 'leave'}
         onLeave={leaveScreen}

@@ -14,7 +14,7 @@ import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {TextField} from '../../shared/components/TextField';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
-import {useBackAction} from '../../shared/hooks/useBackAction';
+import {BackInterceptor} from '../../shared/components/BackInterceptor';
 import {useRetryableAction} from '../../shared/hooks/useRetryableAction';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
@@ -42,10 +42,6 @@ export function SetupScreen({
   const [isPriceFinished, setIsPriceFinished] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
-  useBackAction(() => {
-    Keyboard.dismiss();
-    setIsConfirmingLeave(true);
-  }, form.hasTypedText);
 
   const isSaveUnavailable = isFreeSaveUsed && !isPremium;
   const isQuick = route.params.isQuick || isSaveUnavailable;
@@ -58,9 +54,14 @@ export function SetupScreen({
     });
   }
 
+  function confirmLeave(): void {
+    Keyboard.dismiss();
+    setIsConfirmingLeave(true);
+  }
+
   function submitForm(): void {
-    setIsPriceFinished(true);
     if (!form.setup) {
+      setIsPriceFinished(true);
       (form.titleError ? titleRef : priceRef).current?.focus();
       return;
     }
@@ -99,6 +100,7 @@ export function SetupScreen({
           }}
         />
       )}
+      {form.hasTypedText && <BackInterceptor onBack={confirmLeave} />}
       <Heading title="Whose phone is it?" />
       <ModePicker
         mode={form.mode}

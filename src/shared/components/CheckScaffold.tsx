@@ -8,7 +8,7 @@ import {
   getSectionChecks,
   getStepNumber,
 } from '../../domain/inspection/progress';
-import {useBackAction} from '../hooks/useBackAction';
+import {BackInterceptor} from './BackInterceptor';
 import type {CheckFlow} from '../hooks/useCheckFlow';
 import {useCheckNavigation} from '../hooks/useCheckNavigation';
 import {CheckOverviewSheet} from './CheckOverviewSheet';
@@ -72,7 +72,6 @@ export function CheckScaffold({
   }
 
   const goBack = onBack ?? openPreviousScreen;
-  useBackAction(goBack);
 
   return (
     <Screen
@@ -102,6 +101,7 @@ export function CheckScaffold({
         </>
       }
       footer={footer}>
+      <BackInterceptor onBack={goBack} />
       {children}
       {retryWrite && (
         <WriteErrorNotice

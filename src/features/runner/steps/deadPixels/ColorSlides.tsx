@@ -1,7 +1,7 @@
 import React, {useEffect, useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import {AppText} from '../../../../shared/components/AppText';
-import {useBackAction} from '../../../../shared/hooks/useBackAction';
+import {BackInterceptor} from '../../../../shared/components/BackInterceptor';
 import {useDoubleTapGuard} from '../../../../shared/hooks/useDoubleTapGuard';
 import {useIsScreenActive} from '../../../../shared/hooks/useIsScreenActive';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
@@ -28,7 +28,6 @@ export function ColorSlides({
   const {pointerEvents} = useDoubleTapGuard();
   const {name, color, hint} = SLIDES[slideIndex];
   useFullScreen();
-  useBackAction(onClose);
 
   useEffect(() => {
     if (isScreenActive) {
@@ -43,6 +42,7 @@ export function ColorSlides({
       aria-label={`${name} slide, ${slideIndex + 1} of ${SLIDES.length}. ${hint}. Next colour`}
       onPress={onAdvance}
       style={[styles.slide, {backgroundColor: color, pointerEvents}]}>
+      <BackInterceptor onBack={onClose} />
       <SlideHint key={slideIndex} slideIndex={slideIndex} />
     </Pressable>
   );

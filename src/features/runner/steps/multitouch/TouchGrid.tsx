@@ -14,7 +14,7 @@ import type {
   TouchPoint,
 } from '../../../../domain/touch/touchGrid';
 import {createObservable} from '../../../../services/createObservable';
-import {useBackAction} from '../../../../shared/hooks/useBackAction';
+import {BackInterceptor} from '../../../../shared/components/BackInterceptor';
 import {useIsScreenActive} from '../../../../shared/hooks/useIsScreenActive';
 import {useFullScreen} from '../../useFullScreen';
 import {FingerRings} from './FingerRings';
@@ -43,7 +43,6 @@ export function TouchGrid({
   const previousTouchesRef = useRef<TouchPoint[]>([]);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useFullScreen();
-  useBackAction(ignoreBackAction);
 
   const closeAfter = useCallback(
     (timeoutMs: number) => {
@@ -103,6 +102,7 @@ export function TouchGrid({
       onResponderEnd={event => trackTouches(event.nativeEvent.touches)}
       onResponderRelease={() => trackTouches([])}
       onResponderTerminate={() => trackTouches([])}>
+      <BackInterceptor onBack={ignoreBackAction} />
       <GridProgressView grid={grid} />
       <FingerRings positions={fingerPositions} />
     </View>
