@@ -1,4 +1,4 @@
-import React, {useRef, useState} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import type {Scenario, ScenarioStore} from '../scenario/scenario';
 import type {PreviewControls} from './previewControls';
 import {ScenarioPanel} from './ScenarioPanel';
@@ -20,6 +20,17 @@ export function PhoneFrame({
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [launch, setLaunch] = useState({count: 0, url: location.href});
 
+  // The fakes change options too, for example after a purchase or a permission prompt.
+  useEffect(() => {
+    function copyPhoneScenario({source, data}: MessageEvent): void {
+      if (source === frameRef.current?.contentWindow && data.scenario) {
+        scenarioStore.updateScenario(data.scenario);
+      }
+    }
+    window.addEventListener('message', copyPhoneScenario);
+    return () => window.removeEventListener('message', copyPhoneScenario);
+  }, [scenarioStore]);
+
   function getControls(): PreviewControls | undefined {
     return frameRef.current?.contentWindow?.preview;
   }
@@ -29,11 +40,11 @@ export function PhoneFrame({
   }
 
   function changeOption(key: string, value: string): void {
-    // The fakes change options too, for example after a purchase or a permission prompt.
-    const phoneStore = getControls()?.scenarioStore;
-    scenarioStore.updateScenario({...phoneStore?.getScenario(), [key]: value});
-    phoneStore?.updateScenario({[key]: value});
-    if (LAUNCH_OPTIONS.includes(key)) {
+    scenarioStore.updateScenario({[key]: value});
+    const controls = getControls();
+    controls?.scenarioStore.updateScenario({[key]: value});
+    // An app that is still launching has no controls yet, and reads the option from its URL.
+    if (!controls || LAUNCH_OPTIONS.includes(key)) {
       restartApp();
     }
   }

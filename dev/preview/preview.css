@@ -36,6 +36,11 @@ textarea {
   outline: none;
 }
 
+/* Yoga does not shrink a flex item by default. */
+svg {
+  flex-shrink: 0;
+}
+
 [data-scaled] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;

@@ -22,6 +22,10 @@ export function exposePreviewControls(
   scenarioStore: ScenarioStore,
   services: FakeServices,
 ): void {
+  // The panel is in the parent window.
+  scenarioStore.subscribe(() =>
+    window.parent.postMessage({scenario: scenarioStore.getScenario()}),
+  );
   window.preview = {
     scenarioStore,
     services,
