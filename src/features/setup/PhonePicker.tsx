@@ -45,17 +45,20 @@ export function PhonePicker({
         onSelect={value => onChange({target: value})}
       />
       {target === 'anotherPhone' && (
-        <ChoiceChips
-          label="Kind of phone"
-          choices={FAMILIES}
-          selectedValue={otherPhoneFamily}
-          onSelect={value => onChange({otherPhoneFamily: value})}
-        />
+        <>
+          <SectionLabel>Kind of phone</SectionLabel>
+          <ChoiceChips
+            label="Kind of phone"
+            choices={FAMILIES}
+            selectedValue={otherPhoneFamily}
+            onSelect={value => onChange({otherPhoneFamily: value})}
+          />
+        </>
       )}
       <AppText variant="caption" color="secondaryText">
         {target === 'thisPhone'
           ? `OnceOver measures the phone in your hand: ${thisDevice.model}, ${thisDevice.os}.`
-          : 'OnceOver guides you through the other phone’s own apps, and you give the answers.'}
+          : 'OnceOver guides you through that phone’s own apps.'}
       </AppText>
     </>
   );

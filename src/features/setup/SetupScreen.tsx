@@ -45,6 +45,7 @@ export function SetupScreen({
 
   const isSaveUnavailable = isFreeSaveUsed && !isPremium;
   const isQuick = route.params.isQuick || isSaveUnavailable;
+  const priceError = isPriceFinished ? form.priceError : null;
 
   function startChecks(setup: Omit<InspectionSetup, 'isQuick'>): void {
     setIsConfirmingDiscard(false);
@@ -75,7 +76,7 @@ export function SetupScreen({
 
   return (
     <Screen
-      isPinnedToEnd={startAction.retry !== null}
+      isPinnedToEnd={priceError !== null || startAction.retry !== null}
       header={
         <ScreenHeader
           title={route.params.isQuick ? 'Quick Check' : 'New Inspection'}
@@ -112,6 +113,7 @@ export function SetupScreen({
         thisDevice={form.thisDevice}
         onChange={form.updateFields}
       />
+      {isQuick && <BlockedPermissionsNotice target={form.target} />}
       <TextField
         ref={titleRef}
         label="Title"
@@ -127,7 +129,7 @@ export function SetupScreen({
         ref={priceRef}
         label="Asking price · optional"
         value={form.priceText}
-        error={isPriceFinished ? form.priceError : null}
+        error={priceError}
         onChangeText={priceText => {
           setIsPriceFinished(false);
           form.updateFields({priceText});
@@ -136,7 +138,6 @@ export function SetupScreen({
         inputMode="decimal"
         leading={<AppText color="secondaryText">{form.currencySymbol}</AppText>}
       />
-      {isQuick && <BlockedPermissionsNotice target={form.target} />}
       {startAction.retry && (
         <WriteErrorNotice
           title="The inspection could not be started"
