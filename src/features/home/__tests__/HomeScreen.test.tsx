@@ -52,6 +52,16 @@ describe('the saved list', () => {
     await typeText(SEARCH_LABEL, 'Nokia');
     expect(screen.getByText('No title matches')).toBeOnTheScreen();
   });
+
+  it('loads the list on Retry after a failed query', async () => {
+    const {services} = await renderApp({scenario: {savedData: 'many'}});
+    jest
+      .spyOn(services.database, 'query')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await typeText(SEARCH_LABEL, 'GALAXY 120');
+    await press('Retry');
+    expect(getLoadedTitles()).toEqual(['Galaxy S23 (120)']);
+  });
 });
 
 describe('the unfinished inspection', () => {

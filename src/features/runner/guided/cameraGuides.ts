@@ -75,7 +75,7 @@ export const telephotoCameraGuide: TestGuide = {
   question: 'Does the zoom camera work?',
   instructions: {
     iphone: [
-      'Check the model: only **Pro** models, the X, the XS and the 7 and 8 Plus have this lens.',
+      'Only **Pro** models, the X, the XS and the 7 and 8 Plus have this lens.',
       'In **Camera**, aim at something **far and bright** and tap the highest zoom button.',
       COVER_EACH_LENS,
     ],
@@ -87,7 +87,7 @@ export const telephotoCameraGuide: TestGuide = {
   },
   faultSigns: 'the picture shakes, goes black or will not focus.',
   Scene: TelephotoScene,
-  healthyCaption: 'Close and steady',
+  healthyCaption: 'Steady',
   faultyCaption: 'Shaking',
   alternativeAnswers: [LENS_ABSENT],
 };
