@@ -2,7 +2,7 @@ import type {IdentityAnswer} from '../inspection/actions';
 import type {Part} from '../inspection/types';
 import type {Provenance} from './provenance';
 
-export function isFlaggedPart({status}: Part): boolean {
+export function isFlaggedPart({status}: Pick<Part, 'status'>): boolean {
   return status === 'unknown' || status === 'unverified';
 }
 

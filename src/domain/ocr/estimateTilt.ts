@@ -19,7 +19,7 @@ const CANDIDATE_DEGREES = Array.from(
 );
 
 /** Adds up to 1 for each pair of side-by-side lines, by how level it is. */
-function scoreRows(lines: PositionedLine[], textHeight: number): number {
+export function scoreRows(lines: PositionedLine[], textHeight: number): number {
   const tolerance = PAGE_LAYOUT.rowTolerance * textHeight;
   let score = 0;
   for (let index = 1; index < lines.length; index++) {

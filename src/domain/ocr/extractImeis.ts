@@ -1,5 +1,5 @@
 import {IMEI_DIGIT_COUNT, parseImei} from '../imei';
-import {findNumbers} from './findNumbers';
+import {findNumbers, hasImeiLabel, isImeiLabel} from './findNumbers';
 import type {LabelledNumber} from './findNumbers';
 import {groupRows} from './groupRows';
 import type {TextLine} from './types';
@@ -11,16 +11,12 @@ const SIM_PREFIX = '89';
 /** The reporting body identifiers with which the IMEIs of current phones start. */
 const COMMON_IMEI_PREFIX = /^(?:35|86|01|49|99)/;
 
-function isLabelledImei({label}: LabelledNumber): boolean {
-  return label === 'imei' || label === 'secondImei';
-}
-
 /** Removes each EID and ICCID, with the lines onto which an EID wraps. */
 function removeSimNumbers(numbers: LabelledNumber[]): LabelledNumber[] {
   let missingDigitCount = 0;
   return numbers.filter(number => {
     const digits = number.groups.join('');
-    if (isLabelledImei(number)) {
+    if (isImeiLabel(number.label)) {
       missingDigitCount = 0;
       return true;
     }
@@ -38,7 +34,7 @@ function removeSimNumbers(numbers: LabelledNumber[]): LabelledNumber[] {
 function listCandidates(number: LabelledNumber): string[] {
   const isComplete = (group: string): boolean =>
     group.length === IMEI_DIGIT_COUNT;
-  const hasCompleteGroups = isLabelledImei(number)
+  const hasCompleteGroups = isImeiLabel(number.label)
     ? number.groups.some(isComplete)
     : number.groups.every(isComplete);
   return hasCompleteGroups ? number.groups : [number.groups.join('')];
@@ -57,10 +53,12 @@ function replaceLookalikes(candidate: string): string {
 
 /** Returns the distinct valid IMEIs in `lines`, in reading order with IMEI2 last. */
 export function extractImeis(lines: readonly TextLine[]): string[] {
-  const allNumbers = findNumbers(groupRows(lines));
+  const rows = groupRows(lines);
+  const allNumbers = findNumbers(rows);
   const numbers = removeSimNumbers(allNumbers);
   // Among labelled numbers, one without a label may be an IMSI or part of an EID.
-  const hasLabels = allNumbers.some(({label}) => label !== 'none');
+  const hasLabels =
+    hasImeiLabel(rows) || allNumbers.some(({label}) => label !== 'none');
   const isUnlabelledImei = ({label, groups}: LabelledNumber): boolean =>
     label === 'none' &&
     (!hasLabels || COMMON_IMEI_PREFIX.test(replaceLookalikes(groups[0])));

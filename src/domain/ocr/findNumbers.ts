@@ -13,12 +13,20 @@ const IMEI_LABEL =
   /\b(?:[il1]me[il1]?|me[il1](?!d))(?: ?[/(] ?meid\)?)?(?:([12])|[ -]([12])(?=[ :]|$)| ?\([^()\d]{0,24}([12])\)|(?![a-z]))/gi;
 const EID_LABEL = /^e[il1]d$/i;
 const OTHER_LABEL =
-  /^(?:[il1]cc[il1]d|me[il1]d|se[il1]d|[il1]ms[il1]|upc|ean|sn|seri\w*|série|order|tracking|invoice)$/i;
+  /^(?:[il1]cc[il1]d|me[il1]d|se[il1]d|[il1]ms[il1]|upc|ean|sn|sv|seri\w*|série|order|tracking|invoice)$/i;
 
 const FIRST_IMEI_TOKEN = '<imei>';
 const SECOND_IMEI_TOKEN = '<imei2>';
 const TOKEN = /<imei2?>|[\da-zà-ÿ]+|[^ .-]/gi;
 const DIGIT_GROUP = /^[\dOoQØIlSB]+$/;
+
+export function isImeiLabel(label: NumberLabel): boolean {
+  return label === 'imei' || label === 'secondImei';
+}
+
+export function hasImeiLabel(rows: Row[]): boolean {
+  return rows.some(({text}) => text.search(IMEI_LABEL) >= 0);
+}
 
 /** A group may contain letters that resemble digits, but not mostly such letters. */
 function isDigitGroup(token: string): boolean {
@@ -54,7 +62,11 @@ function parseLabel(token: string): NumberLabel | null {
 export function findNumbers(rows: Row[]): LabelledNumber[] {
   const numbers: LabelledNumber[] = [];
   let label: NumberLabel = 'none';
-  for (const {cells} of rows) {
+  for (const {cells, isStacked} of rows) {
+    // When the label's own number was not recognized, a distant one is another field's.
+    if (!isStacked && isImeiLabel(label)) {
+      label = 'none';
+    }
     let isLabelOnRow = false;
     for (const tokens of cells.map(splitTokens)) {
       tokens.forEach((token, index) => {

@@ -24,6 +24,11 @@ export function estimateTextHeight(lines: readonly TextLine[]): number {
   return heights[Math.floor(heights.length / 2)] ?? 0;
 }
 
+/** Orders lines from top to bottom, then from left to right. */
+export function comparePositions(a: PositionedLine, b: PositionedLine): number {
+  return a.centerY - b.centerY || a.left - b.left;
+}
+
 /** Rotates `lines` by minus `tiltDegrees` and sorts them from top to bottom. */
 export function removeTilt(
   lines: readonly TextLine[],
@@ -44,7 +49,7 @@ export function removeTilt(
         centerY: y * cosine - x * sine,
       };
     })
-    .sort((a, b) => a.centerY - b.centerY || a.left - b.left);
+    .sort(comparePositions);
 }
 
 type Span = Pick<PositionedLine, 'left' | 'right'>;

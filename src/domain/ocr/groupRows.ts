@@ -3,6 +3,7 @@ import {normalizeDigits} from '../text/normalizeDigits';
 import {estimateTilt} from './estimateTilt';
 import {estimateTextHeight, measureGap, removeTilt} from './geometry';
 import type {PositionedLine} from './geometry';
+import {removeConvergence} from './removeConvergence';
 import type {TextLine} from './types';
 
 /** One visual row of a page, whether OCR returned it as one line or several. */
@@ -16,6 +17,9 @@ export interface Row {
 
 /** OCR returns icons, chevrons and dashes as symbols or a single letter. */
 const ICON = /^(?:[^\da-z%]*|[a-z]|\(.\))$/i;
+
+/** Settings shows a dash in place of a value that it does not have. */
+export const DASH = /(?:^| )[-–—]+$/;
 
 function partitionRows(
   lines: PositionedLine[],
@@ -70,20 +74,25 @@ export function groupRows(lines: readonly TextLine[]): Row[] {
       frame,
     }))
     .filter(({text}) => text !== '');
-  const wordLines = textLines.filter(({text}) => !ICON.test(text));
+  const wordLines = textLines.filter(
+    ({text}) => !ICON.test(text) || DASH.test(text),
+  );
   const textHeight = estimateTextHeight(wordLines);
-  // A dash in place of a value still shows which label has none.
+  // An icon beside a label still shows the direction of its row.
   const tiltDegrees = estimateTilt(textLines, textHeight);
 
-  return partitionRows(removeTilt(wordLines, tiltDegrees), textHeight).map(
-    (row, index, rows) => {
-      const cells = joinCells(row, textHeight);
-      return {
-        cells,
-        text: cells.join(' '),
-        isStacked:
-          index > 0 && isStackedUnder(row[0], rows[index - 1][0], textHeight),
-      };
-    },
+  const levelLines = removeConvergence(
+    removeTilt(wordLines, tiltDegrees),
+    textHeight,
   );
+
+  return partitionRows(levelLines, textHeight).map((row, index, rows) => {
+    const cells = joinCells(row, textHeight);
+    return {
+      cells,
+      text: cells.join(' '),
+      isStacked:
+        index > 0 && isStackedUnder(row[0], rows[index - 1][0], textHeight),
+    };
+  });
 }

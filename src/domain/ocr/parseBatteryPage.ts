@@ -16,6 +16,9 @@ export interface BatteryPageReading {
 /** The sign is required: without it, `10` could be a cropped `100%`. */
 const PERCENTAGE = /^([\dOoIl]{1,3}) ?(?:%|[°o]\/o)(.*)$/;
 const COUNT = /^(?:[\dOoIl]{1,4}|\d[,. ]\d{3})$/;
+/** The word is within one edit of this in every language. */
+const NORMAL_RATING = [foldText('Normal')];
+const RATED_CAPACITY = /mah/i;
 /** The longest remainder that is a chevron or an icon and not a word. */
 const MAX_ICON_LENGTH = 1;
 
@@ -56,6 +59,48 @@ function readCapacity(
   return isCapacity ? percent : null;
 }
 
+/** Returns the value under a rating, as in "Battery capacity, Normal, 91%". */
+function skipRating({rows}: Page, field: Field): Field {
+  const valueRowIndex = field.valueRowIndex + 1;
+  const nextRow = rows[valueRowIndex];
+  const isRating = matchesPhrase(foldText(field.words.join('')), NORMAL_RATING);
+  return isRating && nextRow?.isStacked
+    ? {...field, valueRowIndex, words: nextRow.words}
+    : field;
+}
+
+/** A lone percentage or a lone label under a side-by-side pair suggests misaligned rows. */
+function hasUnpairedRowBelow({rows}: Page, {valueRowIndex}: Field): boolean {
+  const nextRow = rows[valueRowIndex + 1];
+  return (
+    rows[valueRowIndex].cells.length > 1 &&
+    nextRow !== undefined &&
+    (nextRow.words.length === 1 || PERCENTAGE.test(nextRow.text))
+  );
+}
+
+/**
+ * A tilt can put the charge or its limit beside "Battery Health", so `titleFields`
+ * are ignored when a capacity row is unread or the rows look misaligned.
+ */
+function readCapacityRows(
+  page: Page,
+  capacityFields: Field[],
+  titleFields: Field[],
+): (number | null)[] {
+  const readings = capacityFields
+    .filter(({words}) => !RATED_CAPACITY.test(words.join(' ')))
+    .map(field => readCapacity(page, skipRating(page, field), false));
+  if (readings.includes(null)) {
+    return readings;
+  }
+  return readings.concat(
+    titleFields
+      .filter(field => !hasUnpairedRowBelow(page, field))
+      .map(field => readCapacity(page, field, false)),
+  );
+}
+
 function readCycleCount({words}: Field): number | null {
   const text = words.join(' ');
   return COUNT.test(text) ? parseInteger(text) : null;
@@ -74,6 +119,7 @@ export function parseBatteryPage(
 ): BatteryPageReading {
   const page = readPage(lines);
   const capacityFields = findFields(page, getPhrases('capacity'));
+  const titleFields = findFields(page, getPhrases('healthTitle'));
   const statusFields = findFields(page, getPhrases('batteryStatus'));
   const hasUnknownPartNotice = readParts(page, findPartRows(page)).some(
     ({name, status}) => name === 'Battery' && status === 'unknown',
@@ -85,7 +131,7 @@ export function parseBatteryPage(
 
   return {
     capacityPercent: getUniqueNumber([
-      ...capacityFields.map(field => readCapacity(page, field, false)),
+      ...readCapacityRows(page, capacityFields, titleFields),
       ...statusFields.map(field => readCapacity(page, field, true)),
     ]),
     cycleCount: getUniqueNumber(
@@ -96,6 +142,8 @@ export function parseBatteryPage(
       hasUnclassifiedNotice ||
       containsPhrase(page.foldedText, getPhrases('serviceNotice')) ||
       (!hasUnknownPartNotice &&
-        [...capacityFields, ...statusFields].some(hasServiceStatus)),
+        [...capacityFields, ...titleFields, ...statusFields].some(
+          hasServiceStatus,
+        )),
   };
 }

@@ -1,4 +1,4 @@
-import {groupRows} from './groupRows';
+import {DASH, groupRows} from './groupRows';
 import type {Row} from './groupRows';
 import {foldText, matchesPhrase} from './matchText';
 import type {TextLine} from './types';
@@ -26,8 +26,8 @@ export interface Field {
 const MAX_LABEL_WORD_COUNT = 6;
 const WORD = /[a-z\u00c0-\u00ff].*[a-z\u00c0-\u00ff]/i;
 const LETTER_OR_DIGIT = /[\da-z\u00c0-\u00ff%]/i;
-/** A label that touches its value, as in `Capacity76%` and `Battery:Used`. */
-const MISSING_SPACE = /([a-z]{3}(?=\d{2})|:)/gi;
+/** A label that touches its value: `Capacity76%`, `Battery:Used` or `BatteryUsed`. */
+const MISSING_SPACE = /([a-zA-Z]{3}(?=\d{2})|[a-z]{3}(?=[A-HJ-Z][a-z]{2})|:)/g;
 
 export function readPage(lines: readonly TextLine[]): Page {
   const rows = groupRows(lines).map(row => {
@@ -65,7 +65,8 @@ export function findFields({rows}: Page, labels: string[]): Field[] {
     }
     const words = row.words.slice(labelWordCount);
     const nextRow = rows[rowIndex + 1];
-    return words.length === 0 && nextRow?.isStacked
+    const hasValueOnRow = words.length > 0 || DASH.test(row.text);
+    return !hasValueOnRow && nextRow?.isStacked
       ? {rowIndex, valueRowIndex: rowIndex + 1, words: nextRow.words}
       : {rowIndex, valueRowIndex: rowIndex, words};
   });

@@ -5,7 +5,7 @@ import type {PartName} from './labels/types';
 import {containsPhrase, matchesPhrase} from './matchText';
 import {MAX_STATUS_WORD_COUNT, parseStatus} from './parseStatus';
 import {findFields} from './readPage';
-import type {Field, Page} from './readPage';
+import type {Field, Page, PageRow} from './readPage';
 
 /** A row that names a part. `status` is null when its value is not a status. */
 export interface PartRow extends Field {
@@ -64,14 +64,25 @@ function findNoticePartNames({foldedText}: Page): PartName[] {
   });
 }
 
-/** Returns whether an "Unknown Part" status is on a row without a listed part. */
-function hasUnassignedStatus(page: Page, partRows: PartRow[]): boolean {
-  const assignedRowIndexes = new Set(
+/** Returns the rows from `startIndex` to before `endIndex` that hold no listed part's status. */
+export function listUnpairedRows(
+  page: Page,
+  partRows: PartRow[],
+  startIndex: number = 0,
+  endIndex: number = page.rows.length,
+): PageRow[] {
+  const pairedRowIndexes = new Set(
     partRows.filter(row => row.status).map(row => row.valueRowIndex),
   );
-  return page.rows.some(
-    ({foldedWords}, index) =>
-      !assignedRowIndexes.has(index) &&
+  return page.rows
+    .slice(startIndex, endIndex)
+    .filter((_, offset) => !pairedRowIndexes.has(startIndex + offset));
+}
+
+/** Returns whether an "Unknown Part" status is on a row without a listed part. */
+function hasUnassignedStatus(page: Page, partRows: PartRow[]): boolean {
+  return listUnpairedRows(page, partRows).some(
+    ({foldedWords}) =>
       foldedWords.length <= MAX_STATUS_WORD_COUNT &&
       matchesPhrase(foldedWords.slice(-2).join(''), getPhrases('unknownPart')),
   );
@@ -82,6 +93,7 @@ function isBatteryPage({foldedText}: Page): boolean {
     !containsPhrase(foldedText, getPhrases('partsHeading')) &&
     containsPhrase(foldedText, [
       ...getPhrases('capacity'),
+      ...getPhrases('healthTitle'),
       ...getPhrases('batteryMessageHeading'),
     ])
   );

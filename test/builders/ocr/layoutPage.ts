@@ -56,6 +56,15 @@ export function layoutPage(
   return lines;
 }
 
+/** Shrinks the right side of the page by `ratio`, as a photo from the left does. */
+export function convergeLines(lines: TextLine[], ratio: number): TextLine[] {
+  const axisY = Math.max(...lines.map(({frame}) => frame.top)) / 2;
+  return lines.map(({text, frame}) => {
+    const scale = 1 - (ratio * (frame.left + frame.width / 2)) / RIGHT_EDGE;
+    return {text, frame: {...frame, top: axisY + (frame.top - axisY) * scale}};
+  });
+}
+
 /** Rotates and scales the page, and returns each line's new bounding box. */
 export function transformLines(
   lines: TextLine[],

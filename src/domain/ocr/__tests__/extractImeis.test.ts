@@ -60,6 +60,18 @@ describe('extractImeis', () => {
     );
   });
 
+  it.each(['IMEI', 'IMEI SV'])(
+    'does not pair "%s" with the remainder of an EID further down',
+    label => {
+      expect(
+        extractFromRows([
+          [label, ''],
+          ['698639842595904', ''],
+        ]),
+      ).toEqual([]);
+    },
+  );
+
   it('lists IMEI2 last when the page shows it first', () => {
     const rows = [
       ['IMEI2', SECOND_IMEI],

@@ -44,6 +44,12 @@ describe('a part row', () => {
     expect(parseRows([[label, value]])).toEqual(NOT_RECOGNIZED);
   });
 
+  it('separates a name from the status that it touches', () => {
+    expect(parseRows([HEADING, 'DisplayUnknown']).parts).toEqual([
+      {name: 'Display', status: 'unknown'},
+    ]);
+  });
+
   it('keeps an unknown part whose name is not listed', () => {
     const {parts} = parseRows([
       HEADING,
@@ -73,7 +79,8 @@ describe('a part row', () => {
 
 describe('the page', () => {
   it('is recognized without parts when it is an About page that has no parts section', () => {
-    expect(parseRows(ABOUT_ROWS)).toEqual({isPageRecognized: true, parts: []});
+    const reading = parseRows([...ABOUT_ROWS, 'Coverage', ['Songs', '0']]);
+    expect(reading).toEqual({isPageRecognized: true, parts: []});
   });
 
   it('ignores the BATTERY section heading of the About page', () => {
@@ -106,6 +113,27 @@ describe('the page', () => {
     [
       'the parts are on a sub-page',
       [...ABOUT_ROWS, ['Parts & Service History', '>']],
+    ],
+    ['it ends at the serial number', ABOUT_ROWS],
+    ['it ends at the coverage row', [...ABOUT_ROWS, 'Coverage Expired']],
+    [
+      'an unlisted part is "Unknown"',
+      [HEADING, ['Battery', 'Genuine'], ['Taptic Engine', 'Unknown']],
+    ],
+    [
+      'the name of an unverified part was not recognized',
+      [HEADING, ['Battery', 'Genuine'], ['', 'Unverified']],
+    ],
+    [
+      'the heading is cropped and a status is unreadable',
+      [
+        ['Battery', 'Genuine'],
+        ['Display', 'Urkrxwr'],
+      ],
+    ],
+    [
+      'each status is one row above its part',
+      [HEADING, ['', 'Genuine'], ['Battery', 'Unknown'], ['Display', '']],
     ],
     [
       'a status is unreadable',

@@ -1,12 +1,8 @@
 import type {PageLabels} from './types';
 
 export const dutch: PageLabels = {
-  capacity: [
-    'Maximumcapaciteit',
-    'Maximale capaciteit',
-    'Batterijconditie',
-    'Batterijcapaciteit',
-  ],
+  capacity: ['Maximumcapaciteit', 'Maximale capaciteit', 'Batterijcapaciteit'],
+  healthTitle: ['Batterijconditie'],
   batteryStatus: ['Conditie', 'Batterijstatus'],
   capacitySuffix: ['van oorspronkelijke capaciteit'],
   cycleCount: ['Aantal cycli', 'Aantal laadcycli'],
@@ -40,6 +36,14 @@ export const dutch: PageLabels = {
   batteryPartStatus: ['Onderdeelstatus'],
   serialNumber: ['Serienummer'],
   modelRow: ['iOS-versie', 'Softwareversie', 'Modelnaam', 'Modelnummer'],
+  rowAfterParts: [
+    'Nummers',
+    "Video's",
+    "Foto's",
+    'Apps',
+    'Capaciteit',
+    'Netwerk',
+  ],
   unknownPart: ['Onbekend onderdeel'],
   unknownStems: ['onbekend'],
   unverifiedStems: ['geverifieerd', 'ongeverifieerd', 'voltooi', 'vervangen'],

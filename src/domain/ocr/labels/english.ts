@@ -1,12 +1,8 @@
 import type {PageLabels} from './types';
 
 export const english: PageLabels = {
-  capacity: [
-    'Maximum Capacity',
-    'Battery Health',
-    'Battery capacity',
-    'State of health',
-  ],
+  capacity: ['Maximum Capacity', 'Battery capacity'],
+  healthTitle: ['Battery Health', 'State of health'],
   batteryStatus: ['Health', 'Battery status'],
   capacitySuffix: ['of original capacity'],
   cycleCount: [
@@ -44,6 +40,17 @@ export const english: PageLabels = {
   batteryPartStatus: ['Part status'],
   serialNumber: ['Serial Number'],
   modelRow: ['iOS Version', 'Software Version', 'Model Name', 'Model Number'],
+  rowAfterParts: [
+    'Songs',
+    'Videos',
+    'Photos',
+    'Applications',
+    'Capacity',
+    'Wi-Fi Address',
+    'Carrier Lock',
+    'Network',
+    'IMEI',
+  ],
   unknownPart: ['Unknown Part', 'Non-genuine', 'Non-genuine Part'],
   unknownStems: ['unknown', 'nongenuine'],
   unverifiedStems: ['unverified', 'verified', 'finish', 'replaced'],

@@ -1,12 +1,8 @@
 import type {PageLabels} from './types';
 
 export const german: PageLabels = {
-  capacity: [
-    'Maximale Kapazität',
-    'Batteriezustand',
-    'Akkuzustand',
-    'Akkukapazität',
-  ],
+  capacity: ['Maximale Kapazität', 'Akkukapazität'],
+  healthTitle: ['Batteriezustand', 'Akkuzustand'],
   batteryStatus: ['Zustand', 'Akkustatus'],
   capacitySuffix: ['der ursprünglichen Kapazität'],
   cycleCount: [
@@ -44,6 +40,7 @@ export const german: PageLabels = {
   batteryPartStatus: ['Bauteilstatus'],
   serialNumber: ['Seriennummer'],
   modelRow: ['iOS-Version', 'Softwareversion', 'Modellname', 'Modellnummer'],
+  rowAfterParts: ['Titel', 'Videos', 'Fotos', 'Apps', 'Kapazität', 'Netzwerk'],
   unknownPart: ['Unbekanntes Bauteil', 'Unbekanntes Teil'],
   unknownStems: ['unbekannt'],
   unverifiedStems: [

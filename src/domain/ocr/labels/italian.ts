@@ -1,11 +1,8 @@
 import type {PageLabels} from './types';
 
 export const italian: PageLabels = {
-  capacity: [
-    'Capacità massima',
-    'Capacità della batteria',
-    'Integrità della batteria',
-  ],
+  capacity: ['Capacità massima', 'Capacità della batteria'],
+  healthTitle: ['Integrità della batteria'],
   batteryStatus: ['Integrità', 'Stato batteria'],
   capacitySuffix: ['della capacità originale'],
   cycleCount: ['Numero di cicli', 'Conteggio dei cicli', 'Conteggio cicli'],
@@ -42,6 +39,7 @@ export const italian: PageLabels = {
     'Nome modello',
     'Numero modello',
   ],
+  rowAfterParts: ['Brani', 'Video', 'Foto', 'Applicazioni', 'Capacità', 'Rete'],
   unknownPart: ['Parte sconosciuta', 'Componente sconosciuto'],
   unknownStems: ['sconosciut'],
   unverifiedStems: ['verificat', 'completa', 'termina', 'sostituit'],

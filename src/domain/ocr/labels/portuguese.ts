@@ -1,12 +1,8 @@
 import type {PageLabels} from './types';
 
 export const portuguese: PageLabels = {
-  capacity: [
-    'Capacidade Máxima',
-    'Saúde da Bateria',
-    'Capacidade da bateria',
-    'Integridade da bateria',
-  ],
+  capacity: ['Capacidade Máxima', 'Capacidade da bateria'],
+  healthTitle: ['Saúde da Bateria', 'Integridade da bateria'],
   batteryStatus: [
     'Condição',
     'Integridade',
@@ -48,6 +44,14 @@ export const portuguese: PageLabels = {
     'Versão do software',
     'Nome do modelo',
     'Número do modelo',
+  ],
+  rowAfterParts: [
+    'Músicas',
+    'Vídeos',
+    'Fotos',
+    'Aplicativos',
+    'Capacidade',
+    'Rede',
   ],
   unknownPart: ['Peça desconhecida'],
   unknownStems: ['desconhecid'],

@@ -1,12 +1,8 @@
 import type {PageLabels} from './types';
 
 export const spanish: PageLabels = {
-  capacity: [
-    'Capacidad máxima',
-    'Salud de la batería',
-    'Condición de la batería',
-    'Capacidad de la batería',
-  ],
+  capacity: ['Capacidad máxima', 'Capacidad de la batería'],
+  healthTitle: ['Salud de la batería', 'Condición de la batería'],
   batteryStatus: ['Salud', 'Estado de la batería'],
   capacitySuffix: ['de la capacidad original', 'de capacidad original'],
   cycleCount: [
@@ -53,6 +49,14 @@ export const spanish: PageLabels = {
     'Versión del software',
     'Nombre del modelo',
     'Número de modelo',
+  ],
+  rowAfterParts: [
+    'Canciones',
+    'Vídeos',
+    'Fotos',
+    'Aplicaciones',
+    'Capacidad',
+    'Red',
   ],
   unknownPart: ['Pieza desconocida', 'Parte desconocida'],
   unknownStems: ['desconocid'],

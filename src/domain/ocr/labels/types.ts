@@ -16,6 +16,8 @@ export type PartName = (typeof PART_NAMES)[number];
 export interface PageLabels {
   /** Row labels whose percentage is the battery's capacity. */
   capacity: string[];
+  /** Capacity labels that are also page titles, and so lie near the status bar. */
+  healthTitle: string[];
   /** Row labels that need `capacitySuffix`, since a bare percentage may be the charge. */
   batteryStatus: string[];
   /** The words after the percentage on Android. */
@@ -33,6 +35,8 @@ export interface PageLabels {
   batteryPartStatus: string[];
   serialNumber: string[];
   modelRow: string[];
+  /** Labels of the About page's rows below the parts section. */
+  rowAfterParts: string[];
   /** The explicit status, which counts even beside an unlisted part name. */
   unknownPart: string[];
   /** The remaining lists hold the beginnings of single words in a status. */
