@@ -71,6 +71,18 @@ it('keeps the capacity when a second page has only the cycle count', async () =>
   expect(getFieldText('Cycle count')).toBe('640');
 });
 
+it('keeps the capacity when a second page has only a notice', async () => {
+  await chooseScreenshot(app, SAMPLE_IMAGES.wornBattery);
+  await chooseScreenshot(app, SAMPLE_IMAGES.unknownBattery);
+  expect(getFieldText(CAPACITY_FIELD)).toBe('76');
+});
+
+it('does not present a typed cycle count as read', async () => {
+  await typeText('Cycle count', '300');
+  await chooseScreenshot(app, SAMPLE_IMAGES.unknownBattery);
+  expect(screen.queryByText('Read from your image')).toBeNull();
+});
+
 it('keeps a notice that a second image does not show', async () => {
   await chooseScreenshot(app, SAMPLE_IMAGES.unknownBattery);
   await chooseScreenshot(app, SAMPLE_IMAGES.healthyBattery);

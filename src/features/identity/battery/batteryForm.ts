@@ -48,28 +48,27 @@ export function readBatteryPage(lines: TextLine[]): BatteryReading | null {
     : null;
 }
 
-/**
- * A page with only the cycle count changes only that field. Earlier notices are
- * kept, because a second image may have cropped them.
- */
+/** Earlier values and notices are kept, because a second image may not show them. */
 export function applyBatteryPage(
   form: BatteryForm,
-  reading: BatteryReading,
+  {capacityPercent, cycleCount, notices}: BatteryReading,
   imagePath: string | null,
 ): BatteryForm {
-  const cycleCountText = String(reading.cycleCount ?? form.cycleCountText);
-  if (!hasHealthValue(reading)) {
-    const sourceImagePath = form.sourceImagePath ?? imagePath;
-    return {...form, cycleCountText, sourceImagePath};
-  }
+  const hasKeptCapacity = capacityPercent === null && form.capacityText !== '';
+  const hasKeptValue =
+    hasKeptCapacity ||
+    (cycleCount === null && form.cycleCountText !== '') ||
+    form.notices.some(notice => !notices.includes(notice));
   return {
-    capacityText: String(reading.capacityPercent ?? ''),
-    cycleCountText,
+    capacityText: String(capacityPercent ?? form.capacityText),
+    cycleCountText: String(cycleCount ?? form.cycleCountText),
     notices: NOTICE_ORDER.filter(notice =>
-      [...form.notices, ...reading.notices].includes(notice),
+      [...form.notices, ...notices].includes(notice),
     ),
-    source: 'image',
-    sourceImagePath: imagePath,
+    source: hasKeptValue ? form.source : 'image',
+    sourceImagePath: hasKeptCapacity
+      ? (form.sourceImagePath ?? imagePath)
+      : imagePath,
   };
 }
 
