@@ -40,6 +40,16 @@ it('does not replace typed text with a scan', async () => {
   expect(getFieldText(LABEL_IMEI_FIELD)).toBe('3520');
 });
 
+it('scans only the next box after the field is cleared', async () => {
+  const {services} = await openImeiStep('blank');
+  services.camera.showSubject({barcodes: ['490154203237518']});
+  await advanceTime(SCAN_DURATION_MS);
+  await typeText(LABEL_IMEI_FIELD, '');
+  services.camera.showSubject({barcodes: ['356938035643809']});
+  await advanceTime(SCAN_DURATION_MS);
+  expect(getFieldText(LABEL_IMEI_FIELD)).toBe(FORMATTED_SECOND_IMEI);
+});
+
 it('reads the engraved digits of a SIM tray', async () => {
   await openImeiStep('simTray');
   await advanceTime(SCAN_DURATION_MS);

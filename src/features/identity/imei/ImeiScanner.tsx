@@ -1,5 +1,6 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
-import React, {useState} from 'react';
+import React, {useEffect, useRef} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {createImeiBarcodeTracker} from '../../../domain/identity';
 import {Button} from '../../../shared/components/Button';
 import {CameraFrame} from '../../../shared/components/CameraFrame';
@@ -8,6 +9,10 @@ import {usePermission} from '../../../shared/hooks/usePermission';
 import {useServices} from '../../../shared/providers/ServicesProvider';
 import type {PageCapture} from '../capture/usePageCapture';
 import {useShutter} from '../capture/useShutter';
+
+const MAX_VIEWFINDER_HEIGHT = 200;
+/** Keeps the scanned number in view on a small phone. */
+const VIEWFINDER_HEIGHT_RATIO = 0.25;
 
 interface ImeiScannerProps {
   /** Receives the photo of digits that have no barcode. */
@@ -24,10 +29,17 @@ export function ImeiScanner({
   const {haptics} = useServices();
   const permission = usePermission('camera');
   const {frameProps, buttonProps} = useShutter(capture);
-  const [tracker] = useState(createImeiBarcodeTracker);
+  const {height} = useWindowDimensions();
+  const trackerRef = useRef(createImeiBarcodeTracker());
+  // Clearing the fields discards the accepted IMEIs, so that another box can be scanned.
+  useEffect(() => {
+    if (!hasImei) {
+      trackerRef.current = createImeiBarcodeTracker();
+    }
+  }, [hasImei]);
 
   function trackBarcodes(values: string[]): void {
-    const imeis = tracker.appendFrame(values);
+    const imeis = trackerRef.current.appendFrame(values);
     if (imeis) {
       haptics.playFeedback();
       onImeisScanned(imeis);
@@ -46,7 +58,10 @@ export function ImeiScanner({
     <>
       <CameraFrame
         label="IMEI scanner"
-        height={200}
+        height={Math.min(
+          MAX_VIEWFINDER_HEIGHT,
+          height * VIEWFINDER_HEIGHT_RATIO,
+        )}
         isTargetFound={hasImei}
         onBarcodesScanned={trackBarcodes}
         {...frameProps}
