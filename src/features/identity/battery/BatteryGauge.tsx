@@ -1,20 +1,21 @@
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
-import React from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import React, {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Text} from 'react-native-svg';
 import {chartColors, spacing} from '../../../config/designTokens';
 import {gradeBattery} from '../../../domain/identity';
 import type {BatteryReading} from '../../../domain/identity';
-import {AppText} from '../../../shared/components/AppText';
 import {Card} from '../../../shared/components/Card';
 import {ProgressRing} from '../../../shared/components/ProgressRing';
 import {ResultPill} from '../../../shared/components/ResultPill';
 import {RichText} from '../../../shared/components/RichText';
 import {useAnnouncement} from '../../../shared/hooks/useAnnouncement';
 import {useTheme} from '../../../shared/providers/ThemeProvider';
+import {typography} from '../../../shared/theme/typography';
 import {describeBattery} from './describeBattery';
 
-/** With less width at the default font scale, the text moves below the ring. */
-const MIN_TEXT_WIDTH = 120;
+/** Large text makes the column taller than this, and it then moves below the ring. */
+const MAX_COLUMN_HEIGHT = 190;
 
 interface BatteryGaugeProps {
   reading: BatteryReading;
@@ -27,7 +28,7 @@ export function BatteryGauge({
   instruction,
 }: BatteryGaugeProps): React.JSX.Element {
   const {colors} = useTheme();
-  const {fontScale} = useWindowDimensions();
+  const [isStacked, setIsStacked] = useState(false);
   const {capacityPercent} = reading;
   const result = gradeBattery(reading);
   const description = describeBattery(reading);
@@ -35,7 +36,7 @@ export function BatteryGauge({
     description && `${description.label}. ${description.message}`,
   );
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isStacked && styles.row]}>
       <ProgressRing
         progress={(capacityPercent ?? 0) / 100}
         color={result === 'pass' ? chartColors.pass : chartColors.warn}>
@@ -46,12 +47,27 @@ export function BatteryGauge({
             strokeWidth={1.5}
           />
         ) : (
-          <AppText variant="title" maxFontSizeMultiplier={1}>
-            {`${capacityPercent}%`}
-          </AppText>
+          // Drawn, so that it fits the ring at any font scale. The field below repeats it.
+          <Svg width={90} height={32} aria-hidden>
+            <Text
+              x={45}
+              y={25}
+              textAnchor="middle"
+              fontFamily={typography.title.fontFamily}
+              fontSize={typography.title.fontSize}
+              fill={colors.text}>
+              {`${capacityPercent}%`}
+            </Text>
+          </Svg>
         )}
       </ProgressRing>
-      <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
+      <View
+        style={[styles.text, !isStacked && styles.column]}
+        onLayout={({nativeEvent}) =>
+          setIsStacked(
+            isStacked || nativeEvent.layout.height > MAX_COLUMN_HEIGHT,
+          )
+        }>
         {description && (
           <ResultPill result={result} label={description.label} />
         )}
@@ -62,12 +78,8 @@ export function BatteryGauge({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-  },
-  text: {flexGrow: 1, flexShrink: 1, gap: spacing.sm},
+  card: {alignItems: 'center', gap: spacing.lg},
+  row: {flexDirection: 'row'},
+  text: {gap: spacing.sm},
+  column: {flex: 1},
 });

@@ -25,7 +25,7 @@ const ANDROID_DESCRIPTION =
 const SUBJECT = {
   title: 'Photograph the page',
   instruction:
-    'Show the **parts history**, or the serial number and the rows below it.',
+    'Show the **parts history**, or everything from the model name down to **Songs**.',
 };
 
 export function PartsStep(): React.JSX.Element {
