@@ -65,7 +65,9 @@ export function createFakeCamera(
     if (props.photoResolution === 'full') {
       return null;
     }
-    const automaticScene = props.onBarcodesScanned ? 'boxLabel' : 'aboutPage';
+    const automaticScene = props.onBarcodesScanned
+      ? 'boxLabel'
+      : 'combinedPage';
     const name = cameraScene === 'automatic' ? automaticScene : cameraScene;
     return subjectOverride ?? SAMPLE_IMAGES[name];
   }

@@ -118,6 +118,28 @@ export const SAMPLE_IMAGES = {
       STORAGE_SECTION,
     ]),
   },
+  /** The fake camera's default, because it cannot know which check takes the photo. */
+  combinedPage: {
+    title: 'Every value on one page',
+    ...layoutSettingsPage('Settings', [
+      {
+        heading: 'PARTS AND SERVICE HISTORY',
+        rows: [['Display', 'Genuine Apple Part']],
+      },
+      {
+        rows: [
+          ['Maximum Capacity', '91%'],
+          ['Cycle Count', '214'],
+        ],
+      },
+      {
+        rows: [
+          ['IMEI', formatImei(SAMPLE_IMEI)],
+          ['IMEI2', formatImei(SAMPLE_SECOND_IMEI)],
+        ],
+      },
+    ]),
+  },
   boxLabel: BOX_LABEL,
   simTray: SIM_TRAY,
   blank: {...BOX_LABEL, title: 'Blank', shapes: [], lines: [], barcodes: []},

@@ -101,6 +101,23 @@ test('the battery check', async ({page}) => {
   await captureScreen(page, 'identity-battery-warning');
 });
 
+test('photos of the default camera scene', async ({page}) => {
+  await openApp(page);
+  await startInspection(page);
+  await openCheck(page, 'parts');
+  await press(page, 'Take a photo of the page');
+  await press(page, 'Take photo');
+  await page.getByText('Only genuine parts listed').waitFor();
+  await captureScreen(page, 'identity-parts-genuine');
+  await press(page, 'Confirm parts');
+  await press(page, 'Take a photo of the page');
+  await press(page, 'Take photo');
+  await page.getByText('Healthy', {exact: true}).waitFor();
+  await page.getByLabel('Maximum capacity', {exact: true}).fill('100');
+  await page.getByText('How worn is the battery?').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'identity-battery-healthy');
+});
+
 test('a capture that gives no reading', async ({page}) => {
   await openApp(page);
   await startInspection(page);
