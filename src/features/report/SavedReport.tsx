@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
-import React, {useState} from 'react';
+import React, {useDeferredValue, useState} from 'react';
 import type {InspectionRecord} from '../../domain/inspection/types';
 import {listRecordedChecklistItems} from '../../domain/report';
 import {AppText} from '../../shared/components/AppText';
@@ -42,6 +42,8 @@ export function SavedReport({
   const [lastMethod, setLastMethod] = useState<ExportMethod>('exportReport');
   const [openSheet, setOpenSheet] = useState<ReportSheetName | null>(null);
   const busyMethod = reportExport.status === 'exporting' ? lastMethod : null;
+  // The 21 checks are most of the screen's views, and start well below its edge.
+  const isAfterFirstFrame = useDeferredValue(true, false);
 
   function startExport(method: ExportMethod): void {
     setLastMethod(busyMethod ?? method);
@@ -96,7 +98,7 @@ export function SavedReport({
       <Card>
         <ResultTallies model={model} />
       </Card>
-      <CheckBreakdown model={model} />
+      {isAfterFirstFrame && <CheckBreakdown model={model} />}
       {model.images.length > 0 && (
         <>
           <SectionLabel>Images</SectionLabel>
