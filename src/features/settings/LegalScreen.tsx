@@ -1,10 +1,10 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
+import {CardTitle} from '../../shared/components/CardTitle';
 import {Heading} from '../../shared/components/Heading';
-import {IconTile} from '../../shared/components/IconTile';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import type {ScreenProps} from '../../shared/routes';
@@ -44,12 +44,7 @@ function LegalSections({
       <Heading title={headline} description={introduction} />
       {sections.map(({icon, title, body}) => (
         <Card key={title} style={styles.section}>
-          <View style={styles.titleRow}>
-            <IconTile icon={icon} size={36} />
-            <AppText role="heading" variant="button" style={styles.title}>
-              {title}
-            </AppText>
-          </View>
+          <CardTitle title={title} icon={icon} iconSize={36} />
           <AppText color="secondaryText">{body}</AppText>
         </Card>
       ))}
@@ -57,8 +52,4 @@ function LegalSections({
   );
 }
 
-const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
-});
+const styles = StyleSheet.create({section: {gap: spacing.sm}});

@@ -1,6 +1,4 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../config/designTokens';
 import type {PermissionState} from '../../services/permissions/permissionFlow';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useAsyncAction} from '../hooks/useAsyncAction';
@@ -9,7 +7,7 @@ import {PERMISSION_APPEARANCE} from '../theme/permissionAppearance';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
-import {IconTile} from './IconTile';
+import {CardTitle} from './CardTitle';
 import {OpenSettingsButton} from './OpenSettingsButton';
 
 interface PermissionPromptProps {
@@ -51,8 +49,7 @@ export function PermissionPrompt({
   const {state} = permission;
   const {icon, label} = PERMISSION_APPEARANCE[permission.name];
   const isHidden = state === 'checking' || state === 'granted';
-  const title = isHidden ? null : getTitle(label, state);
-  useAnnouncement(title);
+  useAnnouncement(isHidden ? null : getTitle(label, state));
   if (isHidden) {
     return null;
   }
@@ -61,12 +58,11 @@ export function PermissionPrompt({
   const requestPermission = () => void run(permission.request);
   return (
     <Card>
-      <View style={styles.titleRow}>
-        <IconTile icon={icon} tone={isFirstRequest ? 'accent' : 'warn'} />
-        <AppText role="heading" variant="button" style={styles.title}>
-          {title}
-        </AppText>
-      </View>
+      <CardTitle
+        title={getTitle(label, state)}
+        icon={icon}
+        tone={isFirstRequest ? 'accent' : 'warn'}
+      />
       <AppText color="secondaryText">
         {`${reason} ${INSTRUCTIONS[state]}`.trim()}
       </AppText>
@@ -86,8 +82,3 @@ export function PermissionPrompt({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
-});

@@ -1,7 +1,7 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../../config/designTokens';
+import {View} from 'react-native';
 import type {ReportModel} from '../../../domain/report';
+import {PillRow} from '../../../shared/components/PillRow';
 import {ResultPill} from '../../../shared/components/ResultPill';
 import {SegmentedProgressBar} from '../../../shared/components/SegmentedProgressBar';
 
@@ -17,15 +17,11 @@ export function ResultTallies({
           results={model.checks.map(check => check.result)}
         />
       </View>
-      <View style={styles.pills}>
+      <PillRow>
         {model.tallies.map(({result, label}) => (
           <ResultPill key={result} result={result} label={label} />
         ))}
-      </View>
+      </PillRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-});

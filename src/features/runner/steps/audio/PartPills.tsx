@@ -1,12 +1,11 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../../../config/designTokens';
 import {getAudioComponents} from '../../../../domain/audio';
 import type {AudioEvidence} from '../../../../domain/audio';
 import {RESULT_LABELS} from '../../../../domain/inspection/results';
 import {Pill} from '../../../../shared/components/Pill';
+import {PillRow} from '../../../../shared/components/PillRow';
 import {ResultPill} from '../../../../shared/components/ResultPill';
 import {formatLevel} from './formatLevel';
 
@@ -19,15 +18,15 @@ export function PartPills({
   const {microphone} = evidence;
   if (!microphone) {
     return (
-      <View style={styles.row}>
+      <PillRow>
         <Pill icon={Mic} label="Microphone" />
         <Pill icon={Volume2} label="Speaker" tone="neutral" />
-      </View>
+      </PillRow>
     );
   }
   const [, {result: speakerResult}] = getAudioComponents(evidence);
   return (
-    <View style={styles.row}>
+    <PillRow>
       <ResultPill
         result={microphone.result}
         label={`Microphone ${formatLevel(microphone.levelDb)} dB`}
@@ -40,10 +39,6 @@ export function PartPills({
           label={`Speaker: ${RESULT_LABELS[speakerResult]}`}
         />
       )}
-    </View>
+    </PillRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-});

@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import {fixedColors, spacing} from '../../../../config/designTokens';
 import {
@@ -9,6 +9,7 @@ import {
 import type {CameraDevice, Lens} from '../../../../domain/camera/types';
 import {Card} from '../../../../shared/components/Card';
 import {Pill} from '../../../../shared/components/Pill';
+import {PillRow} from '../../../../shared/components/PillRow';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
 import {RESULT_APPEARANCE} from '../../../../shared/theme/resultAppearance';
@@ -98,22 +99,17 @@ export function CameraModuleCard({
           </G>
         ))}
       </Svg>
-      <View style={styles.pills}>
+      <PillRow style={styles.pills}>
         {LENSES.filter(isFound).map(lens => (
           <Pill key={lens} label={`${LENS_CONTENT[lens].name} found`} />
         ))}
         <Pill {...absentAppearance} label={`No ${absentPart}`} />
-      </View>
+      </PillRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {gap: spacing.lg},
-  pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
+  pills: {justifyContent: 'center'},
 });

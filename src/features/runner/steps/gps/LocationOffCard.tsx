@@ -1,9 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../../../config/designTokens';
 import {AppText} from '../../../../shared/components/AppText';
 import {Card} from '../../../../shared/components/Card';
-import {IconTile} from '../../../../shared/components/IconTile';
+import {CardTitle} from '../../../../shared/components/CardTitle';
 import {SettingsPath} from '../../../../shared/components/SettingsPath';
 import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
@@ -19,12 +17,7 @@ export function LocationOffCard(): React.JSX.Element {
   useAnnouncement(TITLE);
   return (
     <Card>
-      <View style={styles.header}>
-        <IconTile icon={MapPinOff} tone="warn" />
-        <AppText role="heading" variant="button" style={styles.title}>
-          {TITLE}
-        </AppText>
-      </View>
+      <CardTitle title={TITLE} icon={MapPinOff} tone="warn" />
       <AppText color="secondaryText">
         That is a setting, not a fault. Turn it on, then come back or tap Retry.
       </AppText>
@@ -32,8 +25,3 @@ export function LocationOffCard(): React.JSX.Element {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
-});

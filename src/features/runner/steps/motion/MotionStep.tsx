@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../../../config/designTokens';
 import {COMPONENT_TITLES} from '../../../../domain/inspection/checks';
 import {RESULT_LABELS} from '../../../../domain/inspection/results';
 import {Pill} from '../../../../shared/components/Pill';
+import {PillRow} from '../../../../shared/components/PillRow';
 import {ResultPill} from '../../../../shared/components/ResultPill';
 import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import {StepFrame} from '../../StepFrame';
@@ -54,7 +53,7 @@ export function MotionStep(): React.JSX.Element {
       partialComponents={listMotionComponents(test.grades)}
       onRetry={test.retry}>
       <MotionGauges test={test} />
-      <View style={styles.pills}>
+      <PillRow>
         {MOTION_KEYS.map(key => {
           const result = test.grades[key]?.result;
           return result ? (
@@ -67,11 +66,7 @@ export function MotionStep(): React.JSX.Element {
             <Pill key={key} label={COMPONENT_TITLES[key]} />
           );
         })}
-      </View>
+      </PillRow>
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-});
