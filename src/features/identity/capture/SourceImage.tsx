@@ -1,10 +1,10 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import React, {useEffect, useState} from 'react';
+import React, {useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import {radius, spacing} from '../../../config/designTokens';
 import {AppText} from '../../../shared/components/AppText';
 import {ListRow} from '../../../shared/components/ListRow';
-import {useInspectionStore} from '../../../shared/providers/StorageProvider';
+import {useStoredImage} from '../../../shared/hooks/useStoredImage';
 
 /** A row that expands to the image that the values beside it were read from. */
 export function SourceImage({
@@ -12,16 +12,10 @@ export function SourceImage({
 }: {
   imagePath: string;
 }): React.JSX.Element {
-  const {getImageUri} = useInspectionStore();
-  /** Undefined while loading, and null when the file is missing. */
-  const [imageUri, setImageUri] = useState<string | null>();
+  const {uri, markUnreadable} = useStoredImage(imagePath);
   const [isExpanded, setIsExpanded] = useState(false);
 
-  useEffect(() => {
-    getImageUri(imagePath).then(setImageUri, () => setImageUri(null));
-  }, [getImageUri, imagePath]);
-
-  if (imageUri === null) {
+  if (uri === null) {
     return (
       <ListRow
         icon={ImageIcon}
@@ -46,14 +40,14 @@ export function SourceImage({
         trailingLabel={actionLabel}
         onPress={() => setIsExpanded(!isExpanded)}
       />
-      {isExpanded && imageUri && (
+      {isExpanded && uri && (
         <Image
           accessible
           role="img"
           aria-label="The image that was read"
-          source={{uri: imageUri}}
+          source={{uri}}
           resizeMode="contain"
-          onError={() => setImageUri(null)}
+          onError={markUnreadable}
           style={styles.image}
         />
       )}

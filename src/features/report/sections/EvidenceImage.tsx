@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import React, {useEffect, useState} from 'react';
+import React, {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {radius, spacing} from '../../../config/designTokens';
 import type {ThemeColors} from '../../../config/designTokens';
@@ -11,7 +11,7 @@ import {Card} from '../../../shared/components/Card';
 import {ListRow} from '../../../shared/components/ListRow';
 import {RowGroup} from '../../../shared/components/RowGroup';
 import {SpringPressable} from '../../../shared/components/SpringPressable';
-import {useInspectionStore} from '../../../shared/providers/StorageProvider';
+import {useStoredImage} from '../../../shared/hooks/useStoredImage';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
 
 /** The top of a stored Settings page, which opens whole in a sheet. */
@@ -21,13 +21,8 @@ export function EvidenceImage({
   image: ReportImage;
 }): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
-  const {getImageUri} = useInspectionStore();
-  // Undefined while loading; null when the file is missing or unreadable.
-  const [uri, setUri] = useState<string | null>();
+  const {uri, markUnreadable} = useStoredImage(image.path);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  useEffect(() => {
-    getImageUri(image.path).then(setUri, () => setUri(null));
-  }, [getImageUri, image.path]);
 
   if (!uri) {
     const isLoading = uri === undefined;
@@ -56,7 +51,7 @@ export function EvidenceImage({
               aria-hidden
               source={{uri}}
               resizeMethod="resize"
-              onError={() => setUri(null)}
+              onError={markUnreadable}
               style={styles.image}
             />
           </View>
