@@ -38,3 +38,8 @@ export function formatDuration(durationMs: number): string {
     ? `${seconds} s`
     : `${minutes} min ${seconds.padStart(2, '0')} s`;
 }
+
+/** Formats `remainingMs` as whole seconds, rounded up and never negative. */
+export function formatTimeLeft(remainingMs: number): string {
+  return `${Math.max(Math.ceil(remainingMs / 1000), 0)} s`;
+}

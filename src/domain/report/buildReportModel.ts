@@ -3,7 +3,7 @@ import {formatDate, formatDuration} from '../format/formatDate';
 import {getCheck} from '../inspection/checks';
 import {getTestResult} from '../inspection/progress';
 import type {Inspection, InspectionRecord} from '../inspection/types';
-import {VERDICT_LABELS} from '../verdict';
+import {VERDICT_CAPTIONS, VERDICT_LABELS} from '../verdict';
 import {buildChecklist} from './buildChecklist';
 import {buildChecks, buildTallies} from './buildChecks';
 import {buildDetails} from './buildDetails';
@@ -40,7 +40,7 @@ export function buildReportModel(
     verdict: {
       key: context.verdictKey,
       label: VERDICT_LABELS[context.verdictKey],
-      caption: context.isBuying ? 'Verdict' : 'What a buyer would be told',
+      caption: VERDICT_CAPTIONS[inspection.mode],
       ...buildHeadline(context),
       explanation: buildExplanation(context),
     },

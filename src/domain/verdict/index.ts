@@ -2,7 +2,12 @@ export {calculateVerdict} from './calculateVerdict';
 export {collectFindings} from './collectFindings';
 export {findMissingEvidence, LOCK_KINDS} from './evidence';
 export type {MissingEvidence} from './evidence';
-export {getVerdictKey, VERDICT_LABELS} from './labels';
+export {
+  getVerdictKey,
+  VERDICT_CAPTIONS,
+  VERDICT_LABELS,
+  VERDICT_RESULTS,
+} from './labels';
 export type {VerdictKey} from './labels';
 export {
   findComponents,

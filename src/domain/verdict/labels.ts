@@ -1,4 +1,4 @@
-import type {Verdict} from '../inspection/types';
+import type {CheckResult, InspectionMode, Verdict} from '../inspection/types';
 
 /** A verdict, with `incomplete` in place of null. */
 export type VerdictKey = Verdict | 'incomplete';
@@ -8,6 +8,19 @@ export const VERDICT_LABELS: Record<VerdictKey, string> = {
   yellow: 'Negotiate',
   red: 'Walk Away',
   incomplete: 'Incomplete',
+};
+
+export const VERDICT_CAPTIONS: Record<InspectionMode, string> = {
+  buying: 'Verdict',
+  own: 'What a buyer would be told',
+};
+
+/** The check result whose colour and mark represent each verdict. */
+export const VERDICT_RESULTS: Record<VerdictKey, CheckResult> = {
+  green: 'pass',
+  yellow: 'warn',
+  red: 'fail',
+  incomplete: 'skipped',
 };
 
 export function getVerdictKey(verdict: Verdict | null): VerdictKey {

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import React from 'react';
+import {getAnswerSummary} from '../../domain/checklist/answerSummaries';
 import type {
   ChecklistAnswer,
   ChecklistKey,
@@ -42,7 +43,7 @@ export function ItemActions({
       </WrappingRow>
       {itemKey === 'listingMatch' && (
         <Button
-          label="Less storage than advertised"
+          label={getAnswerSummary(itemKey, 'warn')}
           variant="text"
           onPress={() => onAnswer('warn')}
         />

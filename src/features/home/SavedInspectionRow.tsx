@@ -5,23 +5,18 @@ import {StyleSheet, View} from 'react-native';
 import {radius} from '../../config/designTokens';
 import type {ThemeColors} from '../../config/designTokens';
 import {formatShortDate} from '../../domain/format/formatDate';
-import type {CheckResult} from '../../domain/inspection/types';
 import {formatPrice} from '../../domain/price';
-import {getVerdictKey, VERDICT_LABELS} from '../../domain/verdict';
-import type {VerdictKey} from '../../domain/verdict';
+import {
+  getVerdictKey,
+  VERDICT_LABELS,
+  VERDICT_RESULTS,
+} from '../../domain/verdict';
 import type {InspectionSummary} from '../../services/inspections/summaries';
 import {ListRow} from '../../shared/components/ListRow';
 import {ResultPill} from '../../shared/components/ResultPill';
 import {ROW_GROUP_PADDING} from '../../shared/components/RowGroup';
 import {RESULT_APPEARANCE} from '../../shared/theme/resultAppearance';
 import {useThemedStyles} from '../../shared/theme/useThemedStyles';
-
-const VERDICT_RESULTS: Record<VerdictKey, CheckResult> = {
-  green: 'pass',
-  yellow: 'warn',
-  red: 'fail',
-  incomplete: 'skipped',
-};
 
 interface SavedInspectionRowProps {
   summary: InspectionSummary;

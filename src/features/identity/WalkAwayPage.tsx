@@ -3,6 +3,7 @@ import React, {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, spacing, verdictColors} from '../../config/designTokens';
 import {getCheck} from '../../domain/inspection/checks';
+import {VERDICT_CAPTIONS} from '../../domain/verdict';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {CheckScaffold} from '../../shared/components/CheckScaffold';
@@ -64,7 +65,7 @@ export function WalkAwayPage({
           <OctagonX color={verdictColors.red.text} size={56} />
           <AppText variant="label" style={styles.text}>
             {mode === 'own'
-              ? 'What a buyer would be told'
+              ? VERDICT_CAPTIONS.own
               : `${getCheck(flow.checkKey).title} failed`}
           </AppText>
           <AppText role="heading" variant="verdict" style={styles.text}>

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import React, {useEffect, useState} from 'react';
 import {
@@ -115,7 +115,7 @@ export function PaywallScreen({
           </>
         )}
         {hasLoadFailed && (
-          <Button label="Retry" icon={RotateCw} onPress={reloadPlans} />
+          <Button label="Retry" icon={RotateCcw} onPress={reloadPlans} />
         )}
         <LegalLinks />
       </View>

@@ -1,4 +1,5 @@
 import React from 'react';
+import {formatCount} from '../../../domain/format/formatText';
 import {isFlaggedPart} from '../../../domain/identity';
 import type {PhoneFamily} from '../../../domain/inspection/types';
 import {Notice} from '../../../shared/components/Notice';
@@ -63,7 +64,7 @@ export function PartsSummary({
     return (
       <Notice
         {...RESULT_APPEARANCE.warn}
-        title={`${flaggedCount} ${flaggedCount === 1 ? 'part' : 'parts'} can't be verified`}
+        title={`${formatCount(flaggedCount, 'part')} can't be verified`}
         message="A part like this may be a copy or badly fitted, and it lowers the phone's value."
         isAnnounced
       />

@@ -1,7 +1,6 @@
 import {lightColors, verdictColors} from '../../../config/designTokens';
-import type {CheckResult} from '../../../domain/inspection/types';
 import type {ReportModel, ReportOffer} from '../../../domain/report';
-import type {VerdictKey} from '../../../domain/verdict';
+import {VERDICT_RESULTS} from '../../../domain/verdict';
 import {
   arrangeGrid,
   createSpacer,
@@ -25,13 +24,6 @@ const CARD_PADDING_PT = 18;
 const MARK_SIZE_PT = 40;
 const OFFER_WIDTH_PT = 148;
 const DETAIL_COLUMN_COUNT = 3;
-
-const VERDICT_MARKS: Record<VerdictKey, CheckResult> = {
-  green: 'pass',
-  yellow: 'warn',
-  red: 'fail',
-  incomplete: 'skipped',
-};
 
 function drawOffer(offer: ReportOffer, askingPrice: string | null): Block {
   const textWidthPt = OFFER_WIDTH_PT - 16;
@@ -80,7 +72,7 @@ function drawVerdictCard(model: ReportModel, widthPt: number): Block {
   const text = stackBlocks([
     overlayBlocks([
       offsetBlock(
-        drawResultMark(VERDICT_MARKS[key], MARK_SIZE_PT, color),
+        drawResultMark(VERDICT_RESULTS[key], MARK_SIZE_PT, color),
         0,
         2,
       ),

@@ -1,5 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import React from 'react';
+import {formatTimeLeft} from '../../../../domain/format/formatDate';
 import {Pill} from '../../../../shared/components/Pill';
 
 export function CountdownPill({
@@ -7,10 +8,5 @@ export function CountdownPill({
 }: {
   remainingSeconds: number;
 }): React.JSX.Element {
-  return (
-    <Pill
-      icon={Timer}
-      label={`${Math.max(Math.ceil(remainingSeconds), 0)} s`}
-    />
-  );
+  return <Pill icon={Timer} label={formatTimeLeft(1000 * remainingSeconds)} />;
 }

@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {GPS} from '../../../../config/sensors';
+import {formatTimeLeft} from '../../../../domain/format/formatDate';
 import {Card} from '../../../../shared/components/Card';
 import {StatTile} from '../../../../shared/components/StatTile';
 import {WrappingRow} from '../../../../shared/components/WrappingRow';
-import {formatTimeLeft} from '../sensors/formatTimeLeft';
 import {AccuracyRing} from './AccuracyRing';
 import type {GpsSearch} from './useGpsTest';
 

@@ -2,12 +2,12 @@ import Compass from 'lucide-react-native/icons/compass';
 import {useSyncExternalStore} from 'react';
 import {chartColors} from '../../../../config/designTokens';
 import {MAGNETOMETER} from '../../../../config/sensors';
+import {formatTimeLeft} from '../../../../domain/format/formatDate';
 import {AppText} from '../../../../shared/components/AppText';
 import {Card} from '../../../../shared/components/Card';
 import {StatTile} from '../../../../shared/components/StatTile';
 import {WrappingRow} from '../../../../shared/components/WrappingRow';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
-import {formatTimeLeft} from '../sensors/formatTimeLeft';
 import {CompassDial} from './CompassDial';
 import type {MagnetometerTest} from './useMagnetometerTest';
 
