@@ -82,7 +82,7 @@ export const chartColors = {
   neutral: '#98A1B0',
 } as const;
 
-export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24} as const;
+export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20} as const;
 
 export const radius = {
   field: 12,

@@ -14,12 +14,11 @@ export function buildChecklist({
   inspection,
   checklistAnswers,
 }: InspectionRecord): ReportChecklist {
-  const items = CHECKLIST_ITEMS.map(({key, title, failSeverity}) => {
+  const items = CHECKLIST_ITEMS.map(({key, title}) => {
     const result = getChecklistResult(checklistAnswers, key);
     return {
       key,
       title,
-      isCritical: failSeverity === 'critical',
       result,
       resultLabel: result === 'pending' ? 'To do' : RESULT_LABELS[result],
       caption: getAnswerSummary(key, result),

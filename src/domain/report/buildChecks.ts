@@ -58,7 +58,6 @@ export function buildChecks(
       attempts: testResult.attempts,
       components: (testResult.components ?? []).map(component => ({
         title: COMPONENT_TITLES[component.key],
-        result: component.result,
         resultLabel: RESULT_LABELS[component.result],
         reading: formatReading(component, locale),
       })),

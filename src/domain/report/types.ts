@@ -50,7 +50,6 @@ export interface ReportGap {
 
 export interface ReportComponent {
   title: string;
-  result: CheckResult;
   resultLabel: string;
   reading: string | null;
 }
@@ -89,7 +88,6 @@ export interface ReportDetail {
 export interface ReportChecklistItem {
   key: ChecklistKey;
   title: string;
-  isCritical: boolean;
   result: CheckResult;
   /** `Pass`, `Warn`, `Fail`, `Not verified` or `To do`. */
   resultLabel: string;

@@ -119,7 +119,6 @@ function DeleteSheet({
       title="Delete this report?"
       message={`Its results, images and PDF are removed from this phone for good.${freeSaveWarning}`}
       confirmLabel="Delete report"
-      isDestructive
       isBusy={isRunning}
       error={retry && 'The report was not deleted. Try again.'}
       onConfirm={() => void run(deleteReport)}

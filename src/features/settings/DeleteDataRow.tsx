@@ -41,7 +41,6 @@ export function DeleteDataRow(): React.JSX.Element {
         title="Delete all data?"
         message="Every saved report, unfinished inspection, image and PDF is removed from this phone for good. A subscription carries on, and a used free save does not come back."
         confirmLabel="Delete everything"
-        isDestructive
         isBusy={isRunning}
         error={retry && 'Some data could not be deleted. Try again.'}
         onConfirm={confirmDeletion}

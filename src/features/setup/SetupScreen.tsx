@@ -150,7 +150,6 @@ export function SetupScreen({
         message={`“${draft?.inspection.title}” has not been saved. Starting another one deletes its answers.`}
         confirmLabel="Discard and start"
         cancelLabel="Keep it"
-        isDestructive
         onConfirm={() => form.setup && startChecks(form.setup)}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
@@ -160,7 +159,6 @@ export function SetupScreen({
         message="The title and price are not kept until you start the checks."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        isDestructive
         onConfirm={() => {
           setIsConfirmingLeave(false);
           openHome();

@@ -4,14 +4,7 @@ import type {Database} from '../device/database';
 
 export type InspectionSummary = Pick<
   Inspection,
-  | 'id'
-  | 'title'
-  | 'mode'
-  | 'askingPrice'
-  | 'currencyCode'
-  | 'createdAt'
-  | 'verdict'
-  | 'suggestedDiscountPct'
+  'id' | 'title' | 'askingPrice' | 'currencyCode' | 'createdAt' | 'verdict'
 >;
 
 /** The last row of the previous page. */
@@ -51,9 +44,8 @@ export async function readSummaryPage(
     parameters.push(cursor.createdAt, cursor.createdAt, cursor.id);
   }
   const rows = await database.query<InspectionSummary>(
-    `SELECT id, title, mode, asking_price AS askingPrice,
-      currency_code AS currencyCode, created_at AS createdAt, verdict,
-      suggested_discount_pct AS suggestedDiscountPct
+    `SELECT id, title, asking_price AS askingPrice,
+      currency_code AS currencyCode, created_at AS createdAt, verdict
     FROM inspections WHERE ${conditions.join(' AND ')}
     ORDER BY created_at DESC, id DESC LIMIT ${SUMMARY_PAGE_SIZE + 1}`,
     parameters,

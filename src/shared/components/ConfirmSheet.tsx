@@ -10,7 +10,6 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
   isBusy?: boolean;
   /** Why the last confirmation failed. */
   error?: string | null;
@@ -18,13 +17,13 @@ interface ConfirmSheetProps {
   onCancel: () => void;
 }
 
+/** Asks before an action that deletes or discards something. */
 export function ConfirmSheet({
   isVisible,
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-  isDestructive = false,
   isBusy,
   error,
   onConfirm,
@@ -39,7 +38,7 @@ export function ConfirmSheet({
         <>
           <Button
             label={confirmLabel}
-            tone={isDestructive ? 'fail' : 'accent'}
+            tone="fail"
             isBusy={isBusy}
             onPress={onConfirm}
           />

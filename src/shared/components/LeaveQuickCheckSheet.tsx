@@ -19,7 +19,6 @@ export function LeaveQuickCheckSheet({
       message="A Quick Check is not kept. Its answers will be gone when you leave."
       confirmLabel="Leave and discard"
       cancelLabel="Stay"
-      isDestructive
       onConfirm={onLeave}
       onCancel={onStay}
     />
