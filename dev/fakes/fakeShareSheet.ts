@@ -9,8 +9,6 @@ export interface ShareRequest {
   subject: string;
   message?: string;
   file?: {name: string; content: string};
-  /** What the system sheet lists for this content. */
-  targets: string[];
 }
 
 export type PresentShareRequest = (
@@ -21,8 +19,6 @@ export interface FakeShareSheet extends ShareSheet {
   /** Returns every sheet that was opened, oldest first. */
   getRequests(): ShareRequest[];
 }
-
-const TEXT_TARGETS = ['Mail', 'Messages', 'Nearby devices'];
 
 /** Without `presentRequest`, the scenario decides what the user does. */
 export function createFakeShareSheet(
@@ -43,7 +39,7 @@ export function createFakeShareSheet(
 
   return {
     getRequests: () => requests,
-    shareText: text => openSheet({...text, targets: TEXT_TARGETS}),
+    shareText: openSheet,
     async sharePdf({path, ...text}) {
       const content = fileSystem.readFile(path);
       if (!path.startsWith(fileSystem.cacheDirectory) || !content) {
@@ -52,7 +48,6 @@ export function createFakeShareSheet(
       return openSheet({
         ...text,
         file: {name: path.slice(path.lastIndexOf('/') + 1), content},
-        targets: [...TEXT_TARGETS, 'Files'],
       });
     },
   };
