@@ -33,7 +33,7 @@ function matchPlans<NativeRecord extends {productId: string}>(
   );
 }
 
-function toProducts(records: NativeProduct[]): StoreProduct[] {
+function convertProducts(records: NativeProduct[]): StoreProduct[] {
   return matchPlans(records).map(({planId, displayPrice, trialPeriod}) => ({
     planId,
     displayPrice,
@@ -41,7 +41,7 @@ function toProducts(records: NativeProduct[]): StoreProduct[] {
   }));
 }
 
-function toEntitlement(records: NativeSubscription[]): Entitlement {
+function convertToEntitlement(records: NativeSubscription[]): Entitlement {
   const nowMs = Date.now();
   const [subscription] = matchPlans(records);
   if (!subscription) {
@@ -63,7 +63,7 @@ function getErrorCode(error: unknown): unknown {
 }
 
 /** Rethrows an `error` that is not a store failure. */
-function toFailure(error: unknown): StoreFailure {
+function convertToFailure(error: unknown): StoreFailure {
   const code = getErrorCode(error);
   if (code === 'offline' || code === 'unavailable') {
     return {status: code};
@@ -75,7 +75,7 @@ export function createBillingAdapter(): BillingService {
   return {
     async getProducts() {
       try {
-        const products = toProducts(
+        const products = convertProducts(
           await NativeStoreBilling.getProducts(
             Object.values(STORE_PRODUCT_IDS),
           ),
@@ -84,7 +84,7 @@ export function createBillingAdapter(): BillingService {
           ? {status: 'loaded', products}
           : {status: 'unavailable'};
       } catch (error) {
-        return toFailure(error);
+        return convertToFailure(error);
       }
     },
     async purchase(planId) {
@@ -92,30 +92,33 @@ export function createBillingAdapter(): BillingService {
         const record = await NativeStoreBilling.purchase(
           STORE_PRODUCT_IDS[planId],
         );
-        return {status: 'purchased', entitlement: toEntitlement([record])};
+        return {
+          status: 'purchased',
+          entitlement: convertToEntitlement([record]),
+        };
       } catch (error) {
         const code = getErrorCode(error);
         return code === 'cancelled' || code === 'pending'
           ? {status: code}
-          : toFailure(error);
+          : convertToFailure(error);
       }
     },
     async restore() {
       try {
         const records = await NativeStoreBilling.restoreSubscriptions();
-        return {status: 'answered', entitlement: toEntitlement(records)};
+        return {status: 'answered', entitlement: convertToEntitlement(records)};
       } catch (error) {
         return getErrorCode(error) === 'cancelled'
           ? {status: 'cancelled'}
-          : toFailure(error);
+          : convertToFailure(error);
       }
     },
     async getEntitlement() {
       try {
         const records = await NativeStoreBilling.getSubscriptions();
-        return {status: 'answered', entitlement: toEntitlement(records)};
+        return {status: 'answered', entitlement: convertToEntitlement(records)};
       } catch (error) {
-        return toFailure(error);
+        return convertToFailure(error);
       }
     },
     subscribeToUpdates(listener) {

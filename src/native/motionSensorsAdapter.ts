@@ -23,7 +23,7 @@ function getScale(kind: SensorKind): number {
   return Platform.OS === 'ios' ? -1 : 1 / STANDARD_GRAVITY_METERS_PER_S2;
 }
 
-function toSample(kind: SensorKind, data: SensorData): SensorSample {
+function convertSample(kind: SensorKind, data: SensorData): SensorSample {
   const scale = getScale(kind);
   return {
     x: data.x * scale,
@@ -44,7 +44,7 @@ export function createMotionSensorsAdapter(): MotionSensors {
         next(data) {
           hasStarted = true;
           if (!isStopped) {
-            onSample(toSample(kind, data));
+            onSample(convertSample(kind, data));
           }
         },
         error() {

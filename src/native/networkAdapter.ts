@@ -3,7 +3,7 @@ import type {NetInfoState} from '@react-native-community/netinfo';
 import type {NetworkState} from '../domain/sensors/types';
 import type {Network} from '../services/device/network';
 
-function toNetworkState(state: NetInfoState): NetworkState {
+function convertNetworkState(state: NetInfoState): NetworkState {
   if (!state.isConnected) {
     return {connectionType: 'none', cellularGeneration: null};
   }
@@ -39,7 +39,7 @@ export function createNetworkAdapter(): Network {
     subscribe(listener) {
       disableReachabilityRequests();
       const unsubscribe = NetInfo.addEventListener(state =>
-        listener(toNetworkState(state)),
+        listener(convertNetworkState(state)),
       );
       // The cached state misses changes made while the app was suspended.
       void NetInfo.refresh();

@@ -31,7 +31,7 @@ function rotatePair(a: number, b: number, angleDeg: number) {
   return [a * cosine + b * sine, b * cosine - a * sine];
 }
 
-function toDeviceAxes(world: Vector, anglesDeg: Vector): Vector {
+function convertToDeviceAxes(world: Vector, anglesDeg: Vector): Vector {
   const [yawedX, yawedY] = rotatePair(world.x, world.y, anglesDeg.z);
   const [pitchedZ, x] = rotatePair(world.z, yawedX, anglesDeg.y);
   const [y, z] = rotatePair(yawedY, pitchedZ, anglesDeg.x);
@@ -42,7 +42,7 @@ function getAngularVelocity(movement: Movement, elapsedMs: number): Vector {
   const angles = movement(elapsedMs);
   const next = movement(elapsedMs + 1);
   const scale = 1000 * RADIANS_PER_DEGREE;
-  const yaw = toDeviceAxes({x: 0, y: 0, z: next.z - angles.z}, angles);
+  const yaw = convertToDeviceAxes({x: 0, y: 0, z: next.z - angles.z}, angles);
   const [y, z] = rotatePair(next.y - angles.y, 0, angles.x);
   return {
     x: scale * (yaw.x + next.x - angles.x),
@@ -57,7 +57,7 @@ function getTrueValue(simulation: SensorSimulation, elapsedMs: number): Vector {
     return getAngularVelocity(movement, elapsedMs);
   }
   const angles = movement(elapsedMs);
-  return toDeviceAxes(
+  return convertToDeviceAxes(
     kind === 'accelerometer' ? GRAVITY_G : EARTH_FIELD_MICROTESLA,
     {...angles, z: angles.z + initialHeadingDeg},
   );

@@ -60,7 +60,7 @@ function buildYellowHeadline(context: ReportContext): Headline {
   ];
   return {
     alert: isBuying && hasUnconfirmedLock ? PAYMENT_ALERT : null,
-    headline: joinSentences(clauses),
+    headline: formatSentences(clauses),
   };
 }
 
@@ -73,7 +73,7 @@ function buildGreenHeadline(context: ReportContext): string {
   const summary = finding
     ? `one thing to know: ${finding.clause}`
     : 'no faults were found';
-  return joinSentences([
+  return formatSentences([
     describeClearLocks(context),
     summary,
     importantKeys.length > 0
@@ -89,7 +89,7 @@ function buildIncompleteHeadline(context: ReportContext): string {
   ).length;
   const lockKeys = requiredKeys.filter(isIdentityKind);
   const testKeys = requiredKeys.filter(key => !isIdentityKind(key));
-  return joinSentences([
+  return formatSentences([
     lockKeys.length > 0 ? describeUnconfirmed(lockKeys) : '',
     additionalTestCount > 0
       ? `${runCount === 0 ? 'none' : `only ${runCount}`} of the ${HARDWARE_TESTS.length} tests ${runCount > 1 ? 'were' : 'was'} run`
@@ -118,6 +118,6 @@ function describeUnconfirmed(keys: readonly CheckKey[]): string {
   return `${listSubjects(keys)} could not be confirmed`;
 }
 
-function joinSentences(clauses: readonly string[]): string {
+function formatSentences(clauses: readonly string[]): string {
   return clauses.filter(Boolean).map(formatSentence).join(' ');
 }

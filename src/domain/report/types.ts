@@ -124,7 +124,7 @@ export interface ReportModel {
   /** Most severe first. */
   findings: ReportFinding[];
   notVerified: ReportGap[];
-  /** What stands between this inspection and payment; empty for green and red. */
+  /** The checks to complete before payment; empty for green and red. */
   nextChecks: ReportGap[];
   /** Sentences to say to the seller; empty unless yellow in `buying` mode. */
   negotiationLines: string[];

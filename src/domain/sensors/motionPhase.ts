@@ -47,7 +47,7 @@ export function advanceMotionPhase(
   if (restlessCount > 0 && !hasTimedOut) {
     return phase;
   }
-  // A sensor that found rest goes on, to show whether the other one is noisy.
+  // A sensor that found rest keeps recording, to show whether the other one is noisy.
   return restlessCount === openGrades.length
     ? finished
     : {name: 'rotation', deadlineMs: elapsedMs + ROTATION.timeoutMs};

@@ -28,11 +28,11 @@ export const EMPTY_GRID: GridProgress = {
 const SAMPLES_PER_CELL = 4;
 
 function getCellIndex(x: number, y: number): number {
-  const toIndex = (fraction: number, count: number) =>
+  const convertToIndex = (fraction: number, count: number) =>
     Math.min(count - 1, Math.max(0, Math.floor(fraction * count)));
   return (
-    toIndex(y, GRID_ROW_COUNT) * GRID_COLUMN_COUNT +
-    toIndex(x, GRID_COLUMN_COUNT)
+    convertToIndex(y, GRID_ROW_COUNT) * GRID_COLUMN_COUNT +
+    convertToIndex(x, GRID_COLUMN_COUNT)
   );
 }
 

@@ -29,7 +29,7 @@ export interface FreeSave extends Observable<FreeSaveState> {
   confirmUsage(inspectionId: string): Promise<void>;
 }
 
-/** iOS keeps keychain items after an uninstall; the database goes with the app. */
+/** iOS keeps keychain items after an uninstall; the database is deleted with the app. */
 async function resetKeychainOnFirstLaunch(
   database: Database,
   secureStorage: SecureStorage,

@@ -25,7 +25,7 @@ export interface InspectionFiles {
   removeAllFiles(): Promise<void>;
   /** Removes what device libraries wrote up to `cutoffMs` (epoch). */
   removeTemporaryFiles(cutoffMs: number): Promise<void>;
-  /** Spares the directories that this process has written to. */
+  /** Skips the directories that this process has written to. */
   removeOrphanedFiles(storedIds: ReadonlySet<string>): Promise<void>;
 }
 
@@ -122,7 +122,7 @@ export function createInspectionFiles(fileSystem: FileSystem): InspectionFiles {
   };
 }
 
-/** The rows decide what exists: files that remain go at the next launch. */
+/** Not an error for the caller: the next launch removes files that have no row. */
 export function logCleanupFailure(error: unknown): void {
   console.warn('File removal failed and is deferred to the next launch', error);
 }

@@ -56,7 +56,7 @@ export function createInspectionStore(
     importImage: files.importImage,
     getImageUri: files.getImageUri,
     listSummaries: query => readSummaryPage(database, query),
-    // The four queries of a record must not straddle a write.
+    // The four queries of a record must not interleave with a write.
     loadRecord: id => enqueueWrite(() => readRecord(database, id)),
     renameInspection: (id, title) => commitChange(buildTitleUpdate(id, title)),
     updateNotes: (id, notes) => commitChange(buildNotesUpdate(id, notes)),

@@ -113,7 +113,7 @@ function buildChildWrites(
   ];
 }
 
-/** Forgets the stored PDF, so that the next export renders a new one. */
+/** Deletes the stored PDF's row, so that the next export renders a new one. */
 export function buildReportFileDelete(inspectionId: string): SqlStatement {
   return {
     sql: 'DELETE FROM report_files WHERE inspection_id = ?',

@@ -32,7 +32,7 @@ function isRefusal(value: string | null): value is Refusal {
   return value === 'denied' || value === 'blocked';
 }
 
-function toState(status: PermissionStatus): PermissionState {
+function convertStatusToState(status: PermissionStatus): PermissionState {
   return status === 'unavailable' ? 'restricted' : status;
 }
 
@@ -51,7 +51,7 @@ export function createPermissionFlow(
     return isRefusal(value) ? value : null;
   }
 
-  /** A failed write costs only the wording of a later prompt. */
+  /** A failed write affects only the wording of a later prompt. */
   async function recordStatus(status: PermissionStatus): Promise<void> {
     const refusal = platform === 'android' && isRefusal(status) ? status : null;
     try {
@@ -70,7 +70,7 @@ export function createPermissionFlow(
         return (await readRefusal()) ?? 'notAsked';
       }
       await recordStatus(status);
-      return toState(status);
+      return convertStatusToState(status);
     },
     async request() {
       const reportedStatus = await permissions.requestPermission(name);
@@ -81,7 +81,7 @@ export function createPermissionFlow(
         (await readRefusal()) === null;
       const status = isFirstAndroidBlock ? 'denied' : reportedStatus;
       await recordStatus(status);
-      return toState(status);
+      return convertStatusToState(status);
     },
     async openSettings() {
       // "Ask every time" in Settings lifts a block, and no check reveals that.

@@ -54,7 +54,7 @@ function renderStyleSheet(): string {
   ].join('');
 }
 
-/** Page one always has the verdict, the findings and the gaps; the rest may move on. */
+/** Page one always has the verdict, the findings and the gaps; the rest may move to page two. */
 function layOutPages(model: ReportModel, contentSize: PaperSize): Block[] {
   const {widthPt, heightPt} = contentSize;
   const fitsOnePage = (sections: Section[]) =>

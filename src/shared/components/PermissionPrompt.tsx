@@ -38,7 +38,7 @@ function getTitle(label: string, state: PromptState): string {
 }
 
 /**
- * Explains a permission that is not fully granted and offers the way forward.
+ * Explains a permission that is not fully granted and offers a request or Open Settings.
  * Skip is in the footer of the screen that shows it.
  */
 export function PermissionPrompt({

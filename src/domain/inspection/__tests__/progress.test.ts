@@ -45,7 +45,7 @@ describe('getNextPendingCheckKey', () => {
     expect(getNextPendingCheckKey(record, 'battery')).toBe('deadPixels');
   });
 
-  it('passes over checks that are already answered', () => {
+  it('skips checks that are already answered', () => {
     const record = buildInspection({checks: {gps: 'pending'}});
     expect(getNextPendingCheckKey(record, 'imei')).toBe('gps');
   });

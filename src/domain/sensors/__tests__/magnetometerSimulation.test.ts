@@ -18,7 +18,7 @@ function truncateRecording(recording, elapsedMs) {
   return {...recording, samples: recording.samples.slice(0, elapsedMs / 20)};
 }
 
-/** Grades the growing recording as the step does, since each look can pass. */
+/** Grades the growing recording as the step does, since each grading can pass. */
 function gradeUntilFinal(magnetometer, gyroscope) {
   for (let elapsedMs = 0; ; elapsedMs += SENSOR_GRADING_INTERVAL_MS) {
     const grade = gradeMagnetometer(

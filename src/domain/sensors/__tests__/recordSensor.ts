@@ -13,8 +13,8 @@ export function recordSensor({durationMs, intervalMs = 20, ...simulation}) {
 
 /** Returns a vector whose components lie within ±`limit`. */
 export function drawVector(random, limit) {
-  const draw = () => (2 * random() - 1) * limit;
-  return {x: draw(), y: draw(), z: draw()};
+  const drawComponent = () => (2 * random() - 1) * limit;
+  return {x: drawComponent(), y: drawComponent(), z: drawComponent()};
 }
 
 export const CASE_COUNT = 15;

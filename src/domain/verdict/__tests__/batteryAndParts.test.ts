@@ -1,7 +1,7 @@
 import {buildInspection} from '../../../../test/builders/buildInspection';
 import {calculateVerdict} from '..';
 
-function calculateFor(checks) {
+function calculateOutcome(checks) {
   return calculateVerdict({...buildInspection({checks}), mode: 'buying'});
 }
 
@@ -23,46 +23,48 @@ const TWO_FINDINGS = {verdict: 'yellow', suggestedDiscountPct: 10};
 
 describe('battery', () => {
   it('gives yellow at 79%', () => {
-    expect(calculateFor({battery: {result: 'warn', value: '79%'}})).toEqual(
+    expect(calculateOutcome({battery: {result: 'warn', value: '79%'}})).toEqual(
       ONE_FINDING,
     );
   });
 
   it('passes at 80%', () => {
-    expect(calculateFor({battery: {value: '80%'}})).toEqual(GREEN);
+    expect(calculateOutcome({battery: {value: '80%'}})).toEqual(GREEN);
   });
 
   it('is judged by its capacity even when the result is pass', () => {
-    expect(calculateFor({battery: {result: 'pass', value: '76%'}})).toEqual(
+    expect(calculateOutcome({battery: {result: 'pass', value: '76%'}})).toEqual(
       ONE_FINDING,
     );
   });
 
   it('does not read an empty value as 0%', () => {
-    expect(calculateFor({battery: {result: 'pass', value: ''}})).toEqual(GREEN);
+    expect(calculateOutcome({battery: {result: 'pass', value: ''}})).toEqual(
+      GREEN,
+    );
   });
 
   it('gives yellow for a service notice at any capacity', () => {
-    expect(calculateFor({battery: buildBattery('95%', ['service'])})).toEqual(
-      ONE_FINDING,
-    );
+    expect(
+      calculateOutcome({battery: buildBattery('95%', ['service'])}),
+    ).toEqual(ONE_FINDING);
   });
 
   it('counts low capacity and a service notice once', () => {
-    expect(calculateFor({battery: buildBattery('70%', ['service'])})).toEqual(
-      ONE_FINDING,
-    );
+    expect(
+      calculateOutcome({battery: buildBattery('70%', ['service'])}),
+    ).toEqual(ONE_FINDING);
   });
 
   it('counts an unknown-part notice at a high capacity', () => {
     expect(
-      calculateFor({battery: buildBattery('100%', ['unknownPart'])}),
+      calculateOutcome({battery: buildBattery('100%', ['unknownPart'])}),
     ).toEqual(ONE_FINDING);
   });
 
   it('counts wear and an unknown-part notice separately', () => {
     expect(
-      calculateFor({battery: buildBattery('70%', ['unknownPart'])}),
+      calculateOutcome({battery: buildBattery('70%', ['unknownPart'])}),
     ).toEqual(TWO_FINDINGS);
   });
 
@@ -71,11 +73,13 @@ describe('battery', () => {
       battery: buildBattery('100%', ['unknownPart']),
       parts: buildParts({Battery: 'unknown'}),
     };
-    expect(calculateFor(checks)).toEqual(ONE_FINDING);
+    expect(calculateOutcome(checks)).toEqual(ONE_FINDING);
   });
 
   it('counts a warning without a cause as a minor finding', () => {
-    expect(calculateFor({battery: 'warn', gps: 'warn'})).toEqual(TWO_FINDINGS);
+    expect(calculateOutcome({battery: 'warn', gps: 'warn'})).toEqual(
+      TWO_FINDINGS,
+    );
   });
 });
 
@@ -83,7 +87,7 @@ describe('parts', () => {
   it.each(['warn', 'fail'])(
     'counts %s without details as one unknown part',
     result => {
-      expect(calculateFor({parts: result})).toEqual(ONE_FINDING);
+      expect(calculateOutcome({parts: result})).toEqual(ONE_FINDING);
     },
   );
 
@@ -93,11 +97,11 @@ describe('parts', () => {
       'Logic Board': 'unverified',
       Camera: 'genuine',
     });
-    expect(calculateFor({parts})).toEqual(TWO_FINDINGS);
+    expect(calculateOutcome({parts})).toEqual(TWO_FINDINGS);
   });
 
   it('ignores genuine and used parts', () => {
     const parts = buildParts({Display: 'genuine', Battery: 'used'}, 'pass');
-    expect(calculateFor({parts})).toEqual(GREEN);
+    expect(calculateOutcome({parts})).toEqual(GREEN);
   });
 });

@@ -1,13 +1,13 @@
 import {buildInspection} from '../../../../test/builders/buildInspection';
 import {calculateVerdict} from '..';
 
-function calculateFor(options) {
+function calculateOutcome(options) {
   const record = buildInspection(options);
   return calculateVerdict({...record, mode: record.inspection.mode});
 }
 
 function getVerdict(checks, mode = 'buying') {
-  return calculateFor({checks, mode}).verdict;
+  return calculateOutcome({checks, mode}).verdict;
 }
 
 function buildResults(keys, result) {
@@ -60,25 +60,25 @@ describe('red verdict', () => {
       defaultResult: 'pending',
       checks: {activationLock: 'fail'},
     };
-    expect(calculateFor(options).verdict).toBe('red');
+    expect(calculateOutcome(options).verdict).toBe('red');
   });
 
   it('has no discount', () => {
     const checks = {findMy: 'fail', battery: {value: '70%'}};
-    expect(calculateFor({checks}).suggestedDiscountPct).toBe(0);
+    expect(calculateOutcome({checks}).suggestedDiscountPct).toBe(0);
   });
 });
 
 describe('minor findings', () => {
   it.each(NON_CRITICAL_TESTS)('stay green with only %s failed', key => {
-    expect(calculateFor({checks: {[key]: 'fail'}})).toEqual({
+    expect(calculateOutcome({checks: {[key]: 'fail'}})).toEqual({
       verdict: 'green',
       suggestedDiscountPct: 0,
     });
   });
 
   it('give yellow for one failure and one warning', () => {
-    expect(calculateFor({checks: {haptics: 'fail', gps: 'warn'}})).toEqual({
+    expect(calculateOutcome({checks: {haptics: 'fail', gps: 'warn'}})).toEqual({
       verdict: 'yellow',
       suggestedDiscountPct: 10,
     });
@@ -114,7 +114,9 @@ describe('a step with components', () => {
   }
 
   it('counts each failed component', () => {
-    expect(calculateFor({checks: buildAudio('fail', 'fail', 'fail')})).toEqual({
+    expect(
+      calculateOutcome({checks: buildAudio('fail', 'fail', 'fail')}),
+    ).toEqual({
       verdict: 'yellow',
       suggestedDiscountPct: 10,
     });
@@ -144,12 +146,12 @@ describe('discount', () => {
       NON_CRITICAL_TESTS.slice(0, findingCount),
       'fail',
     );
-    expect(calculateFor({checks}).suggestedDiscountPct).toBe(expectedPct);
+    expect(calculateOutcome({checks}).suggestedDiscountPct).toBe(expectedPct);
   });
 
   it('includes a single minor finding once the verdict is yellow', () => {
     const checks = {battery: {value: '76%'}, gps: 'warn'};
-    expect(calculateFor({checks}).suggestedDiscountPct).toBe(10);
+    expect(calculateOutcome({checks}).suggestedDiscountPct).toBe(10);
   });
 });
 
@@ -161,7 +163,7 @@ describe('evidence for green', () => {
   it.each(['buying', 'own'])(
     'is missing when everything is skipped in %s mode',
     mode => {
-      expect(calculateFor({mode, defaultResult: 'skipped'})).toEqual({
+      expect(calculateOutcome({mode, defaultResult: 'skipped'})).toEqual({
         verdict: null,
         suggestedDiscountPct: 0,
       });
@@ -215,7 +217,7 @@ describe('evidence for green', () => {
 
   it('is not needed for yellow', () => {
     const checks = {battery: {result: 'warn', value: '76%'}};
-    expect(calculateFor({defaultResult: 'skipped', checks}).verdict).toBe(
+    expect(calculateOutcome({defaultResult: 'skipped', checks}).verdict).toBe(
       'yellow',
     );
   });

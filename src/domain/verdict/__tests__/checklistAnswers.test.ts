@@ -2,7 +2,7 @@ import {buildInspection} from '../../../../test/builders/buildInspection';
 import {CHECKLIST_ITEMS} from '../../checklist/checklistItems';
 import {calculateVerdict} from '..';
 
-function calculateFor(checklistAnswers, options = {}) {
+function calculateOutcome(checklistAnswers, options = {}) {
   const record = buildInspection({...options, checklistAnswers});
   return calculateVerdict({...record, mode: record.inspection.mode});
 }
@@ -16,7 +16,7 @@ describe('checklist answers', () => {
     'imeiBlacklist',
     'eraseAndActivate',
   ])('turn an all-pass inspection red when %s fails', key => {
-    expect(calculateFor([{key, result: 'fail'}]).verdict).toBe('red');
+    expect(calculateOutcome([{key, result: 'fail'}]).verdict).toBe('red');
   });
 
   describe.each([
@@ -26,11 +26,11 @@ describe('checklist answers', () => {
     ['listingMatch', 'warn'],
   ])('with %s answered %s', (key, result) => {
     it('stay green without another finding', () => {
-      expect(calculateFor([{key, result}]).verdict).toBe('green');
+      expect(calculateOutcome([{key, result}]).verdict).toBe('green');
     });
 
     it('give yellow with another minor finding', () => {
-      expect(calculateFor([{key, result}], ONE_MINOR_FINDING)).toEqual({
+      expect(calculateOutcome([{key, result}], ONE_MINOR_FINDING)).toEqual({
         verdict: 'yellow',
         suggestedDiscountPct: 10,
       });
@@ -39,18 +39,18 @@ describe('checklist answers', () => {
 
   it('do not count a missing proof of purchase', () => {
     const answers = [{key: 'proofOfPurchase', result: 'fail'}];
-    expect(calculateFor(answers, ONE_MINOR_FINDING).verdict).toBe('green');
+    expect(calculateOutcome(answers, ONE_MINOR_FINDING).verdict).toBe('green');
   });
 
   it.each(['pass', 'skipped'])('change nothing when all are %s', result => {
     const answers = CHECKLIST_ITEMS.map(({key}) => ({key, result}));
-    expect(calculateFor(answers, ONE_MINOR_FINDING).verdict).toBe('green');
+    expect(calculateOutcome(answers, ONE_MINOR_FINDING).verdict).toBe('green');
   });
 
   it('do not supply the evidence that green needs', () => {
     const answers = CHECKLIST_ITEMS.map(({key}) => ({key, result: 'pass'}));
     expect(
-      calculateFor(answers, {defaultResult: 'skipped'}).verdict,
+      calculateOutcome(answers, {defaultResult: 'skipped'}).verdict,
     ).toBeNull();
   });
 });

@@ -50,7 +50,7 @@ describe('the saving rule', () => {
     expect(await app.countSaved()).toBe(1);
   });
 
-  it('forgets a blocked save when the run ends', async () => {
+  it('drops a blocked save when the run ends', async () => {
     const app = await launchStorage();
     await attemptFreeSave(app);
     await attemptFreeSave(app);

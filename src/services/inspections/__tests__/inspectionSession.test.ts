@@ -101,7 +101,7 @@ describe('a Quick Check', () => {
     expect(app.disk.read(DATABASE_DISK_KEY)).toBe(databaseBytes);
   });
 
-  it('leaves the draft alone', async () => {
+  it('does not change the draft', async () => {
     const app = await launchStorage();
     const {id} = await app.completeInspection();
 

@@ -96,7 +96,7 @@ describe('the later pages', () => {
     expect(html.match(/line-\d+/g)).toEqual(lines);
   });
 
-  it('spend no pages on blank lines', () => {
+  it('add no pages for blank lines', () => {
     const notes = `First${'\n'.repeat(4990)}Last`;
 
     const {pageTexts} = buildReport(buildInspection({notes}));

@@ -41,7 +41,7 @@ describe('the watermark', () => {
     ]);
   });
 
-  it('goes once that Quick Check is saved', async () => {
+  it('is removed once that Quick Check is saved', async () => {
     const app = await launchStorage();
     await app.saveNewInspection({isQuick: true});
 

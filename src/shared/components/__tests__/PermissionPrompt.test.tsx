@@ -60,7 +60,7 @@ it('checks again on a return to the foreground', async () => {
   expect(screen.queryByText('Camera access is off')).toBeNull();
 });
 
-it('does not blame the hardware for a restriction', async () => {
+it('says that a restriction is not a hardware fault', async () => {
   await openCameraStep({cameraPermission: 'restricted'});
   expect(screen.getByText(/not a hardware fault/)).toBeOnTheScreen();
 });

@@ -17,7 +17,7 @@ const LENS_POSITIONS = [
   {x: 122, y: 146},
   {x: 122, y: 186},
 ];
-const RAY_ANGLES_DEGREES = [-60, -30, 0, 30, 60];
+const RAY_ANGLES_DEG = [-60, -30, 0, 30, 60];
 
 /** The back of a phone, whose lamp glows while `isLit`. */
 export function FlashlightIllustration({
@@ -83,7 +83,7 @@ export function FlashlightIllustration({
             </RadialGradient>
           </Defs>
           <Circle cx={LAMP.x} cy={LAMP.y} r={138} fill="url(#flashlightGlow)" />
-          {RAY_ANGLES_DEGREES.map(angle => (
+          {RAY_ANGLES_DEG.map(angle => (
             <Path
               key={angle}
               d="M0-76v-24"

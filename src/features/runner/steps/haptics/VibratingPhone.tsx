@@ -20,7 +20,7 @@ interface VibratingPhoneProps {
 
 const SHAKE_DURATION_MS = 450;
 const SHAKE_CYCLE_COUNT = 5;
-const MAX_SHAKE_DEGREES = 3;
+const MAX_SHAKE_DEG = 3;
 const FLAT_ENVELOPE = TEST_PATTERNS[0].envelope.map(() => 0);
 
 /** The arcs beside the phone. Each is lit by a pattern that reaches `minStrength`. */
@@ -60,7 +60,7 @@ export function VibratingPhone({
     );
   }, [playCount, progress]);
   const shakeStyle = useAnimatedStyle(() => {
-    const amplitude = MAX_SHAKE_DEGREES * strength * (1 - progress.value);
+    const amplitude = MAX_SHAKE_DEG * strength * (1 - progress.value);
     const phase = 2 * Math.PI * SHAKE_CYCLE_COUNT * progress.value;
     return {
       transform: [{rotate: `${(amplitude * Math.sin(phase)).toFixed(2)}deg`}],

@@ -142,12 +142,12 @@ export function useMotionTest(): MotionTest {
   }, [deviceInfo, isMeasuring, motionSensors, retryCount, rotationDeg, tiltG]);
 
   function retry(): void {
-    const isAllClear = MOTION_KEYS.every(key =>
+    const hasNothingToRetest = MOTION_KEYS.every(key =>
       ['responsive', 'missing'].includes(status.grades[key]?.reason ?? ''),
     );
     setStatus({
       phaseName: 'rest',
-      grades: isAllClear ? {} : filterGrades(status.grades, isPass),
+      grades: hasNothingToRetest ? {} : filterGrades(status.grades, isPass),
     });
     setRetryCount(count => count + 1);
   }
