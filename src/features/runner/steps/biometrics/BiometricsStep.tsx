@@ -1,3 +1,4 @@
+import React from 'react';
 import {StyleSheet} from 'react-native';
 import {gradeBiometrics} from '../../../../domain/sensors/gradeBiometrics';
 import {AppText} from '../../../../shared/components/AppText';

@@ -1,3 +1,4 @@
+import React from 'react';
 import {OpenSettingsButton} from '../../../../shared/components/OpenSettingsButton';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 

@@ -1,3 +1,4 @@
+import React from 'react';
 import {Button} from '../../../../shared/components/Button';
 import {PermissionPrompt} from '../../../../shared/components/PermissionPrompt';
 import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Headphones from 'lucide-react-native/icons/headphones';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Router from 'lucide-react-native/icons/router';
+import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {radius} from '../../../../config/designTokens';

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Signal from 'lucide-react-native/icons/signal';
 import Wifi from 'lucide-react-native/icons/wifi';
+import React from 'react';
 import {formatCount} from '../../../../domain/format/formatText';
 import {COMPONENT_TITLES} from '../../../../domain/inspection/checks';
 import {RADIO_KEYS} from '../../../../domain/sensors/gradeConnectivity';

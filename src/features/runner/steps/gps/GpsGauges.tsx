@@ -1,3 +1,4 @@
+import React from 'react';
 import {StyleSheet} from 'react-native';
 import {GPS} from '../../../../config/sensors';
 import {formatTimeLeft} from '../../../../domain/format/formatDate';

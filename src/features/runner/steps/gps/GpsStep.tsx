@@ -1,3 +1,4 @@
+import React from 'react';
 import {GPS} from '../../../../config/sensors';
 import type {LocationReason} from '../../../../domain/sensors/gradeLocation';
 import {Notice} from '../../../../shared/components/Notice';

@@ -1,4 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import React from 'react';
 import {AppText} from '../../../../shared/components/AppText';
 import {Card} from '../../../../shared/components/Card';
 import {CardTitle} from '../../../../shared/components/CardTitle';

@@ -1,5 +1,5 @@
 import Compass from 'lucide-react-native/icons/compass';
-import {useSyncExternalStore} from 'react';
+import React, {useSyncExternalStore} from 'react';
 import {chartColors} from '../../../../config/designTokens';
 import {MAGNETOMETER} from '../../../../config/sensors';
 import {formatTimeLeft} from '../../../../domain/format/formatDate';

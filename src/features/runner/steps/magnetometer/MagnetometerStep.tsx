@@ -1,3 +1,4 @@
+import React from 'react';
 import type {MagnetometerGrade} from '../../../../domain/sensors/gradeMagnetometer';
 import {StepFrame} from '../../StepFrame';
 import {createSensorProposal} from '../sensors/createSensorProposal';

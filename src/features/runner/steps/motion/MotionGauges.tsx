@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import React, {useSyncExternalStore} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {chartColors, spacing} from '../../../../config/designTokens';
 import type {ThemeColors} from '../../../../config/designTokens';

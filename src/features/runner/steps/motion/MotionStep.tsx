@@ -1,3 +1,4 @@
+import React from 'react';
 import {COMPONENT_TITLES} from '../../../../domain/inspection/checks';
 import {RESULT_LABELS} from '../../../../domain/inspection/results';
 import {Pill} from '../../../../shared/components/Pill';
