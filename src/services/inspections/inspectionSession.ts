@@ -31,7 +31,6 @@ export interface InspectionSession extends Observable<SessionState> {
   /** A full inspection replaces the draft; a Quick Check writes nothing. */
   startInspection(setup: InspectionSetup): Promise<void>;
   resumeDraft(): void;
-  discardDraft(): Promise<void>;
   applyAction(action: InspectionAction): Promise<void>;
   saveInspection(isPremium: boolean): Promise<SaveOutcome>;
   /** Clears `record` and removes the files of an unsaved Quick Check. */
@@ -86,11 +85,11 @@ export function createInspectionSession(
     }
   }
 
-  async function replaceDraft(nextDraft: InspectionRecord | null) {
+  async function replaceDraft(nextDraft: InspectionRecord): Promise<void> {
     const previousId = getState().draft?.inspection.id;
     await database.executeBatch([
       ...(previousId ? buildRecordDelete(previousId) : []),
-      ...(nextDraft ? buildRecordInsert(nextDraft) : []),
+      ...buildRecordInsert(nextDraft),
     ]);
     updateState({draft: nextDraft});
     if (previousId) {
@@ -131,7 +130,6 @@ export function createInspectionSession(
         replaceRecord(record);
       }),
     resumeDraft: () => replaceRecord(getState().draft),
-    discardDraft: () => enqueueWrite(() => replaceDraft(null)),
     applyAction: action =>
       enqueueWrite(async () => {
         const previous = getRunningRecord();

@@ -19,10 +19,7 @@ import {useSubscription} from './SubscriptionProvider';
 export interface ActiveInspection
   extends
     Pick<SessionState, 'record' | 'draft'>,
-    Pick<
-      InspectionSession,
-      'startInspection' | 'resumeDraft' | 'discardDraft' | 'applyAction'
-    > {
+    Pick<InspectionSession, 'startInspection' | 'resumeDraft' | 'applyAction'> {
   /** A blocked save completes by itself when the user becomes premium. */
   saveInspection(): Promise<SaveOutcome>;
   /** True when that deferred save failed, until the next `saveInspection`. */
@@ -69,7 +66,6 @@ export function ActiveInspectionProvider({
       hasDeferredSaveFailed: failedSaveId === inspectionId,
       startInspection: session.startInspection,
       resumeDraft: session.resumeDraft,
-      discardDraft: session.discardDraft,
       applyAction: session.applyAction,
     }),
     [record, draft, saveInspection, failedSaveId, inspectionId, session],
