@@ -97,7 +97,7 @@ export function createFakeCamera(
         const content = await captureScene(getScene(props));
         const fileName = `${uuid.v4()}.jpg`;
         const path = await fileSystem.writeTemporaryFile(fileName, content);
-        return {uri: `file://${path}`, widthPx: 3024, heightPx: 4032};
+        return {uri: `file://${path}`};
       },
       async focus(point) {
         focusPoints.push(point);

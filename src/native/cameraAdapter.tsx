@@ -121,11 +121,11 @@ function DeviceView({
     }
     return {
       async takePhoto() {
-        const {path, width, height} = await getCamera().takePhoto({
+        const {path} = await getCamera().takePhoto({
           flash: 'off',
           enableShutterSound: false,
         });
-        return {uri: convertPathToUri(path), widthPx: width, heightPx: height};
+        return {uri: convertPathToUri(path)};
       },
       focus: async point => getCamera().focus(point),
     };

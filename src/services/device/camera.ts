@@ -8,8 +8,6 @@ export type CameraErrorReason = 'inUse' | 'restricted' | 'failed';
 export interface CameraPhoto {
   /** The `file://` URI of a temporary file, which the caller deletes. */
   uri: string;
-  widthPx: number;
-  heightPx: number;
 }
 
 /** A position in points from the top left corner of the view. */
