@@ -1,18 +1,10 @@
-import type {PhoneFamily} from '../../domain/inspection/types';
-
-type PathsByFamily = Record<PhoneFamily, readonly string[]>;
-
-export const IMEI_PATHS: PathsByFamily = {
-  iphone: ['Settings', 'General', 'About'],
-  samsung: ['Settings', 'About phone'],
-  pixel: ['Settings', 'About phone'],
-  otherAndroid: ['Settings', 'About phone'],
-};
+import {ABOUT_PAGE_PATHS} from '../../domain/device/aboutPagePaths';
+import type {PathsByFamily} from '../../domain/device/aboutPagePaths';
 
 const DIAGNOSTICS_PATH = ['Settings', 'System', 'Device diagnostics'];
 
 export const PARTS_PATHS: PathsByFamily = {
-  iphone: ['Settings', 'General', 'About'],
+  iphone: ABOUT_PAGE_PATHS.iphone,
   samsung: DIAGNOSTICS_PATH,
   pixel: DIAGNOSTICS_PATH,
   otherAndroid: DIAGNOSTICS_PATH,

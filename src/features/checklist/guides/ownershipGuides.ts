@@ -1,7 +1,6 @@
-import type {PhoneFamily} from '../../../domain/inspection/types';
+import {ABOUT_PAGE_PATHS} from '../../../domain/device/aboutPagePaths';
+import type {PathsByFamily} from '../../../domain/device/aboutPagePaths';
 import type {ChecklistGuide, GuideAudience} from './types';
-
-type PathsByFamily = Record<PhoneFamily, readonly string[]>;
 
 const MANAGEMENT_PATHS: PathsByFamily = {
   iphone: ['Settings', 'General', 'VPN & Device Management'],
@@ -35,9 +34,7 @@ export function getListingGuide({
     description: isBuying
       ? 'Cheaper models and clones are sold in convincing cases.'
       : 'A buyer will compare every detail with Settings.',
-    settingsPath: isIphone
-      ? ['Settings', 'General', 'About']
-      : ['Settings', 'About phone'],
+    settingsPath: ABOUT_PAGE_PATHS[phoneFamily],
     instructions: isIphone
       ? [
           `Compare **Model Name** and **Capacity** with ${listing}.`,

@@ -4,13 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import React from 'react';
 import type {Dispatch, SetStateAction} from 'react';
 import {MAX_IMEI_COUNT} from '../../../config/identity';
+import {ABOUT_PAGE_PATHS} from '../../../domain/device/aboutPagePaths';
 import type {Inspection} from '../../../domain/inspection/types';
 import {Button} from '../../../shared/components/Button';
 import {IconButton} from '../../../shared/components/IconButton';
 import {Notice} from '../../../shared/components/Notice';
 import {ORIGIN_CHOICES} from '../capture/imageOrigins';
 import type {PageCapture} from '../capture/usePageCapture';
-import {IMEI_PATHS} from '../settingsPaths';
 import {ImeiFields} from './ImeiFields';
 import {isEntryEmpty, mergeScannedImeis} from './imeiForm';
 import type {ImeiForm} from './imeiForm';
@@ -82,7 +82,7 @@ export function ImeiFormFields({
       )}
       <ImeiFields
         labels={[
-          IMEI_PATHS[inspection.phoneFamily].join(' › '),
+          ABOUT_PAGE_PATHS[inspection.phoneFamily].join(' › '),
           'Second IMEI in Settings',
         ]}
         entry={settings}

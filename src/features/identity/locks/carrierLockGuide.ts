@@ -1,3 +1,4 @@
+import {ABOUT_PAGE_PATHS} from '../../../domain/device/aboutPagePaths';
 import type {LockGuide, LockGuideBuilder} from './lockGuide';
 
 const COMMON_FIELDS = {
@@ -10,7 +11,7 @@ const CARRIER_LOCK_ROW = {title: 'About', rowTitle: 'Carrier Lock'};
 
 const IPHONE_GUIDE: LockGuide = {
   ...COMMON_FIELDS,
-  settingsPath: ['Settings', 'General', 'About'],
+  settingsPath: ABOUT_PAGE_PATHS.iphone,
   passExample: {
     ...CARRIER_LOCK_ROW,
     rowValue: 'No SIM restrictions',
