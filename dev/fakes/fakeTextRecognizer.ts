@@ -3,7 +3,7 @@ import type {TextRecognizer} from '../../src/services/device/textRecognizer';
 import type {ScenarioStore} from '../scenario/scenario';
 import type {FakeFileSystem} from './fakeFileSystem';
 
-/** Recognizes the image whose content is the displayable URI `imageContent`. */
+/** Recognises the image whose content is the displayable URI `imageContent`. */
 export type RecognitionEngine = (imageContent: string) => Promise<TextLine[]>;
 
 const TEXT_IMAGE_PREFIX = 'data:application/json,';

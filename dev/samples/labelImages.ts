@@ -3,7 +3,7 @@ import type {SampleImage} from './sampleImage';
 
 export const SAMPLE_IMEI = '490154203237518';
 export const SAMPLE_SECOND_IMEI = '356938035643809';
-export const SAMPLE_EID = '89049032004008882600012345678901';
+const SAMPLE_EID = '89049032004008882600012345678901';
 
 const SCENE = {widthPx: 1280, heightPx: 840, background: '#141A24'};
 const INK = {color: '#11141A', isBold: true};

@@ -10,7 +10,7 @@ import type {SettingsSection} from './layoutSettingsPage';
 import type {SampleImage} from './sampleImage';
 
 /** Valid, and different from `SAMPLE_IMEI` in three digits. */
-export const SAMPLE_OTHER_IMEI = '490154203267119';
+const SAMPLE_OTHER_IMEI = '490154203267119';
 
 const ABOUT_SECTION: SettingsSection = {
   rows: [

@@ -1,8 +1,8 @@
 /** Distances are multiples of the page's median text height. */
 export const PAGE_LAYOUT = {
-  maxTiltDegrees: 12,
+  maxTiltDeg: 12,
   /** The largest angle that perspective adds to the top or the bottom row. */
-  maxConvergenceDegrees: 8,
+  maxConvergenceDeg: 8,
   /** Lines whose centres are within this vertical distance share a row. */
   rowTolerance: 0.8,
   /** Edges within this horizontal distance count as one margin. */

@@ -1,5 +1,5 @@
 export {formatImei} from './formatImei';
-export {calculateLuhnCheckDigit, isLuhnValid} from './luhn';
+export {calculateLuhnCheckDigit} from './luhn';
 export {
   describeImeiError,
   IMEI_DIGIT_COUNT,

@@ -13,9 +13,9 @@ const UPRIGHT_BONUS = 1.05;
 /** Scales the score of an angle at which the text would not fit its frames. */
 const IMPLAUSIBLE_ANGLE_FACTOR = 0.6;
 
-const CANDIDATE_DEGREES = Array.from(
-  {length: 2 * PAGE_LAYOUT.maxTiltDegrees + 1},
-  (_, index) => index - PAGE_LAYOUT.maxTiltDegrees,
+const CANDIDATE_ANGLES_DEG = Array.from(
+  {length: 2 * PAGE_LAYOUT.maxTiltDeg + 1},
+  (_, index) => index - PAGE_LAYOUT.maxTiltDeg,
 );
 
 /** Adds up to 1 for each pair of side-by-side lines, by how level it is. */
@@ -56,7 +56,7 @@ function scoreMargins(lines: PositionedLine[], textHeight: number): number {
 }
 
 /** A tilted line has a tall frame, so the flattest frame bounds the tilt. */
-function getFrameLimitDegrees(lines: readonly TextLine[]): number {
+function getFrameLimitDeg(lines: readonly TextLine[]): number {
   const minSlope = lines.reduce(
     (slope, {frame}) => Math.min(slope, frame.height / frame.width),
     1,
@@ -72,7 +72,7 @@ export function estimateTilt(
   lines: readonly TextLine[],
   textHeight: number,
 ): number {
-  const candidates = CANDIDATE_DEGREES.map(degrees => {
+  const candidates = CANDIDATE_ANGLES_DEG.map(degrees => {
     const positionedLines = removeTilt(lines, degrees);
     return {
       degrees,
@@ -83,12 +83,12 @@ export function estimateTilt(
   const marginScores = candidates.map(({marginScore}) => marginScore);
   const minMarginScore = Math.min(...marginScores);
   const marginRange = Math.max(...marginScores) - minMarginScore || 1;
-  const limitDegrees = getFrameLimitDegrees(lines);
+  const limitDeg = getFrameLimitDeg(lines);
 
   const scores = candidates.map(({degrees, rowScore, marginScore}) => {
     const straightness = (marginScore - minMarginScore) / marginRange;
     const plausibility =
-      Math.abs(degrees) > limitDegrees ? IMPLAUSIBLE_ANGLE_FACTOR : 1;
+      Math.abs(degrees) > limitDeg ? IMPLAUSIBLE_ANGLE_FACTOR : 1;
     const bonus = degrees === 0 ? UPRIGHT_BONUS : 0;
     return (
       (rowScore + BASE_ROW_SCORE) *
@@ -97,5 +97,5 @@ export function estimateTilt(
       bonus
     );
   });
-  return CANDIDATE_DEGREES[scores.indexOf(Math.max(...scores))] ?? 0;
+  return CANDIDATE_ANGLES_DEG[scores.indexOf(Math.max(...scores))] ?? 0;
 }

@@ -63,7 +63,7 @@ export function findNumbers(rows: Row[]): LabelledNumber[] {
   const numbers: LabelledNumber[] = [];
   let label: NumberLabel = 'none';
   for (const {cells, isStacked} of rows) {
-    // When the label's own number was not recognized, a distant one is another field's.
+    // When the label's own number was not recognised, a distant one is another field's.
     if (!isStacked && isImeiLabel(label)) {
       label = 'none';
     }

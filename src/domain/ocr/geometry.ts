@@ -29,13 +29,13 @@ export function comparePositions(a: PositionedLine, b: PositionedLine): number {
   return a.centerY - b.centerY || a.left - b.left;
 }
 
-/** Rotates `lines` by minus `tiltDegrees` and sorts them from top to bottom. */
+/** Rotates `lines` by minus `tiltDeg` and sorts them from top to bottom. */
 export function removeTilt(
   lines: readonly TextLine[],
-  tiltDegrees: number,
+  tiltDeg: number,
 ): PositionedLine[] {
-  const cosine = Math.cos((tiltDegrees * Math.PI) / 180);
-  const sine = Math.sin((tiltDegrees * Math.PI) / 180);
+  const cosine = Math.cos((tiltDeg * Math.PI) / 180);
+  const sine = Math.sin((tiltDeg * Math.PI) / 180);
   return lines
     .map(({text, frame}) => {
       const x = frame.left + frame.width / 2;

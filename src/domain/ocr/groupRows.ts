@@ -79,10 +79,10 @@ export function groupRows(lines: readonly TextLine[]): Row[] {
   );
   const textHeight = estimateTextHeight(wordLines);
   // An icon beside a label still shows the direction of its row.
-  const tiltDegrees = estimateTilt(textLines, textHeight);
+  const tiltDeg = estimateTilt(textLines, textHeight);
 
   const levelLines = removeConvergence(
-    removeTilt(wordLines, tiltDegrees),
+    removeTilt(wordLines, tiltDeg),
     textHeight,
   );
 

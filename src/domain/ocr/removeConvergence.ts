@@ -5,11 +5,11 @@ import type {PositionedLine} from './geometry';
 
 /** Some slopes level one unrelated pair of lines by chance. */
 const MIN_SCORE_GAIN = 1;
-const STEP_DEGREES = 2;
+const STEP_DEG = 2;
 
 const SLOPES = Array.from(
-  {length: (2 * PAGE_LAYOUT.maxConvergenceDegrees) / STEP_DEGREES + 1},
-  (_, index) => index * STEP_DEGREES - PAGE_LAYOUT.maxConvergenceDegrees,
+  {length: (2 * PAGE_LAYOUT.maxConvergenceDeg) / STEP_DEG + 1},
+  (_, index) => index * STEP_DEG - PAGE_LAYOUT.maxConvergenceDeg,
 ).map(degrees => Math.tan((degrees * Math.PI) / 180));
 
 interface RowSlopes {

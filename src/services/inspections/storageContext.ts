@@ -8,9 +8,9 @@ export interface StorageContext {
   database: Database;
   files: InspectionFiles;
   freeSave: FreeSave;
-  /** Serializes every operation that changes an inspection's rows or files. */
+  /** Serialises every operation that changes an inspection's rows or files. */
   enqueueWrite: EnqueueTask;
-  /** Serializes PDF exports, because the renderer handles one at a time. */
+  /** Serialises PDF exports, because the renderer handles one at a time. */
   enqueueExport: EnqueueTask;
   notifyListChanged(): void;
 }

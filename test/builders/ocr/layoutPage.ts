@@ -68,11 +68,11 @@ export function convergeLines(lines: TextLine[], ratio: number): TextLine[] {
 /** Rotates and scales the page, and returns each line's new bounding box. */
 export function transformLines(
   lines: TextLine[],
-  tiltDegrees: number,
+  tiltDeg: number,
   scale = 1,
 ): TextLine[] {
-  const cosine = Math.cos((tiltDegrees * Math.PI) / 180) * scale;
-  const sine = Math.sin((tiltDegrees * Math.PI) / 180) * scale;
+  const cosine = Math.cos((tiltDeg * Math.PI) / 180) * scale;
+  const sine = Math.sin((tiltDeg * Math.PI) / 180) * scale;
   return lines.map(({text, frame}) => {
     const x = frame.left + frame.width / 2;
     const y = frame.top + frame.height / 2;

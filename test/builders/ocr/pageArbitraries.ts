@@ -5,7 +5,7 @@ import {LAYOUTS, layoutPage, transformLines} from './layoutPage';
 import type {PageRow} from './layoutPage';
 import {PAGE_WORDING} from './pageWording';
 
-const MAX_TILT_DEGREES = 8;
+const MAX_TILT_DEG = 8;
 const MAX_JITTER_PX = 5;
 
 const wording = fc.constantFrom(...PAGE_WORDING);
@@ -31,8 +31,8 @@ function capturePages<Expected>(
       layout: fc.constantFrom(...LAYOUTS),
       rowPitch: fc.integer({min: 100, max: 170}),
       tiltTenths: fc.integer({
-        min: -10 * MAX_TILT_DEGREES,
-        max: 10 * MAX_TILT_DEGREES,
+        min: -10 * MAX_TILT_DEG,
+        max: 10 * MAX_TILT_DEG,
       }),
       scalePercent: fc.integer({min: 25, max: 300}),
       jitterPx: fc.array(

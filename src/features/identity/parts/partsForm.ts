@@ -29,7 +29,7 @@ export function readPartsPage(lines: TextLine[]): Part[] | null {
 }
 
 /** Replaces parts by name and keeps the others, because a long list takes two images. */
-export function mergeParts(parts: Part[], newParts: Part[]): Part[] {
+function mergeParts(parts: Part[], newParts: Part[]): Part[] {
   const partsByName = new Map(
     [...parts, ...newParts].map(part => [part.name, part]),
   );
