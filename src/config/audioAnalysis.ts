@@ -69,7 +69,17 @@ export const DISTORTION = {
 } as const;
 
 export const RATTLE = {
-  excitationRangeHz: [450, 900],
+  /** A loose part can resonate in only one of these overlapping ranges. */
+  excitationRangesHz: [
+    [320, 480],
+    [400, 600],
+    [500, 750],
+    [600, 900],
+    // The fifth harmonic of a higher tone is inside `buzzRangeHz`.
+    [700, 950],
+  ],
+  /** Low, so that clatter in a few frames of a range is not a buzz. */
+  buzzQuantile: 0.3,
   buzzRangeHz: [4800, 7000],
   referenceRangeHz: [500, 1000],
   /** The sweep has left `buzzRangeHz` by this time. */
@@ -87,6 +97,8 @@ export const MICROPHONE_ANALYSIS = {
   blockSeconds: 0.005,
   /** A running median of 25 ms rejects electrical clicks. */
   medianBlockCount: 5,
+  /** Caps that median when a burst of clicks fills most of its blocks. */
+  maxMedianOverMinDb: 10,
   minUsableSeconds: 1,
   minFloorDbfs: -90,
   /** A first 0.5 s this far above the quietest 0.5 s contains speech. */

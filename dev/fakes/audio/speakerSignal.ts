@@ -14,9 +14,11 @@ export interface SpeakerModel {
   overdrive?: number;
   /** Level of the buzz of a loose part, relative to the tone that excites it. */
   rattleDb?: number;
+  /** The tones that excite the loose part. */
+  rattleRangeHz?: {min: number; max: number};
 }
 
-const RATTLE_RANGE_HZ = {min: 300, max: 1100};
+const DEFAULT_RATTLE_RANGE_HZ = {min: 300, max: 1100};
 const passThrough: Filter = sample => sample;
 
 function createLowPass(cutoffHz: number, sampleRateHz: number): Filter {
@@ -34,6 +36,7 @@ export function createSpeakerSignal(
   sampleRateHz: number,
 ): Signal {
   const {resonanceHz = 700, cutoffHz, overdrive = 0.3, rattleDb} = model;
+  const {rattleRangeHz = DEFAULT_RATTLE_RANGE_HZ} = model;
   const {startFrequencyHz, endFrequencyHz, durationSeconds} = sweep;
   const rate = Math.log(endFrequencyHz / startFrequencyHz) / durationSeconds;
   const gain =
@@ -59,7 +62,7 @@ export function createSpeakerSignal(
       : 0;
     const output = highPass(tanh(overdrive * tone));
     const isRattling =
-      frequencyHz > RATTLE_RANGE_HZ.min && frequencyHz < RATTLE_RANGE_HZ.max;
+      frequencyHz > rattleRangeHz.min && frequencyHz < rattleRangeHz.max;
     const rattle =
       isRattling && output > 0 ? rattleGain * output * rattleNoise() : 0;
     return gain * lowPass(output + rattle);

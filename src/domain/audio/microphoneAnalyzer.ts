@@ -7,11 +7,11 @@ import {MICROPHONE_ANALYSIS} from '../../config/audioAnalysis';
 import {convertPowerToDb, SILENCE_POWER} from './decibels';
 import {assertSampleRate, createFramer} from './framing';
 import {
-  calculateVariance,
+  calculateBlockPower,
+  calculateSustainedLevel,
   countBlocks,
   measureMicrophone,
 } from './microphoneLevels';
-import {calculateMedian} from '../math/statistics';
 import type {MicrophoneGrade, MicrophoneReading} from './types';
 
 interface MicrophoneAnalyzer {
@@ -39,19 +39,20 @@ export function createMicrophoneAnalyzer(
 ): MicrophoneAnalyzer {
   assertSampleRate(sampleRateHz);
   const {blockSeconds, medianBlockCount} = MICROPHONE_ANALYSIS;
-  const powers: number[] = [];
+  const blockLevelsDbfs: number[] = [];
   const levelsDbfs: number[] = [];
   let silentBlockCount = 0;
 
   // Silent blocks, such as recorder warm-up, and non-finite ones are discarded.
   function addBlock(block: Float32Array): void {
-    const power = calculateVariance(block);
+    const power = calculateBlockPower(block);
     if (power <= SILENCE_POWER) {
       silentBlockCount++;
     } else if (Number.isFinite(power)) {
-      powers.push(power);
-      const medianPower = calculateMedian(powers.slice(-medianBlockCount));
-      levelsDbfs.push(convertPowerToDb(medianPower));
+      blockLevelsDbfs.push(convertPowerToDb(power));
+      levelsDbfs.push(
+        calculateSustainedLevel(blockLevelsDbfs.slice(-medianBlockCount)),
+      );
     }
   }
 

@@ -10,17 +10,31 @@ export function countBlocks(durationSeconds: number): number {
 const FLOOR_BLOCK_COUNT = countBlocks(MICROPHONE_FLOOR_SECONDS);
 const BAR_BLOCK_COUNT = countBlocks(MICROPHONE_ANALYSIS.waveformBarSeconds);
 
-/** The variance is the block's power without its DC offset. */
-export function calculateVariance(block: Float32Array): number {
+/** Returns the variance about the least-squares line, which excludes a drifting DC offset. */
+export function calculateBlockPower(block: Float32Array): number {
   const sampleCount = block.length;
+  const centerIndex = (sampleCount - 1) / 2;
   let sum = 0;
   let sumOfSquares = 0;
+  let indexProductSum = 0;
   for (let index = 0; index < sampleCount; index++) {
     const sample = block[index];
     sum += sample;
     sumOfSquares += sample * sample;
+    indexProductSum += sample * (index - centerIndex);
   }
-  return sumOfSquares / sampleCount - (sum / sampleCount) ** 2;
+  const variance = sumOfSquares / sampleCount - (sum / sampleCount) ** 2;
+  const indexVariance = (sampleCount ** 2 - 1) / 12;
+  const trendVariance = (indexProductSum / sampleCount) ** 2 / indexVariance;
+  return variance - trendVariance;
+}
+
+/** Returns the level that consecutive blocks sustain, which excludes clicks. */
+export function calculateSustainedLevel(levelsDbfs: readonly number[]): number {
+  return Math.min(
+    calculateMedian(levelsDbfs),
+    Math.min(...levelsDbfs) + MICROPHONE_ANALYSIS.maxMedianOverMinDb,
+  );
 }
 
 /** Returns a window of `length` values at every `step`. */

@@ -1,6 +1,7 @@
 import {
   SPEAKER_MAX_FREQUENCY_HZ,
   SPEAKER_MIN_FREQUENCY_HZ,
+  SPEAKER_WARN_DB,
 } from '../../config/audio';
 import {
   BAND_NOISE,
@@ -112,8 +113,13 @@ function isRattling(frames: Frames, bands: Bands): boolean {
     calculateQuantile(beforePowers, BAND_NOISE.quantile),
     calculateQuantile(afterPowers, RATTLE.afterQuantile),
   );
-  const buzzPower = calculateMedian(
-    getBuzzPowers(frames, getSweepTimeRange(RATTLE.excitationRangeHz)),
+  const buzzPower = Math.max(
+    ...RATTLE.excitationRangesHz.map(rangeHz =>
+      calculateQuantile(
+        getBuzzPowers(frames, getSweepTimeRange(rangeHz)),
+        RATTLE.buzzQuantile,
+      ),
+    ),
   );
   const riseDb = convertPowerToDb(buzzPower) - convertPowerToDb(quietPower);
   const depthDb =
@@ -132,10 +138,13 @@ export function detectFindings(
   if (isClipped(alignedFrames)) {
     return ['clipped'];
   }
+  // Any change in the room's noise is within `RATTLE.maxDepthDb` of a faint tone.
+  const isFaint =
+    calculateMean(bands.map(band => band.levelDb)) < SPEAKER_WARN_DB;
   const checks: [SpeakerFinding, boolean][] = [
     ['muffled', isMuffled(bands)],
     ['distorted', isDistorted(alignedFrames)],
-    ['rattle', isRattling(alignedFrames, bands)],
+    ['rattle', !isFaint && isRattling(alignedFrames, bands)],
   ];
   return checks.filter(([, isFound]) => isFound).map(([finding]) => finding);
 }

@@ -54,6 +54,20 @@ describe('gradeMicrophone', () => {
     expect(grade.result).toBe('fail');
   });
 
+  it('fails hiss with a burst of clicks within 25 ms', () => {
+    const clickTimesSeconds = [1.001, 1.011, 1.021];
+    expect(gradeVoice({...NO_SOUND, clickTimesSeconds}).result).toBe('fail');
+  });
+
+  it('fails hiss with a DC offset that decays', () => {
+    const room = {noise: 'white', levelDbfs: -88};
+    const samples = buildVoiceRecording({...NO_SOUND, room}).map(
+      (sample, index) =>
+        sample + 0.5 * Math.exp(-index / (0.25 * SAMPLE_RATE_HZ)),
+    );
+    expect(gradeMicrophone(samples, SAMPLE_RATE_HZ).result).toBe('fail');
+  });
+
   it('takes the floor after the recorder’s silent warm-up', () => {
     const grade = gradeVoice({...NO_SOUND, warmUpSeconds: 0.6});
     expect(grade.noiseFloorDbfs).toBeCloseTo(-60, 0);

@@ -1,3 +1,4 @@
+import {createWhiteNoise} from '../../../../dev/fakes/audio/roomSignals';
 import {
   buildSweepRecording,
   gradeSweepRecording,
@@ -31,6 +32,28 @@ describe('speaker findings', () => {
     [-40, []],
   ])('gives a buzz at %d dB the findings %j', (rattleDb, findings) => {
     expect(getFindings({rattleDb, levelDbfs: -12})).toEqual(findings);
+  });
+
+  it.each([
+    {min: 340, max: 500},
+    {min: 680, max: 950},
+  ])('finds a rattle that resonates only at $min to $max Hz', rattleRangeHz => {
+    expect(getFindings({rattleDb: -12, rattleRangeHz, levelDbfs: -12})).toEqual(
+      ['rattle'],
+    );
+  });
+
+  it('does not report a rise in the noise as the rattle of a faint speaker', () => {
+    const {samples, sampleRateHz} = buildSweepRecording({trueLevelDb: 6});
+    const getNoise = createWhiteNoise(5);
+    for (let index = 5 * sampleRateHz; index < 7 * sampleRateHz; index++) {
+      samples[index] += 0.002 * getNoise();
+    }
+
+    expect(gradeSweepRecording({samples, sampleRateHz})).toMatchObject({
+      reason: 'tooQuiet',
+      findings: [],
+    });
   });
 
   it.each([
