@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Line} from 'react-native-svg';
 import {SPEAKER_BAND_COUNT, SPEAKER_PASS_DB} from '../../config/audio';
-import {motion, radius, spacing} from '../../config/designTokens';
+import {motion, spacing} from '../../config/designTokens';
 import type {ThemeColors} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
 import {useThemedStyles} from '../theme/useThemedStyles';
@@ -30,6 +30,7 @@ export function SpeakerChart({
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const heightPerDb = PLOT_HEIGHT / Math.max(MIN_SCALE_DB, ...bandLevelsDb);
+  const passLineTop = PLOT_HEIGHT - SPEAKER_PASS_DB * heightPerDb;
   const passingCount = bandLevelsDb.filter(
     levelDb => levelDb >= SPEAKER_PASS_DB,
   ).length;
@@ -40,43 +41,50 @@ export function SpeakerChart({
       role="img"
       aria-label={`Speaker chart, 200 hertz to 8 kilohertz: ${passingCount} of ${bandLevelsDb.length} bands reach the pass line`}
       style={styles.chart}>
-      <View style={styles.plot}>
-        {Array.from({length: SPEAKER_BAND_COUNT}, (_, index) => (
-          <Bar
-            key={index}
-            levelDb={bandLevelsDb.at(index)}
-            heightPerDb={heightPerDb}
-          />
-        ))}
-        <View
-          style={[styles.threshold, {bottom: SPEAKER_PASS_DB * heightPerDb}]}>
-          <AppText variant="pill" color="secondaryText" style={styles.label}>
-            Pass
-          </AppText>
-          <Svg width="100%" height={2}>
-            <Line
-              x2="100%"
-              y1={1}
-              y2={1}
-              stroke={colors.text}
-              strokeOpacity={0.55}
-              strokeDasharray={[4, 4]}
+      <View style={[styles.labelColumn, {height: passLineTop}]}>
+        <AppText variant="pill" color="secondaryText">
+          Pass
+        </AppText>
+      </View>
+      <View style={styles.plotColumn}>
+        <View style={styles.plot}>
+          {Array.from({length: SPEAKER_BAND_COUNT}, (_, index) => (
+            <Bar
+              key={index}
+              levelDb={bandLevelsDb.at(index)}
+              heightPerDb={heightPerDb}
             />
-          </Svg>
+          ))}
+        </View>
+        <View style={styles.axis}>
+          <AxisLabel text="200 Hz" />
+          <View style={styles.lowAxisGap} />
+          <AxisLabel text="1 kHz" />
+          <View style={styles.highAxisGap} />
+          <AxisLabel text="8 kHz" />
         </View>
       </View>
-      <View style={styles.axis}>
-        {['200 Hz', '1.25 kHz', '8 kHz'].map(label => (
-          <AppText
-            key={label}
-            variant="caption"
-            color="secondaryText"
-            maxFontSizeMultiplier={1.4}>
-            {label}
-          </AppText>
-        ))}
+      <View style={[styles.passLine, {top: passLineTop - 1}]}>
+        <Svg width="100%" height={2}>
+          <Line
+            x2="100%"
+            y1={1}
+            y2={1}
+            stroke={colors.text}
+            strokeOpacity={0.55}
+            strokeDasharray={[4, 4]}
+          />
+        </Svg>
       </View>
     </View>
+  );
+}
+
+function AxisLabel({text}: {text: string}): React.JSX.Element {
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {text}
+    </AppText>
   );
 }
 
@@ -110,25 +118,22 @@ function Bar({levelDb, heightPerDb}: BarProps): React.JSX.Element {
 
 function createStyles(colors: ThemeColors) {
   return StyleSheet.create({
-    chart: {gap: spacing.sm},
+    chart: {flexDirection: 'row', gap: spacing.sm},
+    labelColumn: {justifyContent: 'flex-end', paddingBottom: 2},
+    plotColumn: {flex: 1, gap: spacing.sm},
     plot: {
       height: PLOT_HEIGHT,
       flexDirection: 'row',
       alignItems: 'flex-end',
-      gap: spacing.xs + 1,
+      gap: spacing.xs,
     },
     bar: {flex: 1, borderRadius: 4, backgroundColor: colors.accent},
     belowPassBar: {opacity: BELOW_PASS_OPACITY},
     unmeasuredBar: {backgroundColor: colors.border},
-    threshold: {position: 'absolute', left: 0, right: 0, gap: 2},
-    label: {
-      alignSelf: 'flex-start',
-      marginLeft: 2,
-      paddingHorizontal: 6,
-      borderRadius: radius.pill,
-      overflow: 'hidden',
-      backgroundColor: colors.surface,
-    },
-    axis: {flexDirection: 'row', justifyContent: 'space-between'},
+    passLine: {position: 'absolute', left: 0, right: 0},
+    axis: {flexDirection: 'row'},
+    // On the logarithmic axis, 1 kHz lies left of the centre.
+    lowAxisGap: {flex: 2},
+    highAxisGap: {flex: 3},
   });
 }
