@@ -9,11 +9,13 @@ export interface FakeBiometrics extends Biometrics {
 
 const PROMPT_DURATION_MS = 900;
 
-export function createFakeBiometrics(store: ScenarioStore): FakeBiometrics {
+export function createFakeBiometrics(
+  scenarioStore: ScenarioStore,
+): FakeBiometrics {
   let openPromptCount = 0;
   return {
     async getAvailability() {
-      const {phone, biometrics} = store.getScenario();
+      const {phone, biometrics} = scenarioStore.getScenario();
       const isIos = PHONE_PROFILES[phone].platform === 'ios';
       if (phone === 'budgetAndroid') {
         return {status: 'noHardware'};
@@ -35,7 +37,7 @@ export function createFakeBiometrics(store: ScenarioStore): FakeBiometrics {
         setTimeout(resolve, PROMPT_DURATION_MS),
       );
       openPromptCount--;
-      return store.getScenario().biometrics;
+      return scenarioStore.getScenario().biometrics;
     },
     getOpenHandleCount: () => openPromptCount,
   };

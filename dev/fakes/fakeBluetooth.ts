@@ -17,14 +17,16 @@ const STATES: Record<Scenario['bluetooth'], BluetoothState> = {
   unsupported: 'unsupported',
 };
 
-export function createFakeBluetooth(store: ScenarioStore): FakeBluetooth {
+export function createFakeBluetooth(
+  scenarioStore: ScenarioStore,
+): FakeBluetooth {
   const intervals = new Set<ReturnType<typeof setInterval>>();
   return {
     startScan({onStateChange, onDeviceCountChange, onScanError}) {
       let previousCondition: Scenario['bluetooth'] | undefined;
       let deviceCount = 0;
       const interval = setInterval(() => {
-        const condition = store.getScenario().bluetooth;
+        const condition = scenarioStore.getScenario().bluetooth;
         if (condition !== previousCondition) {
           previousCondition = condition;
           onStateChange(STATES[condition]);

@@ -90,7 +90,9 @@ export function createFakeCamera(
 
     useImperativeHandle(ref, () => ({
       async takePhoto() {
-        await new Promise<void>(done => setTimeout(done, SHUTTER_DELAY_MS));
+        await new Promise<void>(resolve =>
+          setTimeout(resolve, SHUTTER_DELAY_MS),
+        );
         if (!isActive || scenarioStore.getScenario().camera === 'photoFails') {
           throw new Error('[capture/unknown]: The photo could not be taken');
         }

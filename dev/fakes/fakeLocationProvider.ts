@@ -13,7 +13,7 @@ const HEALTHY_ACCURACIES_METERS = [420, 14, 6];
 const WEAK_ACCURACIES_METERS = [1414, 820, 540, 310];
 
 export function createFakeLocationProvider(
-  store: ScenarioStore,
+  scenarioStore: ScenarioStore,
 ): FakeLocationProvider {
   const intervals = new Set<ReturnType<typeof setInterval>>();
   return {
@@ -21,7 +21,7 @@ export function createFakeLocationProvider(
       const cachedAtMs = Date.now() - CACHED_FIX_AGE_MS;
       let fixIndex = 0;
       const interval = setInterval(() => {
-        const {gps} = store.getScenario();
+        const {gps} = scenarioStore.getScenario();
         if (gps === 'locationOff') {
           clearInterval(interval);
           onDisabled();

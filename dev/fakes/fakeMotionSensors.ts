@@ -39,7 +39,7 @@ function getCondition(scenario: Scenario, kind: SensorKind) {
 
 /** The simulated person infers the prompt from the sensors that are running. */
 export function createFakeMotionSensors(
-  store: ScenarioStore,
+  scenarioStore: ScenarioStore,
 ): FakeMotionSensors {
   const subscriptions = new Set<{kind: SensorKind}>();
 
@@ -52,11 +52,11 @@ export function createFakeMotionSensors(
       motionless: holdStill,
       shaking: shake,
     };
-    return movements[store.getScenario().handling](elapsedMs);
+    return movements[scenarioStore.getScenario().handling](elapsedMs);
   };
 
   function startSensor(kind: SensorKind, observer: SensorObserver): () => void {
-    const scenario = store.getScenario();
+    const scenario = scenarioStore.getScenario();
     const condition = getCondition(scenario, kind);
     if (condition === 'silent') {
       return () => {};

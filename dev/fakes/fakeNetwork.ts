@@ -24,21 +24,21 @@ function getState(scenario: Scenario, hasPersonActed: boolean): NetworkState {
   return {connectionType: 'none', cellularGeneration: null};
 }
 
-export function createFakeNetwork(store: ScenarioStore): FakeNetwork {
+export function createFakeNetwork(scenarioStore: ScenarioStore): FakeNetwork {
   const subscriptions = new Set<() => void>();
   return {
     isConnected: async () =>
-      getState(store.getScenario(), false).connectionType !== 'none',
+      getState(scenarioStore.getScenario(), false).connectionType !== 'none',
     subscribe(listener) {
       let hasPersonActed = false;
       const emitState = () =>
-        listener(getState(store.getScenario(), hasPersonActed));
+        listener(getState(scenarioStore.getScenario(), hasPersonActed));
       const initialTimeout = setTimeout(emitState, 0);
       const wifiOffTimeout = setTimeout(() => {
         hasPersonActed = true;
         emitState();
       }, WIFI_OFF_DELAY_MS);
-      const unsubscribeFromScenario = store.subscribe(emitState);
+      const unsubscribeFromScenario = scenarioStore.subscribe(emitState);
       subscriptions.add(emitState);
       return () => {
         clearTimeout(initialTimeout);

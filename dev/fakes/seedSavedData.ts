@@ -11,7 +11,7 @@ const SAVED_COUNTS: Record<Scenario['savedData'], number> = {
   many: 120,
 };
 
-const SAMPLE_INTERVAL_MS = 53 * 60 * 60 * 1000;
+const RECORD_INTERVAL_MS = 53 * 60 * 60 * 1000;
 
 /** Returns `count` saved inspections, newest first, cycling through the verdicts. */
 export function buildSampleRecords(count: number): InspectionRecord[] {
@@ -20,7 +20,7 @@ export function buildSampleRecords(count: number): InspectionRecord[] {
     const record = buildSampleRecord(
       SAMPLE_NAMES[index % SAMPLE_NAMES.length],
       `sample-${index}`,
-      newestAtMs - index * SAMPLE_INTERVAL_MS,
+      newestAtMs - index * RECORD_INTERVAL_MS,
     );
     if (index >= SAMPLE_NAMES.length) {
       record.inspection.title += ` (${index + 1})`;

@@ -41,14 +41,14 @@ export function advanceMotionPhase(
   if (phase.name !== 'rest') {
     return hasTimedOut ? finished : phase;
   }
-  const restlessCount = openGrades.filter(
+  const notAtRestCount = openGrades.filter(
     ({reason}) => reason === 'notStill' || reason === 'noisy',
   ).length;
-  if (restlessCount > 0 && !hasTimedOut) {
+  if (notAtRestCount > 0 && !hasTimedOut) {
     return phase;
   }
   // A sensor that found rest keeps recording, to show whether the other one is noisy.
-  return restlessCount === openGrades.length
+  return notAtRestCount === openGrades.length
     ? finished
     : {name: 'rotation', deadlineMs: elapsedMs + ROTATION.timeoutMs};
 }
