@@ -19,8 +19,6 @@ interface RenderOptions {
   disk?: FakeDisk;
   /** Runs before the first render, to store data or to adjust a fake. */
   prepare?: (services: FakeServices) => Promise<unknown> | unknown;
-  /** Throws after any render that leaves a string outside a Text element. */
-  shouldValidateText?: boolean;
 }
 
 export interface RenderedApp {
@@ -64,7 +62,6 @@ export async function renderApp({
   scenario,
   disk = createMemoryDisk(),
   prepare,
-  shouldValidateText = false,
 }: RenderOptions = {}): Promise<RenderedApp> {
   const scenarioStore = createScenarioStore(scenario);
   const services = createFakeServices(scenarioStore, disk, sqlJs);
@@ -74,9 +71,7 @@ export async function renderApp({
 
   await seedSavedData(scenarioStore.getScenario().savedData, services);
   await prepare?.(services);
-  render(<App services={services} />, {
-    unstable_validateStringsRenderedWithinText: shouldValidateText,
-  });
+  render(<App services={services} />);
   await advanceTime(0);
 
   return {
@@ -109,7 +104,6 @@ export async function renderApp({
           ...scenarioChanges,
         },
         disk,
-        shouldValidateText,
       });
     },
   };

@@ -14,12 +14,15 @@ export interface RunMetrics {
   waitMsByScreen: Record<string, number>;
   /** Further simulated time in which the double-tap guard ignored touches. */
   guardWaitMs: number;
+  /** Simulated time in which the app waited for the user, such as to turn the phone. */
+  userActionMs: number;
 }
 
 /** A user with no reaction time, whose taps and waits are counted in `metrics`. */
 export interface Driver {
   metrics: RunMetrics;
   waitUntil(condition: () => unknown): Promise<void>;
+  waitForUser(condition: () => unknown): Promise<void>;
   tap(matcher: LabelMatcher): Promise<void>;
 }
 
@@ -51,7 +54,12 @@ async function pollCondition(
 }
 
 export function createDriver(): Driver {
-  const metrics: RunMetrics = {tapCount: 0, waitMsByScreen: {}, guardWaitMs: 0};
+  const metrics: RunMetrics = {
+    tapCount: 0,
+    waitMsByScreen: {},
+    guardWaitMs: 0,
+    userActionMs: 0,
+  };
 
   async function waitUntil(condition, description = String(condition)) {
     const elapsedMs = await pollCondition(condition, description);
@@ -60,6 +68,10 @@ export function createDriver(): Driver {
       metrics.waitMsByScreen[name] =
         (metrics.waitMsByScreen[name] ?? 0) + elapsedMs;
     }
+  }
+
+  async function waitForUser(condition) {
+    metrics.userActionMs += await pollCondition(condition, String(condition));
   }
 
   async function tap(matcher) {
@@ -73,5 +85,5 @@ export function createDriver(): Driver {
     await advanceTime(0);
   }
 
-  return {metrics, waitUntil, tap};
+  return {metrics, waitUntil, waitForUser, tap};
 }
