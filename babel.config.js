@@ -5,6 +5,9 @@ module.exports = {
   plugins: ['react-native-worklets/plugin'],
   env: {
     production: {
+      // Both shorten the output. They hold while no code enumerates a module's exports
+      // or relies on the TypeError from calling a class without `new`.
+      assumptions: {enumerableModuleMeta: true, noClassCalls: true},
       // Without the version, Babel copies each newer helper into every module that uses it.
       presets: [
         [

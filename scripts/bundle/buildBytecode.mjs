@@ -7,13 +7,10 @@ import {
   runCommand,
   runReactNativeCli,
 } from './project.mjs';
+import {findNonReleaseSources} from './releaseSources.mjs';
 
 const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_MB = 4;
-
-/** Every bundled module is a dependency or a release source; fakes and tests are neither. */
-const RELEASE_SOURCE_PATTERN =
-  /^(node_modules\/|src\/(?!.*__tests__)|(App\.tsx|index\.js|app\.json)$)/;
 
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
@@ -34,17 +31,17 @@ export async function buildBytecode(platform) {
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${outputDirectory}`,
   ]);
-  const modulePaths = readModulePaths(sourceMapPath);
+  const {sources} = readJson(sourceMapPath);
   assertNoProblems(
-    modulePaths
-      .filter(modulePath => !RELEASE_SOURCE_PATTERN.test(modulePath))
-      .map(modulePath => `${modulePath} is not a release source`),
+    findNonReleaseSources(sources).map(
+      modulePath => `${modulePath} is not a release source`,
+    ),
   );
 
   await runCommand(
@@ -60,16 +57,9 @@ export async function buildBytecode(platform) {
     ],
   );
   const sizeMb = (await stat(bytecodePath)).size / BYTES_PER_MB;
-  const summary = `${sizeMb.toFixed(2)} MB from ${modulePaths.length} modules (limit ${MAX_BYTECODE_MB} MB)`;
+  const summary = `${sizeMb.toFixed(2)} MB from ${sources.length} modules (limit ${MAX_BYTECODE_MB} MB)`;
   if (sizeMb > MAX_BYTECODE_MB) {
     throw new Error(summary);
   }
   return summary;
-}
-
-/** Metro's generated modules, such as `__prelude__`, have no absolute path and are omitted. */
-function readModulePaths(sourceMapPath) {
-  return readJson(sourceMapPath)
-    .sources.filter(source => path.isAbsolute(source))
-    .map(source => path.relative('.', source).replaceAll(path.sep, '/'));
 }
