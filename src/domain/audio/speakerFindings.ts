@@ -1,7 +1,7 @@
 import {
   SPEAKER_MAX_FREQUENCY_HZ,
   SPEAKER_MIN_FREQUENCY_HZ,
-  SPEAKER_WARN_DB,
+  SPEAKER_PASS_DB,
 } from '../../config/audio';
 import {
   BAND_NOISE,
@@ -138,13 +138,13 @@ export function detectFindings(
   if (isClipped(alignedFrames)) {
     return ['clipped'];
   }
-  // Any change in the room's noise is within `RATTLE.maxDepthDb` of a faint tone.
-  const isFaint =
-    calculateMean(bands.map(band => band.levelDb)) < SPEAKER_WARN_DB;
+  // Any change in the room's noise is within `RATTLE.maxDepthDb` of a weak tone.
+  const isWeak =
+    calculateMean(bands.map(band => band.levelDb)) < SPEAKER_PASS_DB;
   const checks: [SpeakerFinding, boolean][] = [
     ['muffled', isMuffled(bands)],
     ['distorted', isDistorted(alignedFrames)],
-    ['rattle', !isFaint && isRattling(alignedFrames, bands)],
+    ['rattle', !isWeak && isRattling(alignedFrames, bands)],
   ];
   return checks.filter(([, isFound]) => isFound).map(([finding]) => finding);
 }

@@ -82,7 +82,10 @@ export function SpeakerChart({
 
 function AxisLabel({text}: {text: string}): React.JSX.Element {
   return (
-    <AppText variant="caption" color="secondaryText">
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      maxFontSizeMultiplier={1.4}>
       {text}
     </AppText>
   );

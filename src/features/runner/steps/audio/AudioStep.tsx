@@ -15,7 +15,9 @@ export function AudioStep(): React.JSX.Element {
 
   if (!permission.isGranted) {
     return (
-      <StepFrame partialComponents={getAudioComponents(test.evidence)}>
+      <StepFrame
+        isBlocked={permission.state !== 'checking'}
+        partialComponents={getAudioComponents(test.evidence)}>
         <PermissionPrompt
           permission={permission}
           reason="OnceOver listens for 15 seconds to grade the microphone and the speaker, and keeps no recording."

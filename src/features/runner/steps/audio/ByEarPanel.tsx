@@ -10,7 +10,7 @@ import {SoundIllustration} from './SoundIllustration';
 
 /** Causes other than a fault, which the recording cannot rule out. */
 const RETRY_HINTS: Partial<Record<MicrophoneGrade['reason'], string>> = {
-  tooQuiet: 'Missed the cue? Retry and speak up.',
+  tooQuiet: 'Missed the cue? Retry, wait for it in silence, then speak up.',
   noSignal:
     'A call or a privacy setting can mute the microphone. If one is on, turn it off and retry.',
 };

@@ -37,7 +37,7 @@ export function LiveMicrophonePanel({
     <>
       <Heading
         title={isCued ? CUE : 'Quiet for a moment'}
-        description="Say **“one, two”** close to the bottom edge, or tap it three times."
+        description="Say **“one, two”** close to the bottom edge, or tap the phone’s back three times."
       />
       <ReadingCard
         value={formatLevel(reading?.levelDb ?? 0)}

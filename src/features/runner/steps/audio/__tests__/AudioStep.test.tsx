@@ -55,6 +55,17 @@ describe('before the sound', () => {
     ).toBeEnabled();
     expect(screen.getByRole('button', {name: 'Skip'})).toBeEnabled();
   });
+
+  it('leads with Skip, not Pass and Fail, without the permission', async () => {
+    await openAudioStep({microphonePermission: 'blocked'});
+    await screen.findByRole('button', {name: 'Open Settings'});
+
+    expect(
+      screen
+        .getAllByText(/^(Skip|Fail|Pass)$/)
+        .map(text => text.props.children),
+    ).toEqual(['Skip', 'Fail', 'Pass']);
+  });
 });
 
 describe('measuring', () => {
