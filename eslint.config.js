@@ -21,4 +21,18 @@ module.exports = [
     ignores: ['**/__tests__/**'],
     rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
   },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', 'src/domain/ocr/labels/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(Literal, JSXText)[value=/\\w'\\w/], TemplateElement[value.raw=/\\w'\\w/]",
+          message: 'Use a curly apostrophe (’) in user-facing text.',
+        },
+      ],
+    },
+  },
 ];

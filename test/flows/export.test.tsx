@@ -49,14 +49,14 @@ it('explains a share sheet that does not open', async () => {
 
   await press('Export PDF');
 
-  expect(screen.getByText(/share sheet couldn't be opened/)).toBeOnTheScreen();
+  expect(screen.getByText(/share sheet couldn’t be opened/)).toBeOnTheScreen();
 });
 
 it('explains a full disk, and exports on a retry', async () => {
   const app = await openSavedReport();
   await app.updateScenario({diskSpace: 'full'});
   await press('Export PDF');
-  expect(screen.getByText(/isn't enough space/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn’t enough space/)).toBeOnTheScreen();
 
   await app.updateScenario({diskSpace: 'available'});
   await press('Retry export');

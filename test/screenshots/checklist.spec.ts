@@ -73,6 +73,6 @@ test('prepare the meeting', async ({page}) => {
   await captureScreen(page, 'checklist-meeting');
   await updateScenario(page, {shareOutcome: 'fails'});
   await press(page, 'Send to the seller');
-  await page.getByText(/^The share sheet couldn't be opened/).waitFor();
+  await page.getByText(/^The share sheet couldn’t be opened/).waitFor();
   await captureScreen(page, 'checklist-meeting-share-failed');
 });

@@ -22,7 +22,7 @@ test('every guided step', async ({page}) => {
   }
 });
 
-test('the runner’s sheets and errors', async ({page}) => {
+test("the runner's sheets and errors", async ({page}) => {
   await seedDraft(page, buildDraftAt(13));
   await captureScreen(page, 'home-draft');
   await press(page, 'New Inspection');

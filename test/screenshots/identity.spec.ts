@@ -123,7 +123,7 @@ test('a capture that gives no reading', async ({page}) => {
   await startInspection(page);
   await openCheck(page, 'battery');
   await chooseSample(page, 'Blank');
-  await page.getByText("We couldn't read this").waitFor();
+  await page.getByText('We couldn’t read this').waitFor();
   await captureScreen(page, 'identity-capture-unreadable');
   await updateScenario(page, {textRecognition: 'hangs'});
   await press(page, 'Retake');

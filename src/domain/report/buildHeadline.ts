@@ -13,7 +13,7 @@ import type {ReportVerdict} from './types';
 
 type Headline = Pick<ReportVerdict, 'alert' | 'headline'>;
 
-const PAYMENT_ALERT = "Don't pay yet.";
+const PAYMENT_ALERT = 'Don’t pay yet.';
 
 export function buildHeadline(context: ReportContext): Headline {
   switch (context.verdictKey) {

@@ -11,7 +11,7 @@ export const FAULT_CLAUSES: Record<
   string
 > = {
   imei: 'the IMEI does not match',
-  activationLock: "this phone is still tied to someone else's account",
+  activationLock: 'this phone is still tied to someone else’s account',
   findMy: 'Find My is still switched on',
   carrierLock: 'the phone is locked to one carrier',
   parts: 'a part has been replaced',

@@ -6,7 +6,7 @@ import type {CheckKey, Inspection} from '../inspection/types';
 /** The pass criterion of each check when a person judges it. */
 const GUIDED_THRESHOLDS: Record<CheckKey, string> = {
   imei: 'Matches an IMEI in Settings',
-  activationLock: "Signed out of the seller's account",
+  activationLock: 'Signed out of the seller’s account',
   findMy: 'Turned off',
   carrierLock: 'Accepts any SIM',
   parts: 'No unknown or unverified part',
@@ -37,7 +37,7 @@ const MEASURED_THRESHOLDS: Partial<Record<CheckKey, string>> = {
 
 /** In `own` mode, the owner stays signed in until the sale. */
 const OWNER_THRESHOLDS: Partial<Record<CheckKey, string>> = {
-  activationLock: "No account but the owner's",
+  activationLock: 'No account but the owner’s',
   findMy: 'The owner can turn it off',
 };
 

@@ -108,7 +108,7 @@ function DetectedPhone({
         <Notice
           tone="pass"
           message={
-            'This phone runs iOS. An "iPhone" that runs Android is a fake.'
+            'This phone runs iOS. An “iPhone” that runs Android is a fake.'
           }
         />
       ) : (

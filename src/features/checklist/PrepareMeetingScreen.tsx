@@ -24,7 +24,7 @@ import {SceneCard} from './illustrations/SceneCard';
 const SELLER_MESSAGE = {
   subject: 'Before we meet about the phone',
   message: [
-    "Hi! I'd like to check the phone for about 10 minutes before I pay. Could you please:",
+    'Hi! I’d like to check the phone for about 10 minutes before I pay. Could you please:',
     '',
     '• Charge it',
     '• Bring the box and the receipt',
@@ -44,7 +44,7 @@ const SAFETY_TIPS = [
   },
   {
     icon: Users,
-    title: "Don't go alone",
+    title: 'Don’t go alone',
     caption: 'Bring a friend, or tell someone where you will be',
   },
   {
@@ -110,7 +110,7 @@ export function PrepareMeetingScreen({
         <Notice
           tone="fail"
           icon={TriangleAlert}
-          message="The share sheet couldn't be opened. Try again, or press and hold the message to copy it."
+          message="The share sheet couldn’t be opened. Try again, or press and hold the message to copy it."
           isAnnounced
         />
       )}

@@ -19,8 +19,8 @@ const TITLE = 'Walk away now';
 
 const ADVICE = {
   buying: [
-    "**Don't pay**, not even a deposit. No discount makes up for this.",
-    "Don't accept a promise to **sort it out later**.",
+    '**Don’t pay**, not even a deposit. No discount makes up for this.',
+    'Don’t accept a promise to **sort it out later**.',
     'Hand the phone back and **leave politely**.',
   ],
   own: [

@@ -7,7 +7,7 @@ import type {IdentityKind} from '../../domain/inspection/types';
 import {useCheckFlow} from '../../shared/hooks/useCheckFlow';
 import type {CheckFlow} from '../../shared/hooks/useCheckFlow';
 
-const CANNOT_SHOW_LABEL = "This phone can't show it";
+const CANNOT_SHOW_LABEL = 'This phone can’t show it';
 
 interface FlowAction {
   label: string;

@@ -81,7 +81,7 @@ export function PaywallScreen({
         <Notice
           tone="warn"
           icon={UserRound}
-          title="Is this the seller's phone?"
+          title="Is this the seller’s phone?"
           message="The store account signed in here would pay. Close this and send the PDF to yourself."
         />
       )}

@@ -113,7 +113,7 @@ export function VerdictScreen({
               <Notice
                 icon={Send}
                 title="Send yourself the PDF"
-                message="This report stays on the seller's phone, and an erase removes it. Export it to your own mail or phone."
+                message="This report stays on the seller’s phone, and an erase removes it. Export it to your own mail or phone."
               />
             )}
           </>

@@ -29,7 +29,7 @@ const FAILURE_CONTENT: Record<
   failed: {
     icon: HardDrive,
     tone: 'warn',
-    title: "Your reports couldn't be opened",
+    title: 'Your reports couldn’t be opened',
     message:
       'Nothing was changed. Check that your phone has free space, then try again. If it keeps happening, reinstalling the app gives you a fresh start, but removes the reports.',
   },

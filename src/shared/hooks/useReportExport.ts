@@ -10,10 +10,10 @@ type Failure = ExportFailure | 'shareFailed';
 
 const FAILURE_MESSAGES: Record<Failure, string> = {
   diskFull:
-    "There isn't enough space on this phone for the PDF. Free some up, then try again.",
+    'There isn’t enough space on this phone for the PDF. Free some up, then try again.',
   timeout: 'The PDF took too long to make. Try again.',
-  renderFailed: "The PDF couldn't be made. Try again.",
-  shareFailed: "The share sheet couldn't be opened. Try again.",
+  renderFailed: 'The PDF couldn’t be made. Try again.',
+  shareFailed: 'The share sheet couldn’t be opened. Try again.',
 };
 
 /** Both actions end in the share sheet, never reject, and do nothing while busy. */

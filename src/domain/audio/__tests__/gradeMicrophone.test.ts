@@ -68,7 +68,7 @@ describe('gradeMicrophone', () => {
     expect(gradeMicrophone(samples, SAMPLE_RATE_HZ).result).toBe('fail');
   });
 
-  it('takes the floor after the recorder’s silent warm-up', () => {
+  it("takes the floor after the recorder's silent warm-up", () => {
     const grade = gradeVoice({...NO_SOUND, warmUpSeconds: 0.6});
     expect(grade.noiseFloorDbfs).toBeCloseTo(-60, 0);
   });

@@ -10,7 +10,7 @@ const proposal = {
 const inconclusive = {result: 'warn', detail: 'No fix.', isInconclusive: true};
 
 describe('createTestAnswer', () => {
-  it('records an answer without a proposal as the user’s', () => {
+  it("records an answer without a proposal as the user's", () => {
     expect(createTestAnswer({...step, chosenResult: 'pass'})).toMatchObject({
       result: 'pass',
       source: 'user',
@@ -42,7 +42,7 @@ describe('createTestAnswer', () => {
     ).toBe(true);
   });
 
-  it('does not mark the user’s own Fail as inconclusive', () => {
+  it("does not mark the user's own Fail as inconclusive", () => {
     expect(
       createTestAnswer({...step, chosenResult: 'fail', proposal: inconclusive})
         .isInconclusive,

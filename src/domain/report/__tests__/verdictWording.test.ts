@@ -18,7 +18,7 @@ describe('red wording', () => {
     ).toMatchObject({
       label: 'Walk Away',
       alert: 'Walk away now.',
-      headline: "This phone is still tied to someone else's account.",
+      headline: 'This phone is still tied to someone else’s account.',
       explanation: [expect.stringContaining('no shop can remove the lock')],
     });
   });
@@ -53,7 +53,7 @@ describe('yellow wording', () => {
     const {verdict, nextChecks} = buildModel({
       checks: {...WORN_BATTERY, [key]: result},
     });
-    expect(verdict.alert).toBe("Don't pay yet.");
+    expect(verdict.alert).toBe('Don’t pay yet.');
     expect(nextChecks.map(check => check.key)).toEqual([key]);
   });
 

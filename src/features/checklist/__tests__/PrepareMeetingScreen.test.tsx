@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
 import {press} from '../../../../test/userActions';
 
-const SHARE_ERROR = /^The share sheet couldn't be opened/;
+const SHARE_ERROR = /^The share sheet couldn’t be opened/;
 
 async function sendMessage(scenario) {
   const app = await renderApp({scenario});

@@ -38,7 +38,7 @@ export function getListingGuide({
     instructions: isIphone
       ? [
           `Compare **Model Name** and **Capacity** with ${listing}.`,
-          'Open the **App Store**. An "iPhone" that opens Google Play runs Android and is a fake.',
+          'Open the **App Store**. An “iPhone” that opens Google Play runs Android and is a fake.',
         ]
       : [
           `Compare the **model name** with ${listing}.`,
@@ -55,11 +55,11 @@ export function getManagementGuide({
   const searchInstructions =
     phoneFamily === 'iphone'
       ? [
-          'Neither the top of Settings nor About may say **"This iPhone is supervised"**.',
+          'Neither the top of Settings nor About may say **“This iPhone is supervised”**.',
           'Under **VPN & Device Management**, there must be no management profile.',
         ]
       : [
-          'The lock screen must not say **"This device belongs to your organization"**.',
+          'The lock screen must not say **“This device belongs to your organization”**.',
           `Open or search for **Device admin apps**. There must be nothing from a company or ${financeApp}.`,
         ];
   return {
@@ -82,10 +82,10 @@ export function getBlacklistGuide({isBuying}: GuideAudience): ChecklistGuide {
     question: 'Is the IMEI clear in a blacklist checker?',
     description: 'OnceOver works offline and cannot see blacklists.',
     instructions: [
-      "In a browser, open **your carrier's IMEI check** or your country's checker.",
+      'In a browser, open **your carrier’s IMEI check** or your country’s checker.',
       'Enter the IMEI. It must not be **lost, stolen, blocked** or **unpaid**.',
       isBuying
-        ? "Look it up yourself. A seller's screenshot proves nothing."
+        ? 'Look it up yourself. A seller’s screenshot proves nothing.'
         : 'If it is listed, ask your carrier to correct the entry.',
     ],
   };

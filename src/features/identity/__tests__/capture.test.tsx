@@ -47,9 +47,9 @@ it('keeps typed text and no file after an unreadable image', async () => {
 });
 
 it.each([
-  [{textRecognition: 'fails'}, "We couldn't read this"],
+  [{textRecognition: 'fails'}, 'We couldn’t read this'],
   [{textRecognition: 'hangs'}, 'Reading the image'],
-  [{imagePicker: 'fails'}, "That image wouldn't open"],
+  [{imagePicker: 'fails'}, 'That image wouldn’t open'],
   [{imagePicker: 'cancelled'}, 'How worn is the battery?'],
 ])('with %j, a screenshot leads to "%s"', async (scenario, expectedText) => {
   await openBatteryStep(scenario);
@@ -58,8 +58,8 @@ it.each([
 });
 
 it.each([
-  ['blurred', "We couldn't read this"],
-  ['photoFails', "The photo wasn't taken"],
+  ['blurred', 'We couldn’t read this'],
+  ['photoFails', 'The photo wasn’t taken'],
 ])('with camera %s, a photo leads to "%s"', async (camera, expectedText) => {
   await openBatteryStep({camera});
   await photographPage(app, wornBattery);

@@ -23,13 +23,13 @@ it('passes an About page without a parts section only after confirmation', async
 });
 
 it('stores "This phone can\'t show it" as Not verified', async () => {
-  await press("This phone can't show it");
+  await press('This phone can’t show it');
   await expectStoredResult('Parts', 'Not verified');
 });
 
 it('offers no pass for an unreadable image', async () => {
   await chooseScreenshot(app, SAMPLE_IMAGES.blank);
-  expect(screen.getByText("We couldn't read this")).toBeOnTheScreen();
+  expect(screen.getByText('We couldn’t read this')).toBeOnTheScreen();
   expect(screen.queryByText('No repairs listed')).toBeNull();
 });
 

@@ -9,15 +9,15 @@ import {OptionCard} from '../../../shared/components/OptionCard';
 import {EditIcon} from '../EditIcon';
 
 const CHOICES: {label: string; example: string; notices: BatteryNotice[]}[] = [
-  {label: 'None shown', example: 'No message, or "Normal"', notices: []},
+  {label: 'None shown', example: 'No message, or “Normal”', notices: []},
   {
     label: 'Service or degraded',
-    example: '"Service", "significantly degraded" or an unexpected shutdown',
+    example: '“Service”, “significantly degraded” or an unexpected shutdown',
     notices: ['service'],
   },
   {
     label: 'Unknown part',
-    example: '"Unable to verify" or "Unknown Part"',
+    example: '“Unable to verify” or “Unknown Part”',
     notices: ['unknownPart'],
   },
   {

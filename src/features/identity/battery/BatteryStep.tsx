@@ -33,7 +33,7 @@ import {NumberRow} from './NumberRow';
 const IPHONE_INSTRUCTION =
   'Find **Maximum Capacity**. Type it below, or let us read the page.';
 const ANDROID_INSTRUCTION =
-  "Find the **health percentage**, not the charge level. Many Android phones don't show it.";
+  'Find the **health percentage**, not the charge level. Many Android phones don’t show it.';
 
 const SUBJECT = {
   title: 'Photograph the page',
@@ -105,7 +105,7 @@ export function BatteryStep(): React.JSX.Element {
           icon={RefreshCw}
           tone="neutral"
           label="Cycle count"
-          caption="If it's shown"
+          caption="If it’s shown"
           text={form.cycleCountText}
           error={cycleCountError}
           onChangeText={cycleCountText => editForm({cycleCountText})}

@@ -16,7 +16,7 @@ export function describeBattery({
     return {
       label: 'Unknown battery',
       message:
-        "The battery was replaced and can't be verified, whatever capacity it reports.",
+        'The battery was replaced and can’t be verified, whatever capacity it reports.',
     };
   }
   if (isCapacityLow(capacityPercent)) {

@@ -80,8 +80,8 @@ export function CapturePage(props: CapturePageProps): React.JSX.Element {
           tone="warn"
           title={
             origin === 'camera'
-              ? "The photo wasn't taken"
-              : "That image wouldn't open"
+              ? 'The photo wasn’t taken'
+              : 'That image wouldn’t open'
           }
           message="Nothing was recorded. Try once more."
         />
@@ -91,8 +91,8 @@ export function CapturePage(props: CapturePageProps): React.JSX.Element {
           <StatusView
             icon={ScanText}
             tone="warn"
-            title="We couldn't read this"
-            message="That's no fault of the phone, and nothing was recorded."
+            title="We couldn’t read this"
+            message="That’s no fault of the phone, and nothing was recorded."
           />
           <InstructionList
             instructions={[subject.instruction, ...RETAKE_TIPS[origin]]}

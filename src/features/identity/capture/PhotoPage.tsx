@@ -61,7 +61,7 @@ export function PhotoPage({
       ) : (
         <PermissionPrompt
           permission={permission}
-          reason="The camera reads the text for you, so you don't have to type."
+          reason="The camera reads the text for you, so you don’t have to type."
         />
       )}
     </CheckScaffold>

@@ -115,7 +115,7 @@ export function ImeiFormFields({
           tone="pass"
           icon={Check}
           title="The IMEIs match"
-          message="This can't show whether the phone is blacklisted."
+          message="This can’t show whether the phone is blacklisted."
           isAnnounced
         />
       )}

@@ -17,7 +17,7 @@ import type {CheckFlow} from '../../../shared/hooks/useCheckFlow';
 import {useThemedStyles} from '../../../shared/theme/useThemedStyles';
 import {TextActions} from '../TextActions';
 
-const TITLE = "The IMEIs don't match";
+const TITLE = 'The IMEIs don’t match';
 
 const INSTRUCTIONS = [
   'Read the **highlighted digits** again on both.',

@@ -18,7 +18,7 @@ const ANDROID_PAGE = {
   accountName: 'Google Account',
   signedOutRow: {rowTitle: 'Add account', rowValue: 'None on this phone'},
   openInstruction: 'Open the **list of accounts** in Settings.',
-  note: "A factory reset doesn't remove this lock. The accounts have to come off first.",
+  note: 'A factory reset doesn’t remove this lock. The accounts have to come off first.',
 };
 
 const ACCOUNT_PAGES: Record<PhoneFamily, AccountPage> = {
@@ -48,7 +48,7 @@ const ACCOUNT_PAGES: Record<PhoneFamily, AccountPage> = {
     ...ANDROID_PAGE,
     settingsPath: ['Settings', 'Accounts'],
     signOutInstruction:
-      "Ask the seller to **remove every Google account** and **the maker's account**, such as Xiaomi, in front of you.",
+      'Ask the seller to **remove every Google account** and **the maker’s account**, such as Xiaomi, in front of you.',
   },
 };
 
@@ -56,9 +56,9 @@ export const buildActivationLockGuide: LockGuideBuilder = (family, mode) => {
   const page = ACCOUNT_PAGES[family];
   const accountRow = {title: page.title, rowValue: page.accountName};
   const commonFields = {
-    question: "Is the phone signed out of the previous owner's account?",
+    question: 'Is the phone signed out of the previous owner’s account?',
     consequence:
-      "The phone is still tied to someone else's account. They can lock or erase it at any time, and only they can release it.",
+      'The phone is still tied to someone else’s account. They can lock or erase it at any time, and only they can release it.',
   };
   if (mode === 'own') {
     return {
@@ -68,12 +68,12 @@ export const buildActivationLockGuide: LockGuideBuilder = (family, mode) => {
       failExample: {
         ...accountRow,
         rowTitle: 'Another name',
-        caption: "Someone else's",
+        caption: 'Someone else’s',
       },
       instructions: [
         page.openInstruction,
         'If you see **only your own account**, or none, answer **Yes**.',
-        "If someone else's is there and you can't remove it, answer **No**.",
+        'If someone else’s is there and you can’t remove it, answer **No**.',
       ],
     };
   }
@@ -87,7 +87,7 @@ export const buildActivationLockGuide: LockGuideBuilder = (family, mode) => {
     },
     failExample: {
       ...accountRow,
-      rowTitle: "Seller's name",
+      rowTitle: 'Seller’s name',
       caption: 'Still signed in',
     },
     instructions: [

@@ -46,7 +46,7 @@ const ANDROID_GUIDE: LockGuide = {
     'Place a call. If it **rings**, answer **Yes**.',
     'If the phone asks for a **network unlock code**, answer **No**.',
   ],
-  note: 'No other SIM with you? Answer Unsure. "SIM lock" in Settings is only the SIM\'s PIN.',
+  note: 'No other SIM with you? Answer Unsure. “SIM lock” in Settings is only the SIM’s PIN.',
 };
 
 const SAMSUNG_GUIDE: LockGuide = {

@@ -14,7 +14,7 @@ const GOOGLE_PAGE = {
   serviceName: 'Find Hub',
   switchName: 'Locate phone',
   openInstruction:
-    "Open **Find Hub** in Settings. With no account on the phone, it's already off.",
+    'Open **Find Hub** in Settings. With no account on the phone, it’s already off.',
   note: 'Older phones call it Find My Device.',
 };
 
@@ -36,8 +36,8 @@ const LOCATOR_PAGES: Record<PhoneFamily, LocatorPage> = {
     ],
     switchName: 'Allow finding',
     openInstruction:
-      "Open **Find My Mobile** in Settings. With no account on the phone, it's already off.",
-    note: "Check Google's Find Hub too, under Settings › Google.",
+      'Open **Find My Mobile** in Settings. With no account on the phone, it’s already off.',
+    note: 'Check Google’s Find Hub too, under Settings › Google.',
   },
   pixel: {
     ...GOOGLE_PAGE,
@@ -73,11 +73,11 @@ export const buildFindMyGuide: LockGuideBuilder = (family, mode) => {
       ? [
           page.openInstruction,
           'If you know the **account password**, answer **Yes**. Leave it on until you hand the phone over.',
-          "If it's on and you can't sign in, answer **No**.",
+          'If it’s on and you can’t sign in, answer **No**.',
         ]
       : [
           page.openInstruction,
-          "If it's on, ask the seller to **turn it off** in front of you.",
+          'If it’s on, ask the seller to **turn it off** in front of you.',
           'If they cannot or will not, answer **No**.',
         ],
     note: isOwner ? undefined : page.note,

@@ -20,7 +20,7 @@ import {PartsSummary} from './PartsSummary';
 const IPHONE_DESCRIPTION =
   'Look for **Parts and Service History** below the serial number. It only appears after a repair.';
 const ANDROID_DESCRIPTION =
-  "Most Android phones don't list repairs. A few show **Part status** under Component health.";
+  'Most Android phones don’t list repairs. A few show **Part status** under Component health.';
 
 const SUBJECT = {
   title: 'Photograph the page',

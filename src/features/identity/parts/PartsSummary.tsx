@@ -64,8 +64,8 @@ export function PartsSummary({
     return (
       <Notice
         {...RESULT_APPEARANCE.warn}
-        title={`${formatCount(flaggedCount, 'part')} can't be verified`}
-        message="A part like this may be a copy or badly fitted, and it lowers the phone's value."
+        title={`${formatCount(flaggedCount, 'part')} can’t be verified`}
+        message="A part like this may be a copy or badly fitted, and it lowers the phone’s value."
         isAnnounced
       />
     );

@@ -8,7 +8,7 @@ import {
 } from '../../../../test/userActions';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
-const SELLER_WARNING = "Is this the seller's phone?";
+const SELLER_WARNING = 'Is this the seller’s phone?';
 
 async function openPaywall(scenario) {
   const app = await renderApp({scenario});

@@ -71,7 +71,7 @@ describe('a guided step', () => {
     expect(await screen.findByText('Negotiate')).toBeOnTheScreen();
   });
 
-  it('reads none of this phone’s hardware', async () => {
+  it("reads none of this phone's hardware", async () => {
     const {services} = await openStep('motionSensors');
     await advanceTime(1000);
     expect(services.motionSensors.getOpenHandleCount()).toBe(0);

@@ -20,12 +20,12 @@ async function createDraft() {
 }
 
 describe('the form', () => {
-  it('prefills the title with this phone’s model', async () => {
+  it("prefills the title with this phone's model", async () => {
     await openSetup({phone: 'pixel'});
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Pixel 8 Pro');
   });
 
-  it('does not title another phone with this phone’s model', async () => {
+  it("does not title another phone with this phone's model", async () => {
     await openSetup();
     await press('Another phone', 'radio');
     await press('Samsung', 'radio');

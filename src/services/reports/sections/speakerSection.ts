@@ -98,7 +98,7 @@ export function buildSpeakerSection(
   const plotWidthPt = widthPt - THRESHOLD_LABEL_WIDTH_PT;
   const chart = stackBlocks([
     drawParagraph(
-      `Level above the room's noise in each band, in dB. The speaker passes when the average reaches ${SPEAKER_PASS_DB} dB.`,
+      `Level above the room’s noise in each band, in dB. The speaker passes when the average reaches ${SPEAKER_PASS_DB} dB.`,
       TEXT_STYLES.caption,
       widthPt,
     ),

@@ -10,7 +10,7 @@ describe('StorageProvider', () => {
   it.each([
     ['corrupt', 'Your saved reports are damaged'],
     ['newerVersion', 'Update OnceOver to continue'],
-    ['unopenable', "Your reports couldn't be opened"],
+    ['unopenable', 'Your reports couldn’t be opened'],
   ])('explains a database that is %s', async (databaseFile, expectedTitle) => {
     await renderApp({scenario: {databaseFile}});
 
