@@ -26,6 +26,17 @@ export async function press(
   await advanceTime(0);
 }
 
+/** Presses a button twice before React can render its busy state. */
+export async function pressTwice(name: string): Promise<void> {
+  const button = await screen.findByRole('button', {name});
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(0);
+}
+
 export async function typeText(
   label: string | RegExp,
   text: string,

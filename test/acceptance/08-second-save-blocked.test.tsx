@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {openSecondVerdict} from '../openSecondVerdict';
 import {press} from '../userActions';
+import {openSecondVerdict} from '../verdictActions';
 
 async function openPaywall(scenario) {
   const app = await openSecondVerdict(scenario);

@@ -1,7 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import {WATERMARK_TEXT} from '../../src/config/report';
-import {openSecondVerdict} from '../openSecondVerdict';
 import {press} from '../userActions';
+import {openSecondVerdict} from '../verdictActions';
 
 async function exportPdf({services: {shareSheet}}) {
   const requestCount = shareSheet.getRequests().length;

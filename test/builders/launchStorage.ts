@@ -99,9 +99,3 @@ export async function launchStorage(
       launchStorage(fakes.disk, nextScenario),
   };
 }
-
-/** Mutes the warnings that the storage layer logs for the faults a test injects. */
-export function muteWarnings(): void {
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-  afterEach(() => console.warn.mockRestore());
-}

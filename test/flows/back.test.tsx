@@ -9,8 +9,8 @@ import {createDriver} from '../driver/createDriver';
 import {getFieldText, LABEL_IMEI_FIELD} from '../identityActions';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
-import {resumeAtVerdict} from '../resumeAtVerdict';
 import {advanceTime, typeText} from '../userActions';
+import {resumeAtVerdict} from '../verdictActions';
 
 const SAVED_ROW = /^Pixel 8, blue/;
 const START_QUICK_CHECK = [/^Quick Check/, 'Start checks'];

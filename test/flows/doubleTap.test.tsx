@@ -1,10 +1,9 @@
 import {fireEvent} from '@testing-library/react-native';
 import {findControl, getScreenName, hasText} from '../driver/controls';
 import {createDriver} from '../driver/createDriver';
-import {pressTwice} from '../pressTwice';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
-import {advanceTime, press, startInspection} from '../userActions';
+import {advanceTime, press, pressTwice, startInspection} from '../userActions';
 
 const SECOND_TAP_DELAY_MS = 200;
 

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {HOSTILE_TITLE} from '../builders/buildWorstCaseRecord';
-import {muteWarnings} from '../builders/launchStorage';
-import {pressTwice} from '../pressTwice';
+import {} from '../builders/launchStorage';
+import {muteWarnings} from '../muteWarnings';
 import {renderApp} from '../renderApp';
-import {press, typeText} from '../userActions';
+import {press, pressTwice, typeText} from '../userActions';
 
 muteWarnings();
 

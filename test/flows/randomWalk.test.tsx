@@ -9,9 +9,10 @@ import {
   readDraft,
   readInspectionIds,
 } from '../../src/services/inspections/readRecord';
-import {muteWarnings} from '../builders/launchStorage';
+import {} from '../builders/launchStorage';
 import {getScreenName, hasText} from '../driver/controls';
 import {performRandomAction} from '../driver/randomActions';
+import {muteWarnings} from '../muteWarnings';
 import {resumeInspection} from '../resumeInspection';
 
 const SEEDS = (process.env.WALK_SEEDS ?? '21 22 23 24')

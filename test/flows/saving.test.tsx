@@ -1,17 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {muteWarnings} from '../builders/launchStorage';
-import {pressTwice} from '../pressTwice';
-import {renderApp} from '../renderApp';
-import {advanceTime, openVerdict, press, startInspection} from '../userActions';
+import {} from '../builders/launchStorage';
+import {muteWarnings} from '../muteWarnings';
+import {advanceTime, press, pressTwice} from '../userActions';
+import {openQuickCheckVerdict} from '../verdictActions';
 
 muteWarnings();
-
-async function openQuickCheckVerdict(scenario) {
-  const app = await renderApp({scenario});
-  await startInspection({isQuick: true, title: 'Station meet'});
-  await openVerdict();
-  return app;
-}
 
 it('saves one report on a double tap', async () => {
   await openQuickCheckVerdict();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {resumeAtVerdict} from '../../../../test/resumeAtVerdict';
 import {advanceTime, press} from '../../../../test/userActions';
+import {resumeAtVerdict} from '../../../../test/verdictActions';
 
 const THIS_PIXEL = {
   target: 'thisPhone',

@@ -5,6 +5,7 @@ import {
   getFieldText,
   photographPage,
 } from '../../../../test/identityActions';
+import {muteWarnings} from '../../../../test/muteWarnings';
 import {renderApp} from '../../../../test/renderApp';
 import {
   advanceTime,
@@ -26,8 +27,7 @@ async function openBatteryStep(scenario) {
   await openCheck('battery');
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-afterEach(() => console.warn.mockRestore());
+muteWarnings();
 
 it('reads a retake after an unreadable image', async () => {
   await openBatteryStep();

@@ -1,24 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {renderApp} from '../../../../test/renderApp';
-import {resumeAtVerdict} from '../../../../test/resumeAtVerdict';
+import {press} from '../../../../test/userActions';
 import {
-  openVerdict,
-  press,
-  startInspection,
-} from '../../../../test/userActions';
+  openQuickCheckVerdict,
+  resumeAtVerdict,
+} from '../../../../test/verdictActions';
 
 const WORN_BATTERY = {battery: {result: 'warn', value: '76%'}};
 
 function queryHeading(name) {
   return screen.queryByRole('heading', {name});
-}
-
-async function openQuickCheckVerdict() {
-  const app = await renderApp();
-  await startInspection({isQuick: true});
-  await openVerdict();
-  return app;
 }
 
 describe('the verdict', () => {

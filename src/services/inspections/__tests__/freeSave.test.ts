@@ -1,8 +1,6 @@
 import {DATABASE_DISK_KEY} from '../../../../dev/fakes/fakeDatabase';
-import {
-  launchStorage,
-  muteWarnings,
-} from '../../../../test/builders/launchStorage';
+import {launchStorage} from '../../../../test/builders/launchStorage';
+import {muteWarnings} from '../../../../test/muteWarnings';
 
 muteWarnings();
 

@@ -4,9 +4,9 @@ import {createMemoryDisk} from '../../../../dev/fakes/fakeDisk';
 import {
   createStorageFakes,
   launchStorage,
-  muteWarnings,
 } from '../../../../test/builders/launchStorage';
 import expectedRecords from '../../../../test/fixtures/database-v1.records.json';
+import {muteWarnings} from '../../../../test/muteWarnings';
 import {migrateDatabase, MIGRATIONS} from '../migrations';
 import {openStorage} from '../openStorage';
 

@@ -1,8 +1,8 @@
 import {
   buildBatteryAnswer,
   launchStorage,
-  muteWarnings,
 } from '../../../../test/builders/launchStorage';
+import {muteWarnings} from '../../../../test/muteWarnings';
 
 muteWarnings();
 

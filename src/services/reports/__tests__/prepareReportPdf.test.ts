@@ -1,8 +1,6 @@
 import {splitHtmlPages} from '../../../../dev/fakes/fakePdfRenderer';
-import {
-  launchStorage,
-  muteWarnings,
-} from '../../../../test/builders/launchStorage';
+import {launchStorage} from '../../../../test/builders/launchStorage';
+import {muteWarnings} from '../../../../test/muteWarnings';
 import {
   PAPER_SIZES,
   PDF_RENDER_TIMEOUT_MS,

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {muteWarnings} from '../../../../test/builders/launchStorage';
+import {} from '../../../../test/builders/launchStorage';
+import {muteWarnings} from '../../../../test/muteWarnings';
 import {renderApp} from '../../../../test/renderApp';
 import {advanceTime, press} from '../../../../test/userActions';
 import {LAUNCH_CLEANUP_DELAY_MS} from '../../../config/storage';
