@@ -22,7 +22,7 @@ export const SPEAKER_MESSAGES: Record<SpeakerGrade['reason'], string> = {
   incomplete: INCOMPLETE,
 };
 
-export const FINDING_MESSAGES: Record<SpeakerFinding, string> = {
+const FINDING_MESSAGES: Record<SpeakerFinding, string> = {
   clipped: 'Too loud to measure, retry at a lower volume.',
   muffled: 'The speaker’s high notes are muffled.',
   distorted: 'The speaker’s sound is distorted.',

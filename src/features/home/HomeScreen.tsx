@@ -35,7 +35,7 @@ export function HomeScreen(): React.JSX.Element {
   useFocusEffect(endInspection);
 
   const summaries = hasFailed || !list ? [] : list.summaries;
-  // The actions make way during a search, so that the matches show above the keyboard.
+  // The actions are hidden during a search, so that the matches show above the keyboard.
   const isSearching = isSearchFocused || searchText !== '';
 
   function getListStatus() {

@@ -3,8 +3,11 @@ import {
   buildSweepRecording,
   gradeSweepRecording,
 } from '../../../../test/builders/buildSweepRecording';
-import {buildVoiceRecording} from '../../../../test/builders/buildVoiceRecording';
-import {createSpeakerAnalyzer, gradeMicrophone} from '..';
+import {
+  buildVoiceRecording,
+  gradeVoiceRecording,
+} from '../../../../test/builders/buildVoiceRecording';
+import {createSpeakerAnalyzer} from '..';
 
 const sampleRateHz = 16_000;
 const healthySweep = buildSweepRecording({sampleRateHz}).samples;
@@ -16,7 +19,7 @@ const speech = buildVoiceRecording({sampleRateHz});
 const hiss = buildVoiceRecording({sampleRateHz, soundLevelDbfs: -Infinity});
 
 const gradeSpeaker = samples => gradeSweepRecording({samples, sampleRateHz});
-const gradeVoice = samples => gradeMicrophone(samples, sampleRateHz);
+const gradeVoice = samples => gradeVoiceRecording(samples, sampleRateHz);
 
 function getNonFiniteNumbers(grade) {
   return Object.values(grade)
@@ -45,7 +48,7 @@ describe.each([
     expect(grade(healthySamples.map(() => value)).reason).toBe('noSignal');
   });
 
-  it('blames the room for clipped noise', () => {
+  it('attributes clipped noise to the room', () => {
     expect(grade(deadSamples.map(Math.sign)).reason).toBe('tooNoisy');
   });
 

@@ -77,14 +77,14 @@ describe('room noise', () => {
     expect(gradeSpeaker({room, speaker: DEAD_SPEAKER}).reason).toBe(reason);
   });
 
-  it('blames a loud room, not the speaker, for a weak level', () => {
+  it('attributes a weak level in a loud room to the noise', () => {
     expect(gradeSpeaker({room: LOUD_ROOM, trueLevelDb: 15})).toMatchObject({
       result: 'warn',
       reason: 'tooNoisy',
     });
   });
 
-  it('blames noise that starts after the pre-roll', () => {
+  it('detects noise that starts after the pre-roll', () => {
     const recording = buildSweepRecording({trueLevelDb: 5});
     const preRoll = recording.samples.subarray(0, recording.sampleRateHz);
     preRoll.set(preRoll.map(sample => sample / 10));

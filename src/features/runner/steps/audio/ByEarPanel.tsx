@@ -20,7 +20,7 @@ interface ByEarOfferProps {
   onPlay: () => void;
 }
 
-/** The ways forward when the microphone cannot measure the speaker. */
+/** The options when the microphone cannot measure the speaker. */
 export function ByEarOffer({
   microphone,
   onPlay,

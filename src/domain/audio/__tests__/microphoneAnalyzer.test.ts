@@ -1,18 +1,21 @@
 import {splitIntoChunks} from '../../../../test/builders/buildSweepRecording';
-import {buildVoiceRecording} from '../../../../test/builders/buildVoiceRecording';
-import {createMicrophoneAnalyzer, gradeMicrophone} from '..';
+import {
+  buildVoiceRecording,
+  gradeVoiceRecording,
+} from '../../../../test/builders/buildVoiceRecording';
+import {createMicrophoneAnalyzer} from '..';
 
 const SAMPLE_RATE_HZ = 48_000;
 const NO_SOUND = {soundLevelDbfs: -Infinity};
 
 function gradeVoice(conditions) {
-  return gradeMicrophone(
+  return gradeVoiceRecording(
     buildVoiceRecording(conditions),
     conditions.sampleRateHz ?? SAMPLE_RATE_HZ,
   );
 }
 
-describe('gradeMicrophone', () => {
+describe('the microphone grade', () => {
   it.each([
     [15.5, 'pass'],
     [13.5, 'fail'],
@@ -65,7 +68,7 @@ describe('gradeMicrophone', () => {
       (sample, index) =>
         sample + 0.5 * Math.exp(-index / (0.25 * SAMPLE_RATE_HZ)),
     );
-    expect(gradeMicrophone(samples, SAMPLE_RATE_HZ).result).toBe('fail');
+    expect(gradeVoiceRecording(samples, SAMPLE_RATE_HZ).result).toBe('fail');
   });
 
   it("takes the floor after the recorder's silent warm-up", () => {
@@ -89,7 +92,7 @@ describe('gradeMicrophone', () => {
     splitIntoChunks(samples, length).forEach(analyzer.appendSamples);
 
     expect(analyzer.getGrade()).toEqual(
-      gradeMicrophone(samples, SAMPLE_RATE_HZ),
+      gradeVoiceRecording(samples, SAMPLE_RATE_HZ),
     );
   });
 });
