@@ -6,7 +6,7 @@ import type {ReactTestInstance} from 'react-test-renderer';
 
 export type LabelMatcher = string | RegExp;
 
-export function matchLabel(label: string, matcher: LabelMatcher): boolean {
+function matchLabel(label: string, matcher: LabelMatcher): boolean {
   return typeof matcher === 'string' ? label === matcher : matcher.test(label);
 }
 

@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
 import {HOSTILE_TITLE} from '../builders/buildWorstCaseRecord';
-import {} from '../builders/launchStorage';
 import {muteWarnings} from '../muteWarnings';
 import {renderApp} from '../renderApp';
 import {press, pressTwice, typeText} from '../userActions';

@@ -9,7 +9,6 @@ import {
   readDraft,
   readInspectionIds,
 } from '../../src/services/inspections/readRecord';
-import {} from '../builders/launchStorage';
 import {getScreenName, hasText} from '../driver/controls';
 import {performRandomAction} from '../driver/randomActions';
 import {muteWarnings} from '../muteWarnings';

@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {} from '../builders/launchStorage';
 import {muteWarnings} from '../muteWarnings';
 import {advanceTime, press, pressTwice} from '../userActions';
 import {openQuickCheckVerdict} from '../verdictActions';

@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {} from '../../../../test/builders/launchStorage';
 import {muteWarnings} from '../../../../test/muteWarnings';
 import {renderApp} from '../../../../test/renderApp';
 import {advanceTime, press} from '../../../../test/userActions';
