@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import {chromium} from '@playwright/test';
 import {extractText} from 'unpdf';
 import type {PaperSize} from '../../src/services/device/pdfRenderer';

@@ -83,7 +83,7 @@ export function describePriceError(
   const {format} = new Intl.NumberFormat(locale);
   switch (reason) {
     case 'negative':
-      return "A price can't be negative.";
+      return 'A price can’t be negative.';
     case 'tooLarge':
       return `The most you can enter is ${format(MAX_ASKING_PRICE)}.`;
     case 'text':
