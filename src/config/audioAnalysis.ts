@@ -97,7 +97,7 @@ export const MICROPHONE_ANALYSIS = {
   blockSeconds: 0.005,
   /** A running median of 25 ms rejects electrical clicks. */
   medianBlockCount: 5,
-  /** Caps that median when a burst of clicks fills most of its blocks. */
+  /** Limits that median when a burst of clicks fills most of its blocks. */
   maxMedianOverMinDb: 10,
   minUsableSeconds: 1,
   minFloorDbfs: -90,

@@ -42,7 +42,7 @@ async function acceptUnverifiedRadios({waitUntil, tap}) {
 }
 
 it.each(['iphonePro', 'pixel'])(
-  'blames no hardware on an offline %s with every permission refused',
+  'reports no hardware fault on an offline %s with every permission refused',
   async phone => {
     const {services} = await renderApp({
       scenario: {

@@ -44,10 +44,10 @@ const CLOCK_TICKS = Array.from(
   (_, hour) => `<path d="M0-38v7" transform="rotate(${hour * 30})"/>`,
 );
 
-const STREET = `<linearGradient id="sky" x2="0" y2="1">
+const STREET = `<linearGradient id="skyGradient" x2="0" y2="1">
     <stop stop-color="#5FA8F0"/><stop offset="0.7" stop-color="#D5ECFB"/>
   </linearGradient>
-  <rect y="-200" width="1200" height="1400" fill="url(#sky)"/>
+  <rect y="-200" width="1200" height="1400" fill="url(#skyGradient)"/>
   <circle cx="960" cy="150" r="62" fill="#FFF2C2"/>
   <path d="M140 250h230M210 210h90M740 330h170M790 300h60" stroke="#FFFFFF" stroke-width="56" stroke-linecap="round" opacity="0.9"/>
   ${HOUSES.map(drawHouse).join('')}
