@@ -139,6 +139,7 @@ test('report with an image', async ({page}) => {
   await press(page, 'Save report');
   await press(page, 'Done');
   await press(page, /^iPhone 13 Pro/);
+  await page.getByText('Hardware tests', {exact: true}).waitFor();
   await scrollTo(page, 'Images');
   await captureScreen(page, 'report-image');
   await press(page, 'Enlarge the Battery page');
