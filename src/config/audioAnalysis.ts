@@ -60,8 +60,15 @@ export const MUFFLING = {
 } as const;
 
 export const DISTORTION = {
-  /** A speaker attenuates lower fundamentals more than their harmonics. */
-  fundamentalRangeHz: [800, 2000],
+  /**
+   * A speaker attenuates lower fundamentals more than their harmonics. Each range
+   * is checked separately, because a dip in the response can hide the harmonics of one.
+   */
+  fundamentalRangesHz: [
+    [800, 1100],
+    [1100, 1500],
+    [1500, 2000],
+  ],
   harmonics: [2, 3],
   /** The gap below each harmonic, in multiples of the fundamental. */
   noiseGap: [-0.65, -0.35],
@@ -75,22 +82,17 @@ export const RATTLE = {
     [400, 600],
     [500, 750],
     [600, 900],
-    // The fifth harmonic of a higher tone is inside `buzzRangeHz`.
-    [700, 950],
+    [700, 1050],
   ],
-  /** Low, so that clatter in a few frames of a range is not a buzz. */
-  buzzQuantile: 0.3,
+  /** Starts above the third harmonic of the highest tone. */
+  coherenceRangeHz: [3200, 8000],
+  /** Room noise gives a median of up to about 4. */
+  minCoherence: 6,
   buzzRangeHz: [4800, 7000],
-  referenceRangeHz: [500, 1000],
-  /** The sweep has left `buzzRangeHz` by this time. */
-  quietAfterSeconds: 8.8,
-  /** Low, because the room still reverberates at that time. */
-  afterQuantile: 0.3,
-  /** The required rise is `minRiseDb` plus the noise's spread, up to `maxRiseDb`. */
-  minRiseDb: 2,
-  maxRiseDb: 10,
-  spreadQuantiles: [0.1, 0.9],
+  /** A buzz further below the tone than this is not a fault. */
   maxDepthDb: 35,
+  /** A buzz this far below the noise in `buzzRangeHz` is still detected. */
+  detectableBelowNoiseDb: 2,
 } as const;
 
 export const MICROPHONE_ANALYSIS = {
@@ -103,6 +105,10 @@ export const MICROPHONE_ANALYSIS = {
   minFloorDbfs: -90,
   /** A first 0.5 s this far above the quietest 0.5 s contains speech. */
   earlySpeechMarginDb: 6,
+  /** The interval between the 0.5 s windows that are compared. */
+  floorStepSeconds: 0.1,
   earlySpeechPeakStartSeconds: 0.3,
+  /** The levels of the pauses and the syllables of continuous speech. */
+  speechRangeQuantiles: [0.05, 0.95],
   waveformBarSeconds: 0.05,
 } as const;

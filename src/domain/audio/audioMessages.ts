@@ -9,10 +9,12 @@ export const MICROPHONE_MESSAGES: Record<MicrophoneGrade['reason'], string> = {
   tooQuiet: `The microphone picked up no voice or tap ${MICROPHONE_PASS_DB} dB above the room’s noise.`,
   noSignal: 'The microphone recorded no sound at all.',
   tooNoisy: TOO_NOISY,
+  continuousSound:
+    'There was no quiet moment to compare with. Retry, and stay quiet until the cue.',
   incomplete: INCOMPLETE,
 };
 
-export const SPEAKER_MESSAGES: Record<SpeakerGrade['reason'], string> = {
+const SPEAKER_MESSAGES: Record<SpeakerGrade['reason'], string> = {
   loud: 'The speaker is loud and clear.',
   weak: `The speaker is quieter than the ${SPEAKER_PASS_DB} dB needed.`,
   tooQuiet: 'The speaker can barely be heard.',
@@ -21,6 +23,9 @@ export const SPEAKER_MESSAGES: Record<SpeakerGrade['reason'], string> = {
   noSignal: INCOMPLETE,
   incomplete: INCOMPLETE,
 };
+
+const RATTLE_MASKED =
+  'The speaker is loud. The room’s noise could hide a faint rattle.';
 
 const FINDING_MESSAGES: Record<SpeakerFinding, string> = {
   clipped: 'Too loud to measure, retry at a lower volume.',
@@ -34,6 +39,15 @@ export const LISTENING_MESSAGES = {
   clean: 'The speaker sounded clean by ear.',
   faulty: 'The speaker sounded faulty by ear.',
 } as const;
+
+export function describeSpeaker({
+  reason,
+  isRattleMasked,
+}: SpeakerGrade): string {
+  return reason === 'loud' && isRattleMasked
+    ? RATTLE_MASKED
+    : SPEAKER_MESSAGES[reason];
+}
 
 export function describeFindings(findings: readonly SpeakerFinding[]): string {
   return findings.map(finding => FINDING_MESSAGES[finding]).join(' ');

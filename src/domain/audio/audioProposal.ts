@@ -2,9 +2,9 @@ import type {StepProposal} from '../inspection/createTestAnswer';
 import type {CheckResult, ComponentResult} from '../inspection/types';
 import {
   describeFindings,
+  describeSpeaker,
   LISTENING_MESSAGES,
   MICROPHONE_MESSAGES,
-  SPEAKER_MESSAGES,
 } from './audioMessages';
 import type {MicrophoneGrade, SpeakerGrade} from './types';
 
@@ -43,7 +43,7 @@ function concludeFromSpeaker(
   if (!needsListeningCheck(speaker)) {
     return {
       result: speaker.result,
-      detail: SPEAKER_MESSAGES[speaker.reason],
+      detail: describeSpeaker(speaker),
       isInconclusive: speaker.reason === 'tooNoisy',
     };
   }

@@ -8,6 +8,7 @@ import {convertPowerToDb, SILENCE_POWER} from './decibels';
 import {assertSampleRate, createFramer} from './framing';
 import {
   calculateBlockPower,
+  calculateDynamicRange,
   calculateSustainedLevel,
   countBlocks,
   measureMicrophone,
@@ -25,12 +26,19 @@ interface MicrophoneAnalyzer {
 const MIN_BLOCK_COUNT = countBlocks(MICROPHONE_ANALYSIS.minUsableSeconds);
 const MAX_BLOCK_COUNT = countBlocks(MICROPHONE_DURATION_SECONDS);
 
-function gradeReading(reading: MicrophoneReading): MicrophoneGrade {
+function gradeReading(
+  reading: MicrophoneReading,
+  dynamicRangeDb: number,
+): MicrophoneGrade {
   if (reading.noiseFloorDbfs > MAX_NOISE_FLOOR_DBFS) {
     return {...reading, result: 'warn', reason: 'tooNoisy'};
   }
-  return reading.levelDb >= MICROPHONE_PASS_DB
-    ? {...reading, result: 'pass', reason: 'clear'}
+  if (reading.levelDb >= MICROPHONE_PASS_DB) {
+    return {...reading, result: 'pass', reason: 'clear'};
+  }
+  // Continuous speech raises the floor, but its pauses still show the dynamic range.
+  return dynamicRangeDb >= MICROPHONE_PASS_DB
+    ? {...reading, result: 'warn', reason: 'continuousSound'}
     : {...reading, result: 'fail', reason: 'tooQuiet'};
 }
 
@@ -59,7 +67,7 @@ export function createMicrophoneAnalyzer(
   function getGrade(): MicrophoneGrade {
     const reading = measureMicrophone(levelsDbfs);
     if (levelsDbfs.length >= MIN_BLOCK_COUNT) {
-      return gradeReading(reading);
+      return gradeReading(reading, calculateDynamicRange(levelsDbfs));
     }
     return levelsDbfs.length === 0 && silentBlockCount >= MIN_BLOCK_COUNT
       ? {...reading, result: 'fail', reason: 'noSignal'}

@@ -1,6 +1,6 @@
 import {MICROPHONE_FLOOR_SECONDS} from '../../config/audio';
 import {MICROPHONE_ANALYSIS} from '../../config/audioAnalysis';
-import {calculateMedian} from '../math/statistics';
+import {calculateMedian, calculateQuantile} from '../math/statistics';
 import type {MicrophoneReading} from './types';
 
 export function countBlocks(durationSeconds: number): number {
@@ -8,10 +8,16 @@ export function countBlocks(durationSeconds: number): number {
 }
 
 const FLOOR_BLOCK_COUNT = countBlocks(MICROPHONE_FLOOR_SECONDS);
+const FLOOR_STEP_BLOCK_COUNT = countBlocks(
+  MICROPHONE_ANALYSIS.floorStepSeconds,
+);
 const BAR_BLOCK_COUNT = countBlocks(MICROPHONE_ANALYSIS.waveformBarSeconds);
 
+/** A sine wave of amplitude A has a range of 2A and a power of A²/2. */
+const SINE_RANGE_SQUARED_PER_POWER = 8;
+
 /** Returns the variance about the least-squares line, which excludes a drifting DC offset. */
-export function calculateBlockPower(block: Float32Array): number {
+function calculateDetrendedVariance(block: Float32Array): number {
   const sampleCount = block.length;
   const centerIndex = (sampleCount - 1) / 2;
   let sum = 0;
@@ -21,12 +27,54 @@ export function calculateBlockPower(block: Float32Array): number {
     const sample = block[index];
     sum += sample;
     sumOfSquares += sample * sample;
-    indexProductSum += sample * (index - centerIndex);
+    indexProductSum += sample * index;
   }
   const variance = sumOfSquares / sampleCount - (sum / sampleCount) ** 2;
   const indexVariance = (sampleCount ** 2 - 1) / 12;
-  const trendVariance = (indexProductSum / sampleCount) ** 2 / indexVariance;
+  const covariance = (indexProductSum - centerIndex * sum) / sampleCount;
+  const trendVariance = covariance ** 2 / indexVariance;
   return variance - trendVariance;
+}
+
+/** Returns the smallest of the largest rise in `block`, its largest fall and `limit`. */
+function calculateBidirectionalRange(
+  block: Float32Array,
+  limit: number,
+): number {
+  let minSample = block[0];
+  let maxSample = block[0];
+  let maxRise = 0;
+  let maxFall = 0;
+  for (let index = 1; index < block.length; index++) {
+    const sample = block[index];
+    if (sample < minSample) {
+      minSample = sample;
+    } else if (sample - minSample > maxRise) {
+      maxRise = sample - minSample;
+    }
+    if (sample > maxSample) {
+      maxSample = sample;
+    } else if (maxSample - sample > maxFall) {
+      maxFall = maxSample - sample;
+    }
+    if (maxRise >= limit && maxFall >= limit) {
+      return limit;
+    }
+  }
+  return Math.min(maxRise, maxFall, limit);
+}
+
+/**
+ * Sound oscillates, whereas an electrical pop decays monotonically. The power
+ * is therefore capped at that of a sine wave with the same bidirectional range.
+ */
+export function calculateBlockPower(block: Float32Array): number {
+  const variance = Math.max(calculateDetrendedVariance(block), 0);
+  const sineRange = Math.sqrt(SINE_RANGE_SQUARED_PER_POWER * variance);
+  return (
+    calculateBidirectionalRange(block, sineRange) ** 2 /
+    SINE_RANGE_SQUARED_PER_POWER
+  );
 }
 
 /** Returns the level that consecutive blocks sustain, which excludes clicks. */
@@ -35,6 +83,14 @@ export function calculateSustainedLevel(levelsDbfs: readonly number[]): number {
     calculateMedian(levelsDbfs),
     Math.min(...levelsDbfs) + MICROPHONE_ANALYSIS.maxMedianOverMinDb,
   );
+}
+
+/** Returns the spread in decibels between the quiet and the loud parts of a recording. */
+export function calculateDynamicRange(levelsDbfs: readonly number[]): number {
+  const [lowDbfs, highDbfs] = MICROPHONE_ANALYSIS.speechRangeQuantiles.map(
+    quantile => calculateQuantile(levelsDbfs, quantile),
+  );
+  return highDbfs - lowDbfs;
 }
 
 /** Returns a window of `length` values at every `step`. */
@@ -56,9 +112,11 @@ function findNoiseFloor(levelsDbfs: readonly number[]): {
   const {minFloorDbfs, earlySpeechMarginDb, earlySpeechPeakStartSeconds} =
     MICROPHONE_ANALYSIS;
   const windowLength = Math.min(FLOOR_BLOCK_COUNT, levelsDbfs.length);
-  const floorsDbfs = getWindows(levelsDbfs, windowLength, BAR_BLOCK_COUNT).map(
-    window => Math.max(calculateMedian(window), minFloorDbfs),
-  );
+  const floorsDbfs = getWindows(
+    levelsDbfs,
+    windowLength,
+    FLOOR_STEP_BLOCK_COUNT,
+  ).map(window => Math.max(calculateMedian(window), minFloorDbfs));
   const quietestDbfs = Math.min(...floorsDbfs);
   const isSpeechEarly = floorsDbfs[0] - quietestDbfs > earlySpeechMarginDb;
   return isSpeechEarly
@@ -79,7 +137,7 @@ export function measureMicrophone(
   }
   const {noiseFloorDbfs, peakStartIndex} = findNoiseFloor(levelsDbfs);
   const getPeakDb = (levels: readonly number[]): number =>
-    levels.reduce((peak, level) => Math.max(peak, level - noiseFloorDbfs), 0);
+    Math.max(noiseFloorDbfs, ...levels) - noiseFloorDbfs;
   return {
     levelDb: getPeakDb(levelsDbfs.slice(peakStartIndex)),
     noiseFloorDbfs,

@@ -1,5 +1,5 @@
 import {SPEAKER_PASS_DB, SPEAKER_WARN_DB} from '../../config/audio';
-import {SWEEP_SEARCH} from '../../config/audioAnalysis';
+import {BAND_NOISE, SWEEP_SEARCH} from '../../config/audioAnalysis';
 import {getBandRanges, measureBand} from './bandLevels';
 import {assertSampleRate} from './framing';
 import {
@@ -10,7 +10,7 @@ import {
 import {detectFindings} from './speakerFindings';
 import {calculateMean} from '../math/statistics';
 import {getSweepTime} from './sweep';
-import {alignFrames, createSweepFrameReader} from './sweepFrames';
+import {alignFrames, createSweepFrameReader, selectFrames} from './sweepFrames';
 import type {SweepFrame} from './sweepFrames';
 import {createSweepLocator} from './sweepLocator';
 import type {SpeakerGrade} from './types';
@@ -74,9 +74,15 @@ export function createSpeakerAnalyzer(sampleRateHz: number): SpeakerAnalyzer {
       if (getSweepTime(rangeHz[1]) > sweepSeconds) {
         break;
       }
-      const levelsDb = latencies.map(
-        latency => measureBand(alignFrames(frames, latency), rangeHz).levelDb,
-      );
+      const startSeconds =
+        getSweepTime(rangeHz[0]) + BAND_NOISE.beforeRangeSeconds[0];
+      const levelsDb = latencies.map(latency => {
+        const bandFrames = selectFrames(frames, [
+          startSeconds + latency,
+          Infinity,
+        ]);
+        return measureBand(alignFrames(bandFrames, latency), rangeHz).levelDb;
+      });
       liveLevelsDb = [...liveLevelsDb, Math.max(...levelsDb)];
     }
     return liveLevelsDb;
@@ -95,8 +101,13 @@ export function createSpeakerAnalyzer(sampleRateHz: number): SpeakerAnalyzer {
     const bandLevelsDb = bands.map(band => band.levelDb);
     const levelDb = calculateMean(bandLevelsDb);
     const reason = getReason(isPresent, levelDb, isRoomTooNoisy(frames, bands));
-    const findings = isPresent ? detectFindings(alignedFrames, bands) : [];
-    return {result: RESULTS[reason], reason, findings, levelDb, bandLevelsDb};
+    return {
+      result: RESULTS[reason],
+      reason,
+      levelDb,
+      bandLevelsDb,
+      ...(isPresent ? detectFindings(alignedFrames, bands) : {findings: []}),
+    };
   }
 
   return {appendSamples, getLiveBandLevels, getGrade};

@@ -1,32 +1,17 @@
 import {
   SPEAKER_MAX_FREQUENCY_HZ,
   SPEAKER_MIN_FREQUENCY_HZ,
-  SPEAKER_PASS_DB,
 } from '../../config/audio';
-import {
-  BAND_NOISE,
-  CLIPPING,
-  DISTORTION,
-  MUFFLING,
-  RATTLE,
-} from '../../config/audioAnalysis';
+import {CLIPPING, DISTORTION, MUFFLING} from '../../config/audioAnalysis';
 import type {BandMeasurement} from './bandLevels';
 import {convertPowerToDb, SILENCE_POWER} from './decibels';
-import {getRangeDensity, getRangePower, getTonePower} from './spectrum';
-import {
-  calculateMean,
-  calculateMedian,
-  calculateQuantile,
-} from '../math/statistics';
-import {
-  getSweepFrequency,
-  getSweepTime,
-  getSweepTimeRange,
-  isInRange,
-} from './sweep';
+import {detectRattle} from './rattle';
+import {getRangeDensity, getTonePower} from './spectrum';
+import {calculateMean, calculateMedian} from '../math/statistics';
+import {getSweepFrequency, getSweepTimeRange, isInRange} from './sweep';
 import {selectFrames} from './sweepFrames';
 import type {SweepFrame} from './sweepFrames';
-import type {Range, SpeakerFinding} from './types';
+import type {Range, SpeakerFinding, SpeakerGrade} from './types';
 
 type Frames = readonly SweepFrame[];
 type Bands = readonly BandMeasurement[];
@@ -78,73 +63,32 @@ function measureHarmonicRatio({spectrum, timeSeconds}: SweepFrame): number {
 }
 
 function isDistorted(frames: Frames): boolean {
-  const powerRatios = selectFrames(
-    frames,
-    getSweepTimeRange(DISTORTION.fundamentalRangeHz),
-  ).map(measureHarmonicRatio);
-  return calculateMedian(powerRatios) > DISTORTION.maxRatio ** 2;
-}
-
-function getBuzzPowers(frames: Frames, rangeSeconds: Range): number[] {
-  return selectFrames(frames, rangeSeconds).map(({spectrum}) =>
-    getRangePower(spectrum, RATTLE.buzzRangeHz),
-  );
-}
-
-/** A small rise is evidence in steady noise, but not in noise that fluctuates. */
-function getRequiredRiseDb(quietPowers: number[]): number {
-  const [lowDbfs, highDbfs] = RATTLE.spreadQuantiles.map(quantile =>
-    convertPowerToDb(calculateQuantile(quietPowers, quantile)),
-  );
-  return Math.min(RATTLE.minRiseDb + highDbfs - lowDbfs, RATTLE.maxRiseDb);
-}
-
-/** A loose part adds high-frequency noise while a low tone excites it. */
-function isRattling(frames: Frames, bands: Bands): boolean {
-  const beforePowers = getBuzzPowers(frames, [
-    0,
-    getSweepTime(SPEAKER_MIN_FREQUENCY_HZ),
-  ]);
-  const afterPowers = getBuzzPowers(frames, [
-    RATTLE.quietAfterSeconds,
-    Infinity,
-  ]);
-  const quietPower = Math.max(
-    calculateQuantile(beforePowers, BAND_NOISE.quantile),
-    calculateQuantile(afterPowers, RATTLE.afterQuantile),
-  );
-  const buzzPower = Math.max(
-    ...RATTLE.excitationRangesHz.map(rangeHz =>
-      calculateQuantile(
-        getBuzzPowers(frames, getSweepTimeRange(rangeHz)),
-        RATTLE.buzzQuantile,
-      ),
-    ),
-  );
-  const riseDb = convertPowerToDb(buzzPower) - convertPowerToDb(quietPower);
-  const depthDb =
-    getMeanToneLevel(bands, RATTLE.referenceRangeHz) -
-    convertPowerToDb(buzzPower - quietPower);
-  return (
-    riseDb > getRequiredRiseDb(beforePowers) && depthDb < RATTLE.maxDepthDb
-  );
+  return DISTORTION.fundamentalRangesHz.some(rangeHz => {
+    const powerRatios = selectFrames(frames, getSweepTimeRange(rangeHz)).map(
+      measureHarmonicRatio,
+    );
+    return calculateMedian(powerRatios) > DISTORTION.maxRatio ** 2;
+  });
 }
 
 export function detectFindings(
   alignedFrames: Frames,
   bands: Bands,
-): SpeakerFinding[] {
+): Pick<SpeakerGrade, 'findings' | 'isRattleMasked'> {
   // A clipping microphone creates harmonics that the speaker did not produce.
   if (isClipped(alignedFrames)) {
-    return ['clipped'];
+    return {findings: ['clipped']};
   }
-  // Any change in the room's noise is within `RATTLE.maxDepthDb` of a weak tone.
-  const isWeak =
-    calculateMean(bands.map(band => band.levelDb)) < SPEAKER_PASS_DB;
+  const rattleStatus = detectRattle(alignedFrames);
   const checks: [SpeakerFinding, boolean][] = [
     ['muffled', isMuffled(bands)],
     ['distorted', isDistorted(alignedFrames)],
-    ['rattle', !isWeak && isRattling(alignedFrames, bands)],
+    ['rattle', rattleStatus === 'present'],
   ];
-  return checks.filter(([, isFound]) => isFound).map(([finding]) => finding);
+  return {
+    findings: checks
+      .filter(([, isFound]) => isFound)
+      .map(([finding]) => finding),
+    isRattleMasked: rattleStatus === 'masked',
+  };
 }

@@ -7,6 +7,8 @@ export interface Spectrum {
   binWidthHz: number;
   /** Element `i` is the power of bins 0 to `i - 1`: a band is one subtraction. */
   cumulativePower: Float64Array;
+  /** The unscaled real and imaginary parts of each bin, interleaved. */
+  complexBins: readonly number[];
 }
 
 export function getFrameLength(sampleRateHz: number): number {
@@ -41,14 +43,15 @@ export function createSpectrumTransform(
     }
     fft.realTransform(output, input);
     const cumulativePower = new Float64Array(binCount + 1);
+    let powerSum = 0;
     for (let bin = 0; bin < binCount; bin++) {
       const real = output[2 * bin];
       const imaginary = output[2 * bin + 1];
-      cumulativePower[bin + 1] =
-        cumulativePower[bin] +
-        powerScale * (real * real + imaginary * imaginary);
+      powerSum += powerScale * (real * real + imaginary * imaginary);
+      cumulativePower[bin + 1] = powerSum;
     }
-    return {binWidthHz, cumulativePower};
+    const complexBins = output.slice(0, 2 * binCount);
+    return {binWidthHz, cumulativePower, complexBins};
   };
 }
 

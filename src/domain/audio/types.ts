@@ -10,7 +10,13 @@ export interface MicrophoneReading {
 
 export interface MicrophoneGrade extends MicrophoneReading {
   result: GradeResult;
-  reason: 'clear' | 'tooQuiet' | 'noSignal' | 'tooNoisy' | 'incomplete';
+  reason:
+    | 'clear'
+    | 'tooQuiet'
+    | 'noSignal'
+    | 'tooNoisy'
+    | 'continuousSound'
+    | 'incomplete';
 }
 
 export type SpeakerFinding = 'clipped' | 'muffled' | 'distorted' | 'rattle';
@@ -27,6 +33,8 @@ export interface SpeakerGrade {
     | 'incomplete';
   /** Findings do not change `result`. */
   findings: SpeakerFinding[];
+  /** The room's noise is high enough to hide a faint rattle. */
+  isRattleMasked?: boolean;
   /** The mean of `bandLevelsDb`. */
   levelDb: number;
   /** The level above the noise floor of each band, lowest band first. */

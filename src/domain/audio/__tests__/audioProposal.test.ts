@@ -35,6 +35,15 @@ describe('proposeAudioResult', () => {
     );
   });
 
+  it.each([
+    [false, 'The speaker is loud and clear.'],
+    [true, 'The speaker is loud. The room’s noise could hide a faint rattle.'],
+  ])('describes a pass when isRattleMasked is %s', (isRattleMasked, detail) => {
+    expect(
+      proposeAudioResult({microphone, speaker: {...speaker, isRattleMasked}}),
+    ).toMatchObject({result: 'pass', detail});
+  });
+
   it('waits for the listening check on a finding', () => {
     expect(
       proposeAudioResult({microphone, speaker: rattlingSpeaker}),

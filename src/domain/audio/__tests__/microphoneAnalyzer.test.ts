@@ -71,6 +71,31 @@ describe('the microphone grade', () => {
     expect(gradeVoiceRecording(samples, SAMPLE_RATE_HZ).result).toBe('fail');
   });
 
+  it.each([0.002, 0.004, 0.03])(
+    'fails hiss with an electrical pop whose time constant is %d s',
+    timeConstantSeconds => {
+      const room = {noise: 'white', levelDbfs: -88};
+      const samples = buildVoiceRecording({...NO_SOUND, room}).map(
+        (sample, index) => {
+          const popSeconds = index / SAMPLE_RATE_HZ - 1;
+          return popSeconds < 0
+            ? sample
+            : sample + 0.9 * Math.exp(-popSeconds / timeConstantSeconds);
+        },
+      );
+      expect(gradeVoiceRecording(samples, SAMPLE_RATE_HZ).result).toBe('fail');
+    },
+  );
+
+  it.each([1, 2, 3])(
+    'asks for a retry after speech throughout, seed %d',
+    seed => {
+      expect(
+        gradeVoice({soundRangeSeconds: [0, 3], soundLevelDbfs: -40, seed}),
+      ).toMatchObject({result: 'warn', reason: 'continuousSound'});
+    },
+  );
+
   it("takes the floor after the recorder's silent warm-up", () => {
     const grade = gradeVoice({...NO_SOUND, warmUpSeconds: 0.6});
     expect(grade.noiseFloorDbfs).toBeCloseTo(-60, 0);

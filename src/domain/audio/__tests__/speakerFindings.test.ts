@@ -1,4 +1,5 @@
 import {createWhiteNoise} from '../../../../dev/fakes/audio/roomSignals';
+import {createBiquad} from '../../../../dev/fakes/audio/signal';
 import {
   buildSweepRecording,
   gradeSweepRecording,
@@ -42,6 +43,67 @@ describe('speaker findings', () => {
       ['rattle'],
     );
   });
+
+  it('finds distortion that a dip in the response hides for most tones', () => {
+    const {samples, sampleRateHz} = buildSweepRecording({
+      speaker: {overdrive: 1.7},
+    });
+    const bandPass = createBiquad('bandPass', 4800, sampleRateHz, 0.9);
+    const filteredSamples = samples.map(
+      sample => sample - 0.5 * bandPass(sample),
+    );
+
+    expect(
+      gradeSweepRecording({samples: filteredSamples, sampleRateHz}).findings,
+    ).toEqual(['distorted']);
+  });
+
+  it('finds a rattle whose buzz is below the noise', () => {
+    const room = {noise: 'white', levelDbfs: -42};
+    const recording = buildSweepRecording({
+      room,
+      speaker: {levelDbfs: -20, rattleDb: -27},
+    });
+    expect(gradeSweepRecording(recording).findings).toEqual(['rattle']);
+  });
+
+  it('finds a rattle that only tones far below the resonance excite', () => {
+    const rattleRangeHz = {min: 320, max: 480};
+    expect(
+      getFindings({
+        rattleDb: -20,
+        rattleRangeHz,
+        resonanceHz: 1000,
+        levelDbfs: -12,
+      }),
+    ).toEqual(['rattle']);
+  });
+
+  it('does not report a burst of hiss during the low tones as a rattle', () => {
+    const {samples, sampleRateHz} = buildSweepRecording({trueLevelDb: 35});
+    const getNoise = createWhiteNoise(5);
+    for (let index = 5 * sampleRateHz; index < 7 * sampleRateHz; index++) {
+      samples[index] += 0.01 * getNoise();
+    }
+
+    expect(gradeSweepRecording({samples, sampleRateHz})).toMatchObject({
+      reason: 'loud',
+      findings: [],
+    });
+  });
+
+  it.each([
+    [25, true],
+    [50, false],
+  ])(
+    'gives a healthy speaker at %d dB isRattleMasked %s',
+    (trueLevelDb, isRattleMasked) => {
+      const room = {noise: 'pink', levelDbfs: -70};
+      expect(
+        gradeSweepRecording(buildSweepRecording({room, trueLevelDb})),
+      ).toMatchObject({result: 'pass', findings: [], isRattleMasked});
+    },
+  );
 
   it('does not report a rise in the noise as the rattle of a weak speaker', () => {
     const {samples, sampleRateHz} = buildSweepRecording({trueLevelDb: 15});

@@ -33,6 +33,19 @@ const SOUND_LABELS: Partial<Record<SpeakerGrade['reason'], string>> = {
   noSweep: 'None',
 };
 
+function getSoundLabel({
+  findings,
+  reason,
+  isRattleMasked,
+}: SpeakerGrade): string {
+  if (findings.length > 0) {
+    return FINDING_LABELS[findings[0]];
+  }
+  return reason === 'loud' && isRattleMasked
+    ? 'Loud'
+    : (SOUND_LABELS[reason] ?? 'Unclear');
+}
+
 function formatFrequency(frequencyHz: number): {value: string; unit: string} {
   return frequencyHz < 1000
     ? {value: frequencyHz.toFixed(0), unit: 'Hz'}
@@ -86,7 +99,6 @@ export function SpeakerResultPanel({
   result,
   noiseFloorDbfs,
 }: SpeakerResultPanelProps): React.JSX.Element {
-  const finding = grade.findings.at(0);
   return (
     <>
       <ReadingCard
@@ -105,14 +117,7 @@ export function SpeakerResultPanel({
       <WrappingRow>
         <StatTile label="Room noise" value={formatNoiseFloor(noiseFloorDbfs)} />
         <StatTile label="Needed" value={`+${SPEAKER_PASS_DB} dB`} />
-        <StatTile
-          label="Sound"
-          value={
-            finding
-              ? FINDING_LABELS[finding]
-              : (SOUND_LABELS[grade.reason] ?? 'Unclear')
-          }
-        />
+        <StatTile label="Sound" value={getSoundLabel(grade)} />
       </WrappingRow>
     </>
   );

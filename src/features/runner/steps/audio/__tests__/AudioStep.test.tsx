@@ -104,6 +104,13 @@ describe('measuring', () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('does not call the sound clean when a café could mask a rattle', async () => {
+    await runAudioStep({room: 'cafe'});
+
+    expect(screen.getByText(/could hide a faint rattle/)).toBeOnTheScreen();
+    expect(screen.queryByText('Clean')).toBeNull();
+  });
+
   it('asks about a finding, and proposes Warn after No', async () => {
     await runAudioStep({speaker: 'distorted'});
     expect(screen.getByText('Did it sound clean?')).toBeOnTheScreen();
