@@ -1,14 +1,12 @@
 import type {RoomModel} from '../../dev/fakes/audio/roomSignals';
 import {createSeededRandom} from '../../dev/fakes/seededRandom';
+import {gradeMicrophone} from '../../src/domain/audio';
 import {
   buildSweepRecording,
   gradeSweepRecording,
 } from '../builders/buildSweepRecording';
 import type {SweepConditions} from '../builders/buildSweepRecording';
-import {
-  buildVoiceRecording,
-  gradeVoiceRecording,
-} from '../builders/buildVoiceRecording';
+import {buildVoiceRecording} from '../builders/buildVoiceRecording';
 import type {VoiceConditions} from '../builders/buildVoiceRecording';
 
 /** A class of recordings. `gradeCase` draws and grades one for each seed. */
@@ -85,7 +83,7 @@ function defineMicrophoneClass(
       warmUpSeconds: drawItem(0, drawNumber(0, 0.3)),
       ...drawConditions(sampler),
     });
-    return gradeVoiceRecording(samples, sampleRateHz).result;
+    return gradeMicrophone(samples, sampleRateHz).result;
   }
   return {name: `microphone: ${name}`, acceptedResults, gradeCase};
 }

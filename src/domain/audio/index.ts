@@ -5,7 +5,7 @@ export {
   roundLevel,
 } from './audioProposal';
 export type {AudioEvidence} from './audioProposal';
-export {createMicrophoneAnalyzer} from './microphoneAnalyzer';
+export {createMicrophoneAnalyzer, gradeMicrophone} from './microphoneAnalyzer';
 export {createSpeakerAnalyzer} from './speakerAnalyzer';
 export {getSweepFrequency} from './sweep';
 export type {

@@ -3,11 +3,8 @@ import {
   buildSweepRecording,
   gradeSweepRecording,
 } from '../../../../test/builders/buildSweepRecording';
-import {
-  buildVoiceRecording,
-  gradeVoiceRecording,
-} from '../../../../test/builders/buildVoiceRecording';
-import {createSpeakerAnalyzer} from '..';
+import {buildVoiceRecording} from '../../../../test/builders/buildVoiceRecording';
+import {createSpeakerAnalyzer, gradeMicrophone} from '..';
 
 const sampleRateHz = 16_000;
 const healthySweep = buildSweepRecording({sampleRateHz}).samples;
@@ -19,7 +16,7 @@ const speech = buildVoiceRecording({sampleRateHz});
 const hiss = buildVoiceRecording({sampleRateHz, soundLevelDbfs: -Infinity});
 
 const gradeSpeaker = samples => gradeSweepRecording({samples, sampleRateHz});
-const gradeVoice = samples => gradeVoiceRecording(samples, sampleRateHz);
+const gradeVoice = samples => gradeMicrophone(samples, sampleRateHz);
 
 function getNonFiniteNumbers(grade) {
   return Object.values(grade)

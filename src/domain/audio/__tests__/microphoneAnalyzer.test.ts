@@ -1,15 +1,12 @@
 import {splitIntoChunks} from '../../../../test/builders/buildSweepRecording';
-import {
-  buildVoiceRecording,
-  gradeVoiceRecording,
-} from '../../../../test/builders/buildVoiceRecording';
-import {createMicrophoneAnalyzer} from '..';
+import {buildVoiceRecording} from '../../../../test/builders/buildVoiceRecording';
+import {createMicrophoneAnalyzer, gradeMicrophone} from '..';
 
 const SAMPLE_RATE_HZ = 48_000;
 const NO_SOUND = {soundLevelDbfs: -Infinity};
 
 function gradeVoice(conditions) {
-  return gradeVoiceRecording(
+  return gradeMicrophone(
     buildVoiceRecording(conditions),
     conditions.sampleRateHz ?? SAMPLE_RATE_HZ,
   );
@@ -68,7 +65,7 @@ describe('the microphone grade', () => {
       (sample, index) =>
         sample + 0.5 * Math.exp(-index / (0.25 * SAMPLE_RATE_HZ)),
     );
-    expect(gradeVoiceRecording(samples, SAMPLE_RATE_HZ).result).toBe('fail');
+    expect(gradeMicrophone(samples, SAMPLE_RATE_HZ).result).toBe('fail');
   });
 
   it.each([0.002, 0.004, 0.03])(
@@ -83,7 +80,7 @@ describe('the microphone grade', () => {
             : sample + 0.9 * Math.exp(-popSeconds / timeConstantSeconds);
         },
       );
-      expect(gradeVoiceRecording(samples, SAMPLE_RATE_HZ).result).toBe('fail');
+      expect(gradeMicrophone(samples, SAMPLE_RATE_HZ).result).toBe('fail');
     },
   );
 
@@ -117,7 +114,7 @@ describe('the microphone grade', () => {
     splitIntoChunks(samples, length).forEach(analyzer.appendSamples);
 
     expect(analyzer.getGrade()).toEqual(
-      gradeVoiceRecording(samples, SAMPLE_RATE_HZ),
+      gradeMicrophone(samples, SAMPLE_RATE_HZ),
     );
   });
 });
