@@ -95,6 +95,28 @@ export const RATTLE = {
   detectableBelowNoiseDb: 2,
 } as const;
 
+export const BUZZ_RISE = {
+  /** The fifth harmonic of a higher tone is inside `RATTLE.buzzRangeHz`. */
+  excitationRangesHz: [
+    [320, 480],
+    [400, 600],
+    [500, 750],
+    [600, 900],
+    [700, 950],
+  ],
+  toneRangeHz: [500, 1000],
+  /** Low, so that clatter in a few frames of a range is not a buzz. */
+  buzzQuantile: 0.3,
+  /** The sweep has left `RATTLE.buzzRangeHz` by this time. */
+  quietAfterSeconds: 8.8,
+  /** Low, because the room still reverberates at that time. */
+  afterQuantile: 0.3,
+  /** The required rise is `minRiseDb` plus the noise's spread, up to `maxRiseDb`. */
+  minRiseDb: 2,
+  maxRiseDb: 10,
+  spreadQuantiles: [0.1, 0.9],
+} as const;
+
 export const MICROPHONE_ANALYSIS = {
   blockSeconds: 0.005,
   /** A running median of 25 ms rejects electrical clicks. */

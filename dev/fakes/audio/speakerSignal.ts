@@ -14,11 +14,15 @@ export interface SpeakerModel {
   overdrive?: number;
   /** Level of the buzz of a loose part, relative to the tone that excites it. */
   rattleDb?: number;
+  /** False for a hiss that does not follow the tone's cycle. Default: true. */
+  isRattleModulated?: boolean;
   /** The tones that excite the loose part. */
   rattleRangeHz?: {min: number; max: number};
 }
 
 const DEFAULT_RATTLE_RANGE_HZ = {min: 300, max: 1100};
+/** The RMS of the half-wave that drives a modulated rattle at the default overdrive. */
+const STEADY_RATTLE_DRIVE = 0.15;
 const passThrough: Filter = sample => sample;
 
 function createLowPass(cutoffHz: number, sampleRateHz: number): Filter {
@@ -36,7 +40,8 @@ export function createSpeakerSignal(
   sampleRateHz: number,
 ): Signal {
   const {resonanceHz = 700, cutoffHz, overdrive = 0.3, rattleDb} = model;
-  const {rattleRangeHz = DEFAULT_RATTLE_RANGE_HZ} = model;
+  const {rattleRangeHz = DEFAULT_RATTLE_RANGE_HZ, isRattleModulated = true} =
+    model;
   const {startFrequencyHz, endFrequencyHz, durationSeconds} = sweep;
   const rate = Math.log(endFrequencyHz / startFrequencyHz) / durationSeconds;
   const gain =
@@ -63,8 +68,9 @@ export function createSpeakerSignal(
     const output = highPass(tanh(overdrive * tone));
     const isRattling =
       frequencyHz > rattleRangeHz.min && frequencyHz < rattleRangeHz.max;
+    const drive = isRattleModulated ? output : STEADY_RATTLE_DRIVE;
     const rattle =
-      isRattling && output > 0 ? rattleGain * output * rattleNoise() : 0;
+      isRattling && drive > 0 ? rattleGain * drive * rattleNoise() : 0;
     return gain * lowPass(output + rattle);
   };
 }

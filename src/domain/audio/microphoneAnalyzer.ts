@@ -4,6 +4,7 @@ import {
   MICROPHONE_PASS_DB,
 } from '../../config/audio';
 import {MICROPHONE_ANALYSIS} from '../../config/audioAnalysis';
+import {calculateMedian} from '../math/statistics';
 import {convertPowerToDb, SILENCE_POWER} from './decibels';
 import {assertSampleRate, createFramer} from './framing';
 import {
@@ -28,7 +29,7 @@ const MAX_BLOCK_COUNT = countBlocks(MICROPHONE_DURATION_SECONDS);
 
 function gradeReading(
   reading: MicrophoneReading,
-  dynamicRangeDb: number,
+  levelsDbfs: readonly number[],
 ): MicrophoneGrade {
   if (reading.noiseFloorDbfs > MAX_NOISE_FLOOR_DBFS) {
     return {...reading, result: 'warn', reason: 'tooNoisy'};
@@ -36,8 +37,12 @@ function gradeReading(
   if (reading.levelDb >= MICROPHONE_PASS_DB) {
     return {...reading, result: 'pass', reason: 'clear'};
   }
+  // A lull can set a low floor in a room that is too noisy for most of the recording.
+  if (calculateMedian(levelsDbfs) > MAX_NOISE_FLOOR_DBFS) {
+    return {...reading, result: 'warn', reason: 'tooNoisy'};
+  }
   // Continuous speech raises the floor, but its pauses still show the dynamic range.
-  return dynamicRangeDb >= MICROPHONE_PASS_DB
+  return calculateDynamicRange(levelsDbfs) >= MICROPHONE_PASS_DB
     ? {...reading, result: 'warn', reason: 'continuousSound'}
     : {...reading, result: 'fail', reason: 'tooQuiet'};
 }
@@ -67,7 +72,7 @@ export function createMicrophoneAnalyzer(
   function getGrade(): MicrophoneGrade {
     const reading = measureMicrophone(levelsDbfs);
     if (levelsDbfs.length >= MIN_BLOCK_COUNT) {
-      return gradeReading(reading, calculateDynamicRange(levelsDbfs));
+      return gradeReading(reading, levelsDbfs);
     }
     return levelsDbfs.length === 0 && silentBlockCount >= MIN_BLOCK_COUNT
       ? {...reading, result: 'fail', reason: 'noSignal'}

@@ -1,9 +1,16 @@
 import {
   SPEAKER_MAX_FREQUENCY_HZ,
   SPEAKER_MIN_FREQUENCY_HZ,
+  SPEAKER_PASS_DB,
 } from '../../config/audio';
-import {CLIPPING, DISTORTION, MUFFLING} from '../../config/audioAnalysis';
+import {
+  BUZZ_RISE,
+  CLIPPING,
+  DISTORTION,
+  MUFFLING,
+} from '../../config/audioAnalysis';
 import type {BandMeasurement} from './bandLevels';
+import {hasBuzzRise} from './buzzRise';
 import {convertPowerToDb, SILENCE_POWER} from './decibels';
 import {detectRattle} from './rattle';
 import {getRangeDensity, getTonePower} from './spectrum';
@@ -71,6 +78,16 @@ function isDistorted(frames: Frames): boolean {
   });
 }
 
+function isBuzzing(frames: Frames, bands: Bands): boolean {
+  // Any change in the room's noise is within `RATTLE.maxDepthDb` of a weak tone.
+  const isWeak =
+    calculateMean(bands.map(band => band.levelDb)) < SPEAKER_PASS_DB;
+  return (
+    !isWeak &&
+    hasBuzzRise(frames, getMeanToneLevel(bands, BUZZ_RISE.toneRangeHz))
+  );
+}
+
 export function detectFindings(
   alignedFrames: Frames,
   bands: Bands,
@@ -79,7 +96,9 @@ export function detectFindings(
   if (isClipped(alignedFrames)) {
     return {findings: ['clipped']};
   }
-  const rattleStatus = detectRattle(alignedFrames);
+  const rattleStatus = isBuzzing(alignedFrames, bands)
+    ? 'present'
+    : detectRattle(alignedFrames);
   const checks: [SpeakerFinding, boolean][] = [
     ['muffled', isMuffled(bands)],
     ['distorted', isDistorted(alignedFrames)],

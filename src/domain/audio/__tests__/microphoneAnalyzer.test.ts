@@ -93,6 +93,14 @@ describe('the microphone grade', () => {
     },
   );
 
+  it('attributes a low peak to a loud room that had one lull', () => {
+    const room = {noise: 'white', levelDbfs: -24};
+    const samples = buildVoiceRecording({...NO_SOUND, room}).map(
+      (sample, index) => (index < 0.6 * SAMPLE_RATE_HZ ? sample / 3 : sample),
+    );
+    expect(gradeMicrophone(samples, SAMPLE_RATE_HZ).reason).toBe('tooNoisy');
+  });
+
   it("takes the floor after the recorder's silent warm-up", () => {
     const grade = gradeVoice({...NO_SOUND, warmUpSeconds: 0.6});
     expect(grade.noiseFloorDbfs).toBeCloseTo(-60, 0);

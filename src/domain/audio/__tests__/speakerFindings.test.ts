@@ -79,10 +79,16 @@ describe('speaker findings', () => {
     ).toEqual(['rattle']);
   });
 
-  it('does not report a burst of hiss during the low tones as a rattle', () => {
+  it('finds a rattle that does not follow the cycle of the tone', () => {
+    expect(
+      getFindings({rattleDb: -20, isRattleModulated: false, levelDbfs: -12}),
+    ).toEqual(['rattle']);
+  });
+
+  it('does not report hiss that outlasts the sweep as a rattle', () => {
     const {samples, sampleRateHz} = buildSweepRecording({trueLevelDb: 35});
     const getNoise = createWhiteNoise(5);
-    for (let index = 5 * sampleRateHz; index < 7 * sampleRateHz; index++) {
+    for (let index = 5 * sampleRateHz; index < samples.length; index++) {
       samples[index] += 0.01 * getNoise();
     }
 
