@@ -90,7 +90,7 @@ export const gpsGuide: TestGuide = {
       'Within **30 seconds** the blue dot should settle on your street.',
     ],
   },
-  faultSigns: 'the dot stays grey or far from you under open sky.',
+  faultSigns: 'the dot stays grey or far from you outdoors.',
   Scene: GpsScene,
   healthyCaption: 'On the spot',
   faultyCaption: 'Lost',
