@@ -61,10 +61,11 @@ svg {
   flex: none;
   align-self: center;
   width: 390px;
-  height: min(844px, 100% - 20px);
+  height: min(844px, 100% - 52px);
   overflow: hidden;
-  border: 10px solid #141a24;
-  border-radius: 40px;
+  border: solid #141a24;
+  border-width: 26px 10px;
+  border-radius: 32px;
   box-shadow: 0 20px 50px #141a2440;
 }
 
