@@ -18,7 +18,7 @@ describe('formatDate', () => {
 describe('formatShortDate', () => {
   it.each([
     ['the same local day', buildTimestamp(2027, 0, 10, 0, 1), 'Today'],
-    ['minutes before midnight', buildTimestamp(2027, 0, 9, 23, 59), '9 Jan'],
+    ['23:59 on the previous day', buildTimestamp(2027, 0, 9, 23, 59), '9 Jan'],
     ['an earlier year', buildTimestamp(2026, 0, 10), '10 Jan 2026'],
   ])('formats %s', (_, timestamp, expected) => {
     expect(formatShortDate(timestamp, 'en-GB', NOW)).toBe(expected);
