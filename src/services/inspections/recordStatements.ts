@@ -14,20 +14,25 @@ const CHILD_TABLES = [
   'report_files',
 ];
 
-function buildRowWrite(
-  table: string,
-  row: Record<string, SqlValue>,
-): SqlStatement {
-  const columns = Object.keys(row);
-  const placeholders = columns.map(() => '?');
-  return {
-    sql: `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES (${placeholders.join()})`,
-    parameters: Object.values(row),
-  };
+type Row = Record<string, SqlValue>;
+
+/** Returns at most one statement, since each is a round trip to the native module. */
+function buildTableWrites(table: string, rows: Row[]): SqlStatement[] {
+  if (rows.length === 0) {
+    return [];
+  }
+  const columns = Object.keys(rows[0]);
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  return [
+    {
+      sql: `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES ${rows.map(() => placeholders).join()}`,
+      parameters: rows.flatMap(row => columns.map(column => row[column])),
+    },
+  ];
 }
 
-function buildInspectionWrite(inspection: Inspection): SqlStatement {
-  return buildRowWrite('inspections', {
+function buildInspectionRow(inspection: Inspection): Row {
+  return {
     id: inspection.id,
     title: inspection.title,
     search_title: normalizeSearchText(inspection.title),
@@ -43,13 +48,13 @@ function buildInspectionWrite(inspection: Inspection): SqlStatement {
     suggested_discount_pct: inspection.suggestedDiscountPct,
     notes: inspection.notes,
     optional_fields: JSON.stringify({device: inspection.device}),
-  });
+  };
 }
 
-function buildIdentityCheckWrite(check: IdentityCheck): SqlStatement {
+function buildIdentityCheckRow(check: IdentityCheck): Row {
   const {id, inspectionId, kind, result, value, sourceImagePath, ...optional} =
     check;
-  return buildRowWrite('identity_checks', {
+  return {
     inspection_id: inspectionId,
     kind,
     id,
@@ -57,10 +62,10 @@ function buildIdentityCheckWrite(check: IdentityCheck): SqlStatement {
     value,
     source_image_path: sourceImagePath,
     optional_fields: JSON.stringify(optional),
-  });
+  };
 }
 
-function buildTestResultWrite({
+function buildTestResultRow({
   id,
   inspectionId,
   step,
@@ -71,8 +76,8 @@ function buildTestResultWrite({
   detail,
   attempts,
   ...optional
-}: TestResult): SqlStatement {
-  return buildRowWrite('test_results', {
+}: TestResult): Row {
+  return {
     inspection_id: inspectionId,
     step,
     id,
@@ -83,7 +88,7 @@ function buildTestResultWrite({
     detail,
     attempts,
     optional_fields: JSON.stringify(optional),
-  });
+  };
 }
 
 /** Writes the child rows of `record` that `previous` does not share by reference. */
@@ -95,21 +100,22 @@ function buildChildWrites(
     record.checklistAnswers === previous?.checklistAnswers
       ? []
       : record.checklistAnswers;
+  const identityRows = record.identityChecks
+    .filter(check => !previous?.identityChecks.includes(check))
+    .map(buildIdentityCheckRow);
+  const testRows = record.testResults
+    .filter(testResult => !previous?.testResults.includes(testResult))
+    .map(buildTestResultRow);
+  const checklistRows = changedAnswers.map(({key, result}, position) => ({
+    inspection_id: record.inspection.id,
+    key,
+    position,
+    result,
+  }));
   return [
-    ...record.identityChecks
-      .filter(check => !previous?.identityChecks.includes(check))
-      .map(buildIdentityCheckWrite),
-    ...record.testResults
-      .filter(testResult => !previous?.testResults.includes(testResult))
-      .map(buildTestResultWrite),
-    ...changedAnswers.map(({key, result}, position) =>
-      buildRowWrite('checklist_answers', {
-        inspection_id: record.inspection.id,
-        key,
-        position,
-        result,
-      }),
-    ),
+    ...buildTableWrites('identity_checks', identityRows),
+    ...buildTableWrites('test_results', testRows),
+    ...buildTableWrites('checklist_answers', checklistRows),
   ];
 }
 
@@ -122,7 +128,10 @@ export function buildReportFileDelete(inspectionId: string): SqlStatement {
 }
 
 export function buildRecordInsert(record: InspectionRecord): SqlStatement[] {
-  return [buildInspectionWrite(record.inspection), ...buildChildWrites(record)];
+  return [
+    ...buildTableWrites('inspections', [buildInspectionRow(record.inspection)]),
+    ...buildChildWrites(record),
+  ];
 }
 
 /** Writes what an answer or a save can change. */
