@@ -19,6 +19,7 @@ import {HomeActions} from './HomeActions';
 import {HomeHeader} from './HomeHeader';
 import {SavedInspectionRow} from './SavedInspectionRow';
 import {SavedListStatus} from './SavedListStatus';
+import {useFormatterWarmUp} from './useFormatterWarmUp';
 import {useSavedSummaries} from './useSavedSummaries';
 
 const MIN_ROW_COUNT_FOR_SEARCH = 8;
@@ -33,6 +34,7 @@ export function HomeScreen(): React.JSX.Element {
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const {list, hasFailed, loadMore, reload} = useSavedSummaries(searchText);
   useFocusEffect(endInspection);
+  useFormatterWarmUp();
 
   const summaries = hasFailed || !list ? [] : list.summaries;
   // The actions are hidden during a search, so that the matches show above the keyboard.
