@@ -66,8 +66,8 @@ export async function launchStorage(
       'data:battery-page',
       getRecord().inspection,
     );
-    await session.applyAction(buildBatteryAnswer(imagePath));
-    await session.applyAction({
+    await session.applyActions(buildBatteryAnswer(imagePath));
+    await session.applyActions({
       type: 'complete',
       completedAt: '2027-01-10T14:09:00.000Z',
     });

@@ -12,6 +12,7 @@ import {
 } from '../../domain/checklist/checklistItems';
 import type {ChecklistAnswer} from '../../domain/inspection/types';
 import {Button} from '../../shared/components/Button';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {EarlierAnswer} from '../../shared/components/EarlierAnswer';
 import {ExportErrorNotice} from '../../shared/components/ExportErrorNotice';
 import {Heading} from '../../shared/components/Heading';
@@ -23,8 +24,8 @@ import {SegmentedProgressBar} from '../../shared/components/SegmentedProgressBar
 import {SettingsPath} from '../../shared/components/SettingsPath';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
-import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
 import {useReportExport} from '../../shared/hooks/useReportExport';
+import {useRetryableAction} from '../../shared/hooks/useRetryableAction';
 import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import type {ScreenProps} from '../../shared/routes';
@@ -47,8 +48,8 @@ function ItemPage({
 }: ScreenProps<'ChecklistItem'>): React.JSX.Element {
   const {itemKey} = route.params;
   const record = useRunningRecord();
-  const {applyAction} = useActiveInspection();
-  const {run, retry} = useAsyncAction();
+  const {applyActions} = useActiveInspection();
+  const {run, retry} = useRetryableAction();
   const reportExport = useReportExport();
   const {inspection, checklistAnswers} = record;
   const guide = getChecklistGuide(itemKey, inspection);
@@ -57,14 +58,16 @@ function ItemPage({
   const earlierResult = getChecklistResult(checklistAnswers, itemKey);
   useAnnouncement(guide.question);
 
-  function submitAnswer(result: ChecklistAnswer['result']): void {
+  async function submitAnswer(
+    result: ChecklistAnswer['result'],
+  ): Promise<void> {
     // Skip keeps an earlier answer, so that it cannot turn a red verdict green.
     if (result === 'skipped' && earlierResult !== 'pending') {
       navigation.goBack();
       return;
     }
-    void run(async () => {
-      await applyAction({
+    await run(async () => {
+      await applyActions({
         type: 'answerChecklistItem',
         answer: {key: itemKey, result},
       });
@@ -130,17 +133,19 @@ function ItemPage({
       {isCritical && <Pill tone="fail" icon={Lock} label="Deal-breaker" />}
       <Heading title={guide.question} description={guide.description} />
       <EarlierAnswer result={earlierResult} />
-      <ItemEvidence itemKey={itemKey} record={record} />
-      {guide.settingsPath && <SettingsPath segments={guide.settingsPath} />}
-      <SceneCard
-        scene={CHECKLIST_SCENES[itemKey]}
-        isIphone={inspection.phoneFamily === 'iphone'}
-      />
-      <InstructionList instructions={guide.instructions} />
-      {retry && (
-        <WriteErrorNotice title="Your answer was not saved" onRetry={retry} />
-      )}
-      <ExportErrorNotice error={reportExport.error} onRetry={sendPdf} />
+      <DeferredContent>
+        <ItemEvidence itemKey={itemKey} record={record} />
+        {guide.settingsPath && <SettingsPath segments={guide.settingsPath} />}
+        <SceneCard
+          scene={CHECKLIST_SCENES[itemKey]}
+          isIphone={inspection.phoneFamily === 'iphone'}
+        />
+        <InstructionList instructions={guide.instructions} />
+        {retry && (
+          <WriteErrorNotice title="Your answer was not saved" onRetry={retry} />
+        )}
+        <ExportErrorNotice error={reportExport.error} onRetry={sendPdf} />
+      </DeferredContent>
     </Screen>
   );
 }

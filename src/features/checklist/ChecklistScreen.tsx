@@ -1,14 +1,18 @@
 import Lock from 'lucide-react-native/icons/lock';
-import React from 'react';
+import React, {memo, useDeferredValue} from 'react';
 import {
   getNextPendingItemKey,
   isGuidanceOnly,
 } from '../../domain/checklist/checklistItems';
-import type {ChecklistKey} from '../../domain/inspection/types';
+import type {
+  ChecklistKey,
+  InspectionRecord,
+} from '../../domain/inspection/types';
 import {buildChecklist} from '../../domain/report';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {ChecklistRows} from '../../shared/components/ChecklistRows';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Notice} from '../../shared/components/Notice';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
@@ -24,7 +28,22 @@ const INTRODUCTIONS = {
 export function ChecklistScreen({
   navigation,
 }: ScreenProps<'Checklist'>): React.JSX.Element {
-  const record = useRunningRecord();
+  // Each answer changes the record while an item covers this screen.
+  const record = useDeferredValue(useRunningRecord());
+  return <ChecklistPage record={record} navigation={navigation} />;
+}
+
+interface ChecklistPageProps extends Pick<
+  ScreenProps<'Checklist'>,
+  'navigation'
+> {
+  record: InspectionRecord;
+}
+
+const ChecklistPage = memo(function ChecklistPageContent({
+  record,
+  navigation,
+}: ChecklistPageProps): React.JSX.Element {
   const {inspection, checklistAnswers} = record;
   const {title, items, answeredCount, answerableCount} = buildChecklist(record);
   const isSaved = inspection.status === 'saved';
@@ -67,7 +86,9 @@ export function ChecklistScreen({
           {INTRODUCTIONS[inspection.mode]}
         </AppText>
       )}
-      <ChecklistRows items={items} onOpenItem={openItem} />
+      <DeferredContent>
+        <ChecklistRows items={items} onOpenItem={openItem} />
+      </DeferredContent>
     </Screen>
   );
-}
+});

@@ -11,7 +11,7 @@ import {WrappingRow} from '../../shared/components/WrappingRow';
 
 interface ItemActionsProps {
   itemKey: ChecklistKey;
-  onAnswer: (result: ChecklistAnswer['result']) => void;
+  onAnswer: (result: ChecklistAnswer['result']) => Promise<void>;
 }
 
 export function ItemActions({

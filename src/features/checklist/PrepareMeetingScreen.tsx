@@ -8,6 +8,7 @@ import React from 'react';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {Card} from '../../shared/components/Card';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Heading} from '../../shared/components/Heading';
 import {ListRow} from '../../shared/components/ListRow';
 import {Notice} from '../../shared/components/Notice';
@@ -96,24 +97,26 @@ export function PrepareMeetingScreen({
         scene={MeetingScene}
         isIphone={deviceInfo.platform === 'ios'}
       />
-      <SectionLabel>Your message</SectionLabel>
-      <Card>
-        <AppText selectable>{SELLER_MESSAGE.message}</AppText>
-      </Card>
-      <SectionLabel>Meet safely</SectionLabel>
-      <RowGroup>
-        {SAFETY_TIPS.map(tip => (
-          <ListRow key={tip.title} {...tip} />
-        ))}
-      </RowGroup>
-      {retry && (
-        <Notice
-          tone="fail"
-          icon={TriangleAlert}
-          message="The share sheet couldn’t be opened. Try again, or press and hold the message to copy it."
-          isAnnounced
-        />
-      )}
+      <DeferredContent>
+        <SectionLabel>Your message</SectionLabel>
+        <Card>
+          <AppText selectable>{SELLER_MESSAGE.message}</AppText>
+        </Card>
+        <SectionLabel>Meet safely</SectionLabel>
+        <RowGroup>
+          {SAFETY_TIPS.map(tip => (
+            <ListRow key={tip.title} {...tip} />
+          ))}
+        </RowGroup>
+        {retry && (
+          <Notice
+            tone="fail"
+            icon={TriangleAlert}
+            message="The share sheet couldn’t be opened. Try again, or press and hold the message to copy it."
+            isAnnounced
+          />
+        )}
+      </DeferredContent>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {startTransition, useEffect, useRef, useState} from 'react';
 import type {InspectionStore} from '../../services/inspections/inspectionStore';
 import type {SummaryPage} from '../../services/inspections/summaries';
 import {useInspectionStore} from '../../shared/providers/StorageProvider';
@@ -41,8 +41,12 @@ export function useSavedSummaries(searchText: string): SavedSummaries {
   // A reload fetches as many rows as were shown, which keeps the scroll position.
   const shownRef = useRef({searchText, rowCount: 0});
 
+  // The list changes while Home is covered, so it yields to the screen above.
   useEffect(
-    () => store.subscribe(() => setReloadCount(count => count + 1)),
+    () =>
+      store.subscribe(() =>
+        startTransition(() => setReloadCount(count => count + 1)),
+      ),
     [store],
   );
 

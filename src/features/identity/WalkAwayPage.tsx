@@ -7,6 +7,7 @@ import {VERDICT_CAPTIONS} from '../../domain/verdict';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {CheckScaffold} from '../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Entrance} from '../../shared/components/Entrance';
 import {InstructionList} from '../../shared/components/InstructionList';
 import {SectionLabel} from '../../shared/components/SectionLabel';
@@ -74,8 +75,10 @@ export function WalkAwayPage({
           <AppText style={styles.text}>{consequence}</AppText>
         </View>
       </Entrance>
-      <SectionLabel>What to do</SectionLabel>
-      <InstructionList instructions={ADVICE[mode]} />
+      <DeferredContent>
+        <SectionLabel>What to do</SectionLabel>
+        <InstructionList instructions={ADVICE[mode]} />
+      </DeferredContent>
     </CheckScaffold>
   );
 }

@@ -11,14 +11,17 @@ const CANNOT_SHOW_LABEL = 'This phone can’t show it';
 
 interface FlowAction {
   label: string;
-  onPress(): void;
+  onPress(): Promise<void>;
 }
 
 export interface IdentityFlow<Kind extends IdentityKind> extends CheckFlow {
   storedCheck: IdentityCheckOfKind<Kind>;
   isCritical: boolean;
   /** Stores `answer`, then calls `onCriticalFail` if it is one, or else moves on. */
-  answerCheck(answer: IdentityAnswer, onCriticalFail?: () => void): void;
+  answerCheck(
+    answer: IdentityAnswer,
+    onCriticalFail?: () => void,
+  ): Promise<void>;
   skipAction: FlowAction;
   /** Skips the check and records that the phone has no page for it. */
   cannotShowAction: FlowAction;
@@ -33,8 +36,8 @@ export function useIdentityFlow<Kind extends IdentityKind>(
   function answerCheck(
     answer: IdentityAnswer,
     onCriticalFail?: () => void,
-  ): void {
-    flow.submitAnswer(
+  ): Promise<void> {
+    return flow.submitAnswer(
       {type: 'answerIdentityCheck', answer},
       isCritical && answer.result === 'fail' ? onCriticalFail : undefined,
     );

@@ -12,6 +12,7 @@ import {spacing} from '../../config/designTokens';
 import type {PlanId} from '../../domain/entitlement';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Notice} from '../../shared/components/Notice';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
@@ -89,36 +90,38 @@ export function PaywallScreen({
         hasLogo={!isCompact && !isSellersPhone && !checkout.noticeKey}
         isCompact={isCompact}
       />
-      <PlanList
-        plans={plans}
-        selectedPlanId={product?.planId}
-        onSelect={setSelectedPlanId}
-      />
-      {checkout.noticeKey && <StoreNotice noticeKey={checkout.noticeKey} />}
-      {product && !checkout.noticeKey && !isSellersPhone && !isCompact && (
-        <AppText variant="caption" color="secondaryText" isCentered>
-          The store account signed in on this phone pays.
-        </AppText>
-      )}
-      {/* The actions scroll: as a fixed footer, they hide the plans at large text sizes. */}
-      <View style={styles.actions}>
-        {product && (
-          <>
-            <Button
-              label={getPurchaseLabel(product)}
-              isBusy={checkout.runningOperation === 'purchase'}
-              onPress={() => checkout.startPurchase(product.planId)}
-            />
-            <AppText variant="caption" color="secondaryText" isCentered>
-              {describeRenewal(product)}
-            </AppText>
-          </>
+      <DeferredContent>
+        <PlanList
+          plans={plans}
+          selectedPlanId={product?.planId}
+          onSelect={setSelectedPlanId}
+        />
+        {checkout.noticeKey && <StoreNotice noticeKey={checkout.noticeKey} />}
+        {product && !checkout.noticeKey && !isSellersPhone && !isCompact && (
+          <AppText variant="caption" color="secondaryText" isCentered>
+            The store account signed in on this phone pays.
+          </AppText>
         )}
-        {hasLoadFailed && (
-          <Button label="Retry" icon={RotateCcw} onPress={reloadPlans} />
-        )}
-        <LegalLinks />
-      </View>
+        {/* The actions scroll: as a fixed footer, they hide the plans at large text sizes. */}
+        <View style={styles.actions}>
+          {product && (
+            <>
+              <Button
+                label={getPurchaseLabel(product)}
+                isBusy={checkout.runningOperation === 'purchase'}
+                onPress={() => checkout.startPurchase(product.planId)}
+              />
+              <AppText variant="caption" color="secondaryText" isCentered>
+                {describeRenewal(product)}
+              </AppText>
+            </>
+          )}
+          {hasLoadFailed && (
+            <Button label="Retry" icon={RotateCcw} onPress={reloadPlans} />
+          )}
+          <LegalLinks />
+        </View>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ interface VerdictFooterProps {
   record: InspectionRecord;
   isSaving: boolean;
   isExporting: boolean;
-  onSave: () => void;
+  onSave: () => Promise<void>;
   onExport: () => void;
   onDone: () => void;
 }

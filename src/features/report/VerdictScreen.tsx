@@ -1,31 +1,19 @@
-import {useIsFocused} from '@react-navigation/native';
-import Send from 'lucide-react-native/icons/send';
-import React, {useEffect, useState} from 'react';
-import {isChecklistKey} from '../../domain/checklist/checklistItems';
-import type {ReportFinding, ReportVerdict} from '../../domain/report';
-import {AppText} from '../../shared/components/AppText';
-import {BottomSheet} from '../../shared/components/BottomSheet';
+import React, {useState} from 'react';
+import {BackInterceptor} from '../../shared/components/BackInterceptor';
 import {ExportErrorNotice} from '../../shared/components/ExportErrorNotice';
 import {LeaveQuickCheckSheet} from '../../shared/components/LeaveQuickCheckSheet';
-import {Notice} from '../../shared/components/Notice';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
-import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
-import {BackInterceptor} from '../../shared/components/BackInterceptor';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useReportExport} from '../../shared/hooks/useReportExport';
 import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
-import {useServices} from '../../shared/providers/ServicesProvider';
 import type {ScreenProps} from '../../shared/routes';
-import {CheckBreakdown} from './sections/CheckBreakdown';
-import {ChecklistCard} from './sections/ChecklistCard';
-import {LinkCard} from './sections/LinkCard';
-import {ResultTallies} from './sections/ResultTallies';
-import {VerdictSummary} from './sections/VerdictSummary';
 import {getReportSubtitle, useReportModel} from './useReportModel';
+import {VerdictContent} from './VerdictContent';
+import {VerdictFeedback} from './VerdictFeedback';
 import {VerdictFooter} from './VerdictFooter';
 
 export function VerdictScreen({
@@ -34,21 +22,18 @@ export function VerdictScreen({
   const record = useRunningRecord();
   const model = useReportModel(record);
   const {saveInspection, hasDeferredSaveFailed} = useActiveInspection();
-  const {openCheck, openHome} = useCheckNavigation();
+  const {openHome} = useCheckNavigation();
   const saveAction = useAsyncAction();
   const reportExport = useReportExport();
-  const [openSheet, setOpenSheet] = useState<'checks' | 'leave' | null>(null);
-  const {status, isQuick, mode, target} = record.inspection;
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const {status, isQuick} = record.inspection;
   const isSaved = status === 'saved';
   const isLostOnLeave = isQuick && !isSaved;
   const hasSaveFailed =
     !isSaved && (saveAction.retry !== null || hasDeferredSaveFailed);
-  const breakdownTitle = `All ${model.checks.length} checks`;
 
-  useVerdictFeedback(model.verdict);
-
-  function saveReport(): void {
-    void saveAction.run(async () => {
+  function saveReport(): Promise<void> {
+    return saveAction.run(async () => {
       const outcome = await saveInspection();
       if (outcome.status === 'blocked') {
         navigation.navigate('Paywall');
@@ -60,24 +45,14 @@ export function VerdictScreen({
     void reportExport.exportReport(record);
   }
 
-  function openAnswer(key: ReportFinding['key']): void {
-    setOpenSheet(null);
-    if (isChecklistKey(key)) {
-      navigation.navigate('ChecklistItem', {itemKey: key});
-    } else {
-      openCheck(key);
-    }
-  }
-
   function leaveScreen(): void {
-    setOpenSheet(null);
+    setIsConfirmingLeave(false);
     openHome();
   }
 
-  const onOpenCheck = isSaved ? undefined : openAnswer;
   return (
     <Screen
-      // A new verdict starts at the top of the scroll view.
+      // A new verdict starts at the top of the scroll view, and is never deferred.
       key={model.verdict.key}
       isPinnedToEnd={hasSaveFailed || reportExport.error !== null}
       header={
@@ -86,7 +61,7 @@ export function VerdictScreen({
           subtitle={getReportSubtitle(model)}
           leadingAction="close"
           onLeadingPress={
-            isLostOnLeave ? () => setOpenSheet('leave') : openHome
+            isLostOnLeave ? () => setIsConfirmingLeave(true) : openHome
           }
         />
       }
@@ -100,34 +75,8 @@ export function VerdictScreen({
           onDone={openHome}
         />
       }>
-      <VerdictSummary
-        model={model}
-        onOpenCheck={onOpenCheck}
-        nextSteps={
-          <>
-            <ChecklistCard
-              model={model}
-              onPress={() => navigation.navigate('Checklist')}
-            />
-            {mode === 'buying' && target === 'thisPhone' && (
-              <Notice
-                icon={Send}
-                title="Send yourself the PDF"
-                message="This report stays on the seller’s phone, and an erase removes it. Export it to your own mail or phone."
-              />
-            )}
-          </>
-        }
-      />
-      <LinkCard
-        title={breakdownTitle}
-        summary={model.tallies.map(tally => tally.label).join(', ')}
-        onPress={() => setOpenSheet('checks')}>
-        <ResultTallies model={model} />
-      </LinkCard>
-      <AppText variant="caption" color="secondaryText">
-        {model.limitations}
-      </AppText>
+      <VerdictFeedback verdict={model.verdict} />
+      <VerdictContent record={record} model={model} />
       {hasSaveFailed && (
         <WriteErrorNotice
           title="The report was not saved"
@@ -135,37 +84,14 @@ export function VerdictScreen({
         />
       )}
       <ExportErrorNotice error={reportExport.error} onRetry={exportPdf} />
-      <BottomSheet
-        isVisible={openSheet === 'checks'}
-        title={breakdownTitle}
-        onClose={() => setOpenSheet(null)}>
-        {!isSaved && (
-          <AppText color="secondaryText">Tap a check to do it again.</AppText>
-        )}
-        <CheckBreakdown model={model} onOpenCheck={onOpenCheck} />
-      </BottomSheet>
       {isLostOnLeave && (
-        <BackInterceptor onBack={() => setOpenSheet('leave')} />
+        <BackInterceptor onBack={() => setIsConfirmingLeave(true)} />
       )}
       <LeaveQuickCheckSheet
-        isVisible={openSheet === 'leave'}
+        isVisible={isConfirmingLeave}
         onLeave={leaveScreen}
-        onStay={() => setOpenSheet(null)}
+        onStay={() => setIsConfirmingLeave(false)}
       />
     </Screen>
   );
-}
-
-/** Speaks the verdict when the screen gains focus, and plays a haptic when it changes. */
-function useVerdictFeedback({
-  key,
-  label,
-  alert,
-  headline,
-}: ReportVerdict): void {
-  const {haptics} = useServices();
-  const isFocused = useIsFocused();
-  const message = [`${label}.`, alert, headline].filter(Boolean).join(' ');
-  useAnnouncement(isFocused ? message : null);
-  useEffect(() => haptics.playFeedback(), [haptics, key]);
 }

@@ -15,7 +15,7 @@ interface StepActionsProps {
   proposal?: StepProposal | null;
   primaryAction?: ButtonProps | ButtonProps[];
   isBlocked?: boolean;
-  onChoose: (result: ChosenResult) => void;
+  onChoose: (result: ChosenResult) => void | Promise<void>;
   onRetry: () => void;
 }
 

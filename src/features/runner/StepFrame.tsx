@@ -11,6 +11,7 @@ import {RESULT_LABELS} from '../../domain/inspection/results';
 import type {ComponentResult} from '../../domain/inspection/types';
 import type {ButtonProps} from '../../shared/components/Button';
 import {CheckScaffold} from '../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Entrance} from '../../shared/components/Entrance';
 import {EarlierAnswer} from '../../shared/components/EarlierAnswer';
 import {Heading} from '../../shared/components/Heading';
@@ -24,7 +25,7 @@ import {useStepAttempt} from './stepContext';
 export type ChooseResult = (
   result: ChosenResult,
   observation?: UserObservation,
-) => void;
+) => Promise<void>;
 
 interface StepFrameProps {
   title?: string;
@@ -65,7 +66,7 @@ export function StepFrame({
   function chooseResult(
     chosenResult: ChosenResult,
     observation?: UserObservation,
-  ): void {
+  ): Promise<void> {
     const answer = createTestAnswer({
       key: testKey,
       attempts: attemptCount,
@@ -77,7 +78,7 @@ export function StepFrame({
     const isPlainSkip =
       answer.result === 'skipped' && answer.source === 'user' && !observation;
     const submit = isPlainSkip ? flow.submitSkip : flow.submitAnswer;
-    submit({type: 'answerTest', answer});
+    return submit({type: 'answerTest', answer});
   }
 
   function retryStep(): void {
@@ -107,8 +108,10 @@ export function StepFrame({
       }>
       <EarlierAnswer result={storedResult} />
       {title ? <Heading title={title} description={instruction} /> : null}
-      {typeof children === 'function' ? children(chooseResult) : children}
-      {proposal && <ProposalNotice proposal={proposal} />}
+      <DeferredContent>
+        {typeof children === 'function' ? children(chooseResult) : children}
+        {proposal && <ProposalNotice proposal={proposal} />}
+      </DeferredContent>
     </CheckScaffold>
   );
 }

@@ -4,6 +4,7 @@ import {spacing} from '../../config/designTokens';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import {CardTitle} from '../../shared/components/CardTitle';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Heading} from '../../shared/components/Heading';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
@@ -42,12 +43,14 @@ function LegalSections({
   return (
     <>
       <Heading title={headline} description={introduction} />
-      {sections.map(({icon, title, body}) => (
-        <Card key={title} style={styles.section}>
-          <CardTitle title={title} icon={icon} iconSize={36} />
-          <AppText color="secondaryText">{body}</AppText>
-        </Card>
-      ))}
+      <DeferredContent>
+        {sections.map(({icon, title, body}) => (
+          <Card key={title} style={styles.section}>
+            <CardTitle title={title} icon={icon} iconSize={36} />
+            <AppText color="secondaryText">{body}</AppText>
+          </Card>
+        ))}
+      </DeferredContent>
     </>
   );
 }

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React from 'react';
 import {PERMISSION_NAMES} from '../../services/device/permissions';
 import {AppText} from '../../shared/components/AppText';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
 import {Screen} from '../../shared/components/Screen';
@@ -34,35 +35,37 @@ export function SettingsScreen({
       }>
       <SubscriptionSection />
 
-      <SectionLabel>Permissions</SectionLabel>
-      <RowGroup>
-        {PERMISSION_NAMES.map(name => (
-          <PermissionRow key={name} name={name} />
-        ))}
-      </RowGroup>
+      <DeferredContent>
+        <SectionLabel>Permissions</SectionLabel>
+        <RowGroup>
+          {PERMISSION_NAMES.map(name => (
+            <PermissionRow key={name} name={name} />
+          ))}
+        </RowGroup>
 
-      <SectionLabel>App</SectionLabel>
-      <RowGroup>
-        <ThemeRow />
-        <DeleteDataRow />
-      </RowGroup>
+        <SectionLabel>App</SectionLabel>
+        <RowGroup>
+          <ThemeRow />
+          <DeleteDataRow />
+        </RowGroup>
 
-      <SectionLabel>About</SectionLabel>
-      <RowGroup>
-        {LEGAL_ROWS.map(({document, icon, caption}) => (
-          <ListRow
-            key={document}
-            icon={icon}
-            tone="neutral"
-            title={LEGAL_TITLES[document]}
-            caption={caption}
-            onPress={() => navigation.navigate('Legal', {document})}
-          />
-        ))}
-      </RowGroup>
-      <AppText variant="caption" color="secondaryText" isCentered>
-        OnceOver {deviceInfo.getAppVersion()}
-      </AppText>
+        <SectionLabel>About</SectionLabel>
+        <RowGroup>
+          {LEGAL_ROWS.map(({document, icon, caption}) => (
+            <ListRow
+              key={document}
+              icon={icon}
+              tone="neutral"
+              title={LEGAL_TITLES[document]}
+              caption={caption}
+              onPress={() => navigation.navigate('Legal', {document})}
+            />
+          ))}
+        </RowGroup>
+        <AppText variant="caption" color="secondaryText" isCentered>
+          OnceOver {deviceInfo.getAppVersion()}
+        </AppText>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import {BottomSheet} from '../../shared/components/BottomSheet';
 import {ListRow} from '../../shared/components/ListRow';
 import {Notice} from '../../shared/components/Notice';
 import {OptionCard} from '../../shared/components/OptionCard';
-import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
+import {useRetryableAction} from '../../shared/hooks/useRetryableAction';
 import {useThemePreference} from '../../shared/providers/StoredThemeProvider';
 import {
   THEME_PREFERENCES,
@@ -23,7 +23,7 @@ const THEME_TEXT: Record<ThemePreference, {title: string; caption: string}> = {
 
 export function ThemeRow(): React.JSX.Element {
   const {preference, setPreference} = useThemePreference();
-  const {run, retry} = useAsyncAction();
+  const {run, retry} = useRetryableAction();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectTheme(option: ThemePreference): void {

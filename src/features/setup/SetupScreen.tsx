@@ -15,6 +15,7 @@ import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {TextField} from '../../shared/components/TextField';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
 import {BackInterceptor} from '../../shared/components/BackInterceptor';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {useRetryableAction} from '../../shared/hooks/useRetryableAction';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
@@ -47,9 +48,9 @@ export function SetupScreen({
   const isQuick = route.params.isQuick || isSaveUnavailable;
   const priceError = isPriceFinished ? form.priceError : null;
 
-  function startChecks(setup: Omit<InspectionSetup, 'isQuick'>): void {
+  function startChecks(setup: Omit<InspectionSetup, 'isQuick'>): Promise<void> {
     setIsConfirmingDiscard(false);
-    void startAction.run(async () => {
+    return startAction.run(async () => {
       await startInspection({...setup, isQuick});
       openCheck('imei');
     });
@@ -60,7 +61,7 @@ export function SetupScreen({
     setIsConfirmingLeave(true);
   }
 
-  function submitForm(): void {
+  async function submitForm(): Promise<void> {
     if (!form.setup) {
       setIsPriceFinished(true);
       (form.titleError ? titleRef : priceRef).current?.focus();
@@ -70,7 +71,7 @@ export function SetupScreen({
     if (draft && !isQuick) {
       setIsConfirmingDiscard(true);
     } else {
-      startChecks(form.setup);
+      await startChecks(form.setup);
     }
   }
 
@@ -103,47 +104,51 @@ export function SetupScreen({
       )}
       {form.hasTypedText && <BackInterceptor onBack={confirmLeave} />}
       <Heading title="Whose phone is it?" />
-      <ModePicker
-        mode={form.mode}
-        onSelect={mode => form.updateFields({mode})}
-      />
-      <PhonePicker
-        target={form.target}
-        otherPhoneFamily={form.otherPhoneFamily}
-        thisDevice={form.thisDevice}
-        onChange={form.updateFields}
-      />
-      {isQuick && <BlockedPermissionsNotice target={form.target} />}
-      <TextField
-        ref={titleRef}
-        label="Title"
-        hint={`${countCharacters(form.titleText.trim())} / ${MAX_TITLE_CHARACTER_COUNT}`}
-        value={form.titleText}
-        error={form.titleError}
-        onChangeText={editedTitle => form.updateFields({editedTitle})}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => priceRef.current?.focus()}
-      />
-      <TextField
-        ref={priceRef}
-        label="Asking price · optional"
-        value={form.priceText}
-        error={priceError}
-        onChangeText={priceText => {
-          setIsPriceFinished(false);
-          form.updateFields({priceText});
-        }}
-        onBlur={() => setIsPriceFinished(true)}
-        inputMode="decimal"
-        leading={<AppText color="secondaryText">{form.currencySymbol}</AppText>}
-      />
-      {startAction.retry && (
-        <WriteErrorNotice
-          title="The inspection could not be started"
-          onRetry={submitForm}
+      <DeferredContent>
+        <ModePicker
+          mode={form.mode}
+          onSelect={mode => form.updateFields({mode})}
         />
-      )}
+        <PhonePicker
+          target={form.target}
+          otherPhoneFamily={form.otherPhoneFamily}
+          thisDevice={form.thisDevice}
+          onChange={form.updateFields}
+        />
+        {isQuick && <BlockedPermissionsNotice target={form.target} />}
+        <TextField
+          ref={titleRef}
+          label="Title"
+          hint={`${countCharacters(form.titleText.trim())} / ${MAX_TITLE_CHARACTER_COUNT}`}
+          value={form.titleText}
+          error={form.titleError}
+          onChangeText={editedTitle => form.updateFields({editedTitle})}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => priceRef.current?.focus()}
+        />
+        <TextField
+          ref={priceRef}
+          label="Asking price · optional"
+          value={form.priceText}
+          error={priceError}
+          onChangeText={priceText => {
+            setIsPriceFinished(false);
+            form.updateFields({priceText});
+          }}
+          onBlur={() => setIsPriceFinished(true)}
+          inputMode="decimal"
+          leading={
+            <AppText color="secondaryText">{form.currencySymbol}</AppText>
+          }
+        />
+        {startAction.retry && (
+          <WriteErrorNotice
+            title="The inspection could not be started"
+            onRetry={submitForm}
+          />
+        )}
+      </DeferredContent>
       <ConfirmSheet
         isVisible={isConfirmingDiscard}
         title="Discard the unfinished inspection?"

@@ -31,7 +31,8 @@ export interface InspectionSession extends Observable<SessionState> {
   /** A full inspection replaces the draft; a Quick Check writes nothing. */
   startInspection(setup: InspectionSetup): Promise<void>;
   resumeDraft(): void;
-  applyAction(action: InspectionAction): Promise<void>;
+  /** Stores `actions` in one transaction. */
+  applyActions(...actions: InspectionAction[]): Promise<void>;
   saveInspection(isPremium: boolean): Promise<SaveOutcome>;
   /** Clears `record` and removes the files of an unsaved Quick Check. */
   endInspection(): void;
@@ -130,10 +131,10 @@ export function createInspectionSession(
         replaceRecord(record);
       }),
     resumeDraft: () => replaceRecord(getState().draft),
-    applyAction: action =>
+    applyActions: (...actions) =>
       enqueueWrite(async () => {
         const previous = getRunningRecord();
-        const record = reduceInspection(previous, action);
+        const record = actions.reduce(reduceInspection, previous);
         if (!record.inspection.isQuick) {
           await database.executeBatch(buildRecordUpdate(record, previous));
         }

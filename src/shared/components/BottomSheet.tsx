@@ -26,6 +26,8 @@ interface BottomSheetProps {
   title: string;
   /** Called by the close button, the scrim and the Android back button. */
   onClose: () => void;
+  /** Fixes the height ahead of a long list in `DeferredContent`. */
+  isFullHeight?: boolean;
   /** Actions that stay below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -56,6 +58,7 @@ export function BottomSheet({
 function SheetContent({
   title,
   onClose,
+  isFullHeight = false,
   footer,
   children,
 }: Omit<BottomSheetProps, 'isVisible'>): React.JSX.Element {
@@ -83,7 +86,11 @@ function SheetContent({
       </Entrance>
       <Entrance
         offsetY={80}
-        style={[styles.sheet, {paddingBottom: insets.bottom + spacing.md}]}>
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          {paddingBottom: insets.bottom + spacing.md},
+        ]}>
         <View style={styles.handle} />
         <View style={styles.header}>
           <AppText role="heading" variant="heading" style={styles.title}>
@@ -118,6 +125,7 @@ function createStyles(colors: ThemeColors) {
       backgroundColor: colors.background,
       boxShadow: `0 -1px 0 ${colors.border}`,
     },
+    fullHeight: {flex: 1},
     handle: {
       alignSelf: 'center',
       width: 40,

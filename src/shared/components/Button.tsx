@@ -14,7 +14,8 @@ type ButtonVariant = 'solid' | 'tinted' | 'outline' | 'text' | 'inverse';
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** A returned promise delays the double-tap guard until the controls can move. */
+  onPress: () => void | Promise<void>;
   variant?: ButtonVariant;
   tone?: Tone;
   icon?: LucideIcon;
@@ -50,9 +51,9 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => {
+      onPress={async () => {
+        await onPress();
         restartGuard();
-        onPress();
       }}
       style={[
         styles.button,

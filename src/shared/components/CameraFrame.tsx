@@ -42,7 +42,7 @@ export function CameraFrame({
   isPaused,
   onStatusChange,
 }: CameraFrameProps): React.JSX.Element {
-  const session = useCameraSession(selectScannerCamera, isPaused);
+  const session = useCameraSession(selectScannerCamera, {isPaused});
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoomIndex, setZoomIndex] = useState(0);
   const zoomFactor = SCANNER_ZOOM_FACTORS[zoomIndex];

@@ -7,6 +7,7 @@ import {getCheckIcon} from '../theme/checkIcons';
 import {RESULT_APPEARANCE} from '../theme/resultAppearance';
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
+import {DeferredContent} from './DeferredContent';
 import {ListRow} from './ListRow';
 import {Pill} from './Pill';
 import {ResultPill} from './ResultPill';
@@ -69,6 +70,7 @@ export function CheckOverviewSheet({
   return (
     <BottomSheet
       isVisible
+      isFullHeight
       title="All checks"
       onClose={onClose}
       footer={
@@ -81,14 +83,16 @@ export function CheckOverviewSheet({
           <Button label="See verdict" variant="tinted" onPress={onFinish} />
         </WrappingRow>
       }>
-      {SECTIONS.map(({title, checks}) => (
-        <Fragment key={title}>
-          <SectionLabel>{title}</SectionLabel>
-          <RowGroup>
-            {checks.map(check => renderRow(check.key, check.title))}
-          </RowGroup>
-        </Fragment>
-      ))}
+      <DeferredContent>
+        {SECTIONS.map(({title, checks}) => (
+          <Fragment key={title}>
+            <SectionLabel>{title}</SectionLabel>
+            <RowGroup>
+              {checks.map(check => renderRow(check.key, check.title))}
+            </RowGroup>
+          </Fragment>
+        ))}
+      </DeferredContent>
     </BottomSheet>
   );
 }

@@ -1,8 +1,8 @@
 import React from 'react';
 import type {PermissionState} from '../../services/permissions/permissionFlow';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {useAsyncAction} from '../hooks/useAsyncAction';
 import type {Permission} from '../hooks/usePermission';
+import {useRetryableAction} from '../hooks/useRetryableAction';
 import {PERMISSION_APPEARANCE} from '../theme/permissionAppearance';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -45,7 +45,7 @@ export function PermissionPrompt({
   permission,
   reason,
 }: PermissionPromptProps): React.JSX.Element | null {
-  const {run} = useAsyncAction();
+  const {run} = useRetryableAction();
   const {state} = permission;
   const {icon, label} = PERMISSION_APPEARANCE[permission.name];
   const isHidden = state === 'checking' || state === 'granted';

@@ -36,10 +36,16 @@ export interface CameraSession {
   restart(): void;
 }
 
+interface CameraSessionOptions {
+  /** While false, no camera is listed and the status stays `starting`. */
+  hasPermission?: boolean;
+  isPaused?: boolean;
+}
+
 /** Opens the selected camera while the screen is active and `isPaused` is false. */
 export function useCameraSession(
   selectCamera: (devices: CameraDevice[]) => CameraSelection | null,
-  isPaused = false,
+  {hasPermission = true, isPaused = false}: CameraSessionOptions = {},
 ): CameraSession {
   const {camera, fileSystem} = useServices();
   const isScreenActive = useIsScreenActive();
@@ -63,6 +69,9 @@ export function useCameraSession(
   }
 
   useEffect(() => {
+    if (!hasPermission) {
+      return;
+    }
     applyTimeout(camera.listDevices(), CAMERA_START_TIMEOUT_MS).then(
       outcome => {
         const listedDevices = 'status' in outcome ? [] : outcome;
@@ -71,7 +80,7 @@ export function useCameraSession(
       },
       () => setFailure('noDevices'),
     );
-  }, [camera, restartCount]);
+  }, [camera, hasPermission, restartCount]);
 
   useEffect(() => {
     if (!isActive || hasStarted) {

@@ -9,6 +9,7 @@ import {useRetryableAction} from './useRetryableAction';
 import {useCheckNavigation} from './useCheckNavigation';
 import {useRunningRecord} from './useRunningRecord';
 
+/** The methods never reject: a failed write sets `retryWrite`. */
 export interface CheckFlow {
   checkKey: CheckKey;
   record: InspectionRecord;
@@ -16,47 +17,61 @@ export interface CheckFlow {
    * Stores the answer and opens the next pending check, or the verdict. With
    * `onStored`, it calls that instead and stays on this check.
    */
-  submitAnswer(action: InspectionAction, onStored?: () => void): void;
+  submitAnswer(action: InspectionAction, onStored?: () => void): Promise<void>;
   /** Stores `action` only for a pending check, so that Skip never erases an answer. */
-  submitSkip(action: InspectionAction): void;
+  submitSkip(action: InspectionAction): Promise<void>;
   /** Leaves a check whose answer is already stored. */
-  continueToNextCheck(): void;
+  continueToNextCheck(): Promise<void>;
   /** Completes the inspection with the answers so far. */
-  finishInspection(): void;
+  finishInspection(): Promise<void>;
   /** Repeats the write that failed; null when none did. */
   retryWrite: (() => void) | null;
 }
 
 export function useCheckFlow(checkKey: CheckKey): CheckFlow {
   const record = useRunningRecord();
-  const {applyAction} = useActiveInspection();
+  const {applyActions} = useActiveInspection();
   const {openCheck, openVerdict} = useCheckNavigation();
   const {run, retry} = useRetryableAction();
 
-  async function completeInspection(): Promise<void> {
-    if (record.inspection.status === 'draft') {
-      await applyAction({
-        type: 'complete',
-        completedAt: new Date().toISOString(),
-      });
+  async function storeActions(actions: InspectionAction[]): Promise<void> {
+    if (actions.length > 0) {
+      await applyActions(...actions);
     }
+  }
+
+  async function storeAndFinish(answers: InspectionAction[]): Promise<void> {
+    const actions = [...answers];
+    if (record.inspection.status === 'draft') {
+      actions.push({type: 'complete', completedAt: new Date().toISOString()});
+    }
+    await storeActions(actions);
     openVerdict();
   }
 
-  async function openNextCheck(): Promise<void> {
+  async function storeAndContinue(answers: InspectionAction[]): Promise<void> {
     const nextKey = getNextPendingCheckKey(record, checkKey);
-    return nextKey ? openCheck(nextKey) : completeInspection();
+    if (nextKey) {
+      await storeActions(answers);
+      openCheck(nextKey);
+    } else {
+      await storeAndFinish(answers);
+    }
   }
 
-  function submitAnswer(action: InspectionAction, onStored?: () => void): void {
-    void run(async () => {
-      await applyAction(action);
-      await (onStored ?? openNextCheck)();
-    });
+  function submitAnswer(
+    action: InspectionAction,
+    onStored?: () => void,
+  ): Promise<void> {
+    return run(() =>
+      onStored
+        ? applyActions(action).then(onStored)
+        : storeAndContinue([action]),
+    );
   }
 
-  function continueToNextCheck(): void {
-    void run(openNextCheck);
+  function continueToNextCheck(): Promise<void> {
+    return run(() => storeAndContinue([]));
   }
 
   return {
@@ -68,7 +83,7 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
         ? submitAnswer(action)
         : continueToNextCheck(),
     continueToNextCheck,
-    finishInspection: () => void run(completeInspection),
+    finishInspection: () => run(() => storeAndFinish([])),
     retryWrite: retry,
   };
 }

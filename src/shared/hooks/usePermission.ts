@@ -1,4 +1,10 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {createTaskQueue} from '../../services/createTaskQueue';
 import type {PermissionName} from '../../services/device/permissions';
 import {
@@ -41,11 +47,15 @@ export function usePermission(name: PermissionName): Permission {
   const [enqueueTask] = useState(createTaskQueue);
   const enqueueUpdate = useCallback(
     (getState: () => Promise<PermissionState>) =>
-      enqueueTask(getState).then(setState, error => {
-        console.warn(`Reading the ${name} permission failed`, error);
-        // This state offers both the request and Open Settings.
-        setState('denied');
-      }),
+      enqueueTask(getState).then(
+        // The first result arrives while a step opens, and must not delay its first frame.
+        nextState => startTransition(() => setState(nextState)),
+        error => {
+          console.warn(`Reading the ${name} permission failed`, error);
+          // This state offers both the request and Open Settings.
+          setState('denied');
+        },
+      ),
     [enqueueTask, name],
   );
 

@@ -19,7 +19,10 @@ import {useSubscription} from './SubscriptionProvider';
 export interface ActiveInspection
   extends
     Pick<SessionState, 'record' | 'draft'>,
-    Pick<InspectionSession, 'startInspection' | 'resumeDraft' | 'applyAction'> {
+    Pick<
+      InspectionSession,
+      'startInspection' | 'resumeDraft' | 'applyActions'
+    > {
   /** A blocked save completes by itself when the user becomes premium. */
   saveInspection(): Promise<SaveOutcome>;
   /** True when that deferred save failed, until the next `saveInspection`. */
@@ -66,7 +69,7 @@ export function ActiveInspectionProvider({
       hasDeferredSaveFailed: failedSaveId === inspectionId,
       startInspection: session.startInspection,
       resumeDraft: session.resumeDraft,
-      applyAction: session.applyAction,
+      applyActions: session.applyActions,
     }),
     [record, draft, saveInspection, failedSaveId, inspectionId, session],
   );

@@ -5,6 +5,7 @@ import {createBatteryAnswer, isCapacityLow} from '../../../domain/identity';
 import {getNextPendingCheckKey} from '../../../domain/inspection/progress';
 import {Button} from '../../../shared/components/Button';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {EarlierAnswer} from '../../../shared/components/EarlierAnswer';
 import {Heading} from '../../../shared/components/Heading';
 import {RowGroup} from '../../../shared/components/RowGroup';
@@ -81,44 +82,46 @@ export function BatteryStep(): React.JSX.Element {
       }>
       <EarlierAnswer result={flow.storedCheck.result} />
       <Heading title="How worn is the battery?" />
-      <SettingsPath segments={BATTERY_PATHS[phoneFamily]} />
-      <BatteryGauge
-        reading={reading}
-        instruction={
-          phoneFamily === 'iphone' ? IPHONE_INSTRUCTION : ANDROID_INSTRUCTION
-        }
-      />
-      <SectionLabel>
-        {source === 'image' ? 'Read from your image' : 'What Settings shows'}
-      </SectionLabel>
-      <RowGroup>
-        <NumberRow
-          icon={BatteryMedium}
-          tone={isCapacityLow(reading.capacityPercent) ? 'warn' : 'accent'}
-          label="Maximum capacity"
-          caption="In percent"
-          text={form.capacityText}
-          error={capacityError}
-          onChangeText={capacityText => editForm({capacityText})}
+      <DeferredContent>
+        <SettingsPath segments={BATTERY_PATHS[phoneFamily]} />
+        <BatteryGauge
+          reading={reading}
+          instruction={
+            phoneFamily === 'iphone' ? IPHONE_INSTRUCTION : ANDROID_INSTRUCTION
+          }
         />
-        <NumberRow
-          icon={RefreshCw}
-          tone="neutral"
-          label="Cycle count"
-          caption="If it’s shown"
-          text={form.cycleCountText}
-          error={cycleCountError}
-          onChangeText={cycleCountText => editForm({cycleCountText})}
-        />
-        <BatteryNoticeRow
-          notices={form.notices}
-          onChange={notices => editForm({notices})}
-        />
-        {sourceImagePath && (
-          <SourceImage key={sourceImagePath} imagePath={sourceImagePath} />
-        )}
-      </RowGroup>
-      <CaptureButtons capture={capture} target={target} />
+        <SectionLabel>
+          {source === 'image' ? 'Read from your image' : 'What Settings shows'}
+        </SectionLabel>
+        <RowGroup>
+          <NumberRow
+            icon={BatteryMedium}
+            tone={isCapacityLow(reading.capacityPercent) ? 'warn' : 'accent'}
+            label="Maximum capacity"
+            caption="In percent"
+            text={form.capacityText}
+            error={capacityError}
+            onChangeText={capacityText => editForm({capacityText})}
+          />
+          <NumberRow
+            icon={RefreshCw}
+            tone="neutral"
+            label="Cycle count"
+            caption="If it’s shown"
+            text={form.cycleCountText}
+            error={cycleCountError}
+            onChangeText={cycleCountText => editForm({cycleCountText})}
+          />
+          <BatteryNoticeRow
+            notices={form.notices}
+            onChange={notices => editForm({notices})}
+          />
+          {sourceImagePath && (
+            <SourceImage key={sourceImagePath} imagePath={sourceImagePath} />
+          )}
+        </RowGroup>
+        <CaptureButtons capture={capture} target={target} />
+      </DeferredContent>
     </CheckScaffold>
   );
 }

@@ -4,6 +4,7 @@ import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../shared/components/Button';
 import {CameraFrame} from '../../../shared/components/CameraFrame';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {Heading} from '../../../shared/components/Heading';
 import {PermissionPrompt} from '../../../shared/components/PermissionPrompt';
 import type {CheckFlow} from '../../../shared/hooks/useCheckFlow';
@@ -52,18 +53,20 @@ export function PhotoPage({
         </>
       }>
       <Heading title={subject.title} description={subject.instruction} />
-      {permission.isGranted ? (
-        <CameraFrame
-          label="Camera"
-          height={height * VIEWFINDER_HEIGHT_RATIO}
-          {...frameProps}
-        />
-      ) : (
-        <PermissionPrompt
-          permission={permission}
-          reason="The camera reads the text for you, so you don’t have to type."
-        />
-      )}
+      <DeferredContent>
+        {permission.isGranted ? (
+          <CameraFrame
+            label="Camera"
+            height={height * VIEWFINDER_HEIGHT_RATIO}
+            {...frameProps}
+          />
+        ) : (
+          <PermissionPrompt
+            permission={permission}
+            reason="The camera reads the text for you, so you don’t have to type."
+          />
+        )}
+      </DeferredContent>
     </CheckScaffold>
   );
 }

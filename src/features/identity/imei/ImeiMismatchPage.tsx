@@ -9,6 +9,7 @@ import {AppText} from '../../../shared/components/AppText';
 import {Button} from '../../../shared/components/Button';
 import {Card} from '../../../shared/components/Card';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {Heading} from '../../../shared/components/Heading';
 import {InstructionList} from '../../../shared/components/InstructionList';
 import {ResultPill} from '../../../shared/components/ResultPill';
@@ -30,7 +31,7 @@ interface ImeiMismatchPageProps {
   comparison: ImeiComparison;
   onRescan: () => void;
   onEdit: () => void;
-  onConfirmMismatch: () => void;
+  onConfirmMismatch: () => Promise<void>;
 }
 
 /** Offers a second look before a mismatch is stored as `fail`. */
@@ -65,24 +66,26 @@ export function ImeiMismatchPage({
         title={TITLE}
         description="Rule out a misread before this counts against the phone."
       />
-      <Card>
-        {/* Two valid Luhn numbers never differ in exactly one digit. */}
-        <ResultPill
-          result="fail"
-          label={`${differingIndexes.length} digits differ`}
-        />
-        <HighlightedImei
-          label="On the tray or box"
-          imei={labelImei}
-          highlightedIndexes={differingIndexes}
-        />
-        <HighlightedImei
-          label="In Settings"
-          imei={settingsImei}
-          highlightedIndexes={differingIndexes}
-        />
-      </Card>
-      <InstructionList instructions={INSTRUCTIONS} />
+      <DeferredContent>
+        <Card>
+          {/* Two valid Luhn numbers never differ in exactly one digit. */}
+          <ResultPill
+            result="fail"
+            label={`${differingIndexes.length} digits differ`}
+          />
+          <HighlightedImei
+            label="On the tray or box"
+            imei={labelImei}
+            highlightedIndexes={differingIndexes}
+          />
+          <HighlightedImei
+            label="In Settings"
+            imei={settingsImei}
+            highlightedIndexes={differingIndexes}
+          />
+        </Card>
+        <InstructionList instructions={INSTRUCTIONS} />
+      </DeferredContent>
     </CheckScaffold>
   );
 }

@@ -3,6 +3,7 @@ import {compareImeis, createImeiAnswer} from '../../../domain/identity';
 import {extractImeis} from '../../../domain/ocr';
 import {Button} from '../../../shared/components/Button';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {EarlierAnswer} from '../../../shared/components/EarlierAnswer';
 import {Heading} from '../../../shared/components/Heading';
 import {CapturePage} from '../capture/CapturePage';
@@ -63,20 +64,21 @@ export function ImeiStep(): React.JSX.Element {
   const comparison = details && compareImeis(details);
   const isMatch = comparison?.differingIndexes.length === 0;
 
-  function storeAnswer(): void {
+  async function storeAnswer(): Promise<void> {
     if (details) {
-      flow.answerCheck(createImeiAnswer(details, getImeiSource(form)), () =>
-        setPage('walkAway'),
+      await flow.answerCheck(
+        createImeiAnswer(details, getImeiSource(form)),
+        () => setPage('walkAway'),
       );
     }
   }
 
-  function submitForm(): void {
+  async function submitForm(): Promise<void> {
     setIsSubmitted(details === null);
     if (comparison && !isMatch) {
       setPage('mismatch');
     } else {
-      storeAnswer();
+      await storeAnswer();
     }
   }
 
@@ -145,15 +147,17 @@ export function ImeiStep(): React.JSX.Element {
         title="Do the IMEIs match?"
         description="Scan the number on the SIM tray, box, receipt or listing, then compare it with Settings."
       />
-      <ImeiFormFields
-        inspection={flow.record.inspection}
-        form={form}
-        setForm={setForm}
-        labelCapture={labelCapture}
-        settingsCapture={settingsCapture}
-        isSubmitted={isSubmitted}
-        isMatch={isMatch}
-      />
+      <DeferredContent>
+        <ImeiFormFields
+          inspection={flow.record.inspection}
+          form={form}
+          setForm={setForm}
+          labelCapture={labelCapture}
+          settingsCapture={settingsCapture}
+          isSubmitted={isSubmitted}
+          isMatch={isMatch}
+        />
+      </DeferredContent>
     </CheckScaffold>
   );
 }

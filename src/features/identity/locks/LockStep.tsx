@@ -7,6 +7,7 @@ import type {LockKind, LockResult} from '../../../domain/identity';
 import {getCheck} from '../../../domain/inspection/checks';
 import {Button} from '../../../shared/components/Button';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {EarlierAnswer} from '../../../shared/components/EarlierAnswer';
 import {Heading} from '../../../shared/components/Heading';
 import {InstructionList} from '../../../shared/components/InstructionList';
@@ -27,8 +28,8 @@ export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
   const guide = getLockGuide(kind, inspection);
   const {title} = getCheck(kind);
 
-  function answerLock(result: LockResult): void {
-    flow.answerCheck(createLockAnswer(kind, result), () =>
+  function answerLock(result: LockResult): Promise<void> {
+    return flow.answerCheck(createLockAnswer(kind, result), () =>
       setIsWalkAwayShown(true),
     );
   }
@@ -78,17 +79,19 @@ export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
         label={flow.isCritical ? `${title} · Deal-breaker` : title}
       />
       <Heading title={guide.question} />
-      <SettingsPath segments={guide.settingsPath} />
-      <ExampleComparison
-        motifName={kind}
-        phoneFamily={inspection.phoneFamily}
-        examples={[
-          {screen: guide.passExample, result: 'pass'},
-          {screen: guide.failExample, result: 'fail'},
-        ]}
-      />
-      <InstructionList instructions={guide.instructions} />
-      {guide.note ? <Notice message={guide.note} /> : null}
+      <DeferredContent>
+        <SettingsPath segments={guide.settingsPath} />
+        <ExampleComparison
+          motifName={kind}
+          phoneFamily={inspection.phoneFamily}
+          examples={[
+            {screen: guide.passExample, result: 'pass'},
+            {screen: guide.failExample, result: 'fail'},
+          ]}
+        />
+        <InstructionList instructions={guide.instructions} />
+        {guide.note ? <Notice message={guide.note} /> : null}
+      </DeferredContent>
     </CheckScaffold>
   );
 }

@@ -2,6 +2,7 @@ import React from 'react';
 import {createPartsAnswer} from '../../../domain/identity';
 import {Button} from '../../../shared/components/Button';
 import {CheckScaffold} from '../../../shared/components/CheckScaffold';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {EarlierAnswer} from '../../../shared/components/EarlierAnswer';
 import {Heading} from '../../../shared/components/Heading';
 import {SectionLabel} from '../../../shared/components/SectionLabel';
@@ -67,15 +68,17 @@ export function PartsStep(): React.JSX.Element {
         title="Has it been repaired?"
         description={isIphone ? IPHONE_DESCRIPTION : ANDROID_DESCRIPTION}
       />
-      <SettingsPath segments={PARTS_PATHS[phoneFamily]} />
-      <PartsSummary form={form} phoneFamily={phoneFamily} />
-      {hasParts && (
-        <SectionLabel>
-          {form.source === 'image' ? 'Read from your image' : 'Listed parts'}
-        </SectionLabel>
-      )}
-      <PartsList form={form} onChange={setForm} />
-      <CaptureButtons capture={capture} target={target} />
+      <DeferredContent>
+        <SettingsPath segments={PARTS_PATHS[phoneFamily]} />
+        <PartsSummary form={form} phoneFamily={phoneFamily} />
+        {hasParts && (
+          <SectionLabel>
+            {form.source === 'image' ? 'Read from your image' : 'Listed parts'}
+          </SectionLabel>
+        )}
+        <PartsList form={form} onChange={setForm} />
+        <CaptureButtons capture={capture} target={target} />
+      </DeferredContent>
     </CheckScaffold>
   );
 }

@@ -1,6 +1,7 @@
 import React from 'react';
 import type {ReactNode} from 'react';
 import type {ReportFinding, ReportModel} from '../../../domain/report';
+import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {Entrance} from '../../../shared/components/Entrance';
 import {ExplanationCard} from './ExplanationCard';
 import {FindingList} from './FindingList';
@@ -13,6 +14,8 @@ interface VerdictSummaryProps {
   model: ReportModel;
   /** Shown after the findings, or directly after a green verdict. */
   nextSteps?: ReactNode;
+  /** Shown last. */
+  children: ReactNode;
   /** Omit for a read-only summary. */
   onOpenCheck?: (key: ReportFinding['key']) => void;
 }
@@ -22,6 +25,7 @@ export function VerdictSummary({
   model,
   nextSteps,
   onOpenCheck,
+  children,
 }: VerdictSummaryProps): React.JSX.Element {
   const {verdict, offer, nextChecks, negotiationLines} = model;
   const isListedAsNext = ({key}: Pick<ReportFinding, 'key'>): boolean =>
@@ -31,44 +35,39 @@ export function VerdictSummary({
     verdict.key === 'incomplete'
       ? model.findings.filter(finding => !isListedAsNext(finding))
       : model.findings;
-  const explanation = (
-    <Entrance index={2}>
-      <ExplanationCard paragraphs={verdict.explanation} />
-    </Entrance>
-  );
+  const explanation = <ExplanationCard paragraphs={verdict.explanation} />;
 
   return (
     <>
       <Entrance>
         <VerdictCard verdict={verdict} />
       </Entrance>
-      {isGreen && nextSteps}
-      {!offer && explanation}
-      <GapList
-        label={offer ? 'Check first' : 'What to check'}
-        gaps={nextChecks}
-        tone="accent"
-        collapsedRowCount={4}
-        onOpenCheck={onOpenCheck}
-      />
-      {offer && (
-        <Entrance index={1}>
-          <OfferCard offer={offer} askingPrice={model.askingPrice} />
-        </Entrance>
-      )}
-      <FindingList findings={findings} onOpenFinding={onOpenCheck} />
-      {!isGreen && nextSteps}
-      {negotiationLines.length > 0 && (
-        <NegotiationCard lines={negotiationLines} />
-      )}
-      {offer && explanation}
-      <GapList
-        label="Not verified"
-        gaps={model.notVerified.filter(gap => !isListedAsNext(gap))}
-        tone="neutral"
-        collapsedRowCount={0}
-        onOpenCheck={onOpenCheck}
-      />
+      <DeferredContent>
+        {isGreen && nextSteps}
+        {!offer && explanation}
+        <GapList
+          label={offer ? 'Check first' : 'What to check'}
+          gaps={nextChecks}
+          tone="accent"
+          collapsedRowCount={4}
+          onOpenCheck={onOpenCheck}
+        />
+        {offer && <OfferCard offer={offer} askingPrice={model.askingPrice} />}
+        <FindingList findings={findings} onOpenFinding={onOpenCheck} />
+        {!isGreen && nextSteps}
+        {negotiationLines.length > 0 && (
+          <NegotiationCard lines={negotiationLines} />
+        )}
+        {offer && explanation}
+        <GapList
+          label="Not verified"
+          gaps={model.notVerified.filter(gap => !isListedAsNext(gap))}
+          tone="neutral"
+          collapsedRowCount={0}
+          onOpenCheck={onOpenCheck}
+        />
+        {children}
+      </DeferredContent>
     </>
   );
 }

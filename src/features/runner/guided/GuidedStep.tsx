@@ -37,7 +37,7 @@ export function GuidedStep(): React.JSX.Element {
               componentKeys={guide.componentKeys}
               onConfirm={components => {
                 setIsAskingWhatFailed(false);
-                chooseResult('fail', {detail: '', components});
+                void chooseResult('fail', {detail: '', components});
               }}
               onClose={() => setIsAskingWhatFailed(false)}
             />

@@ -8,7 +8,7 @@ describe('a draft', () => {
   it('is read back whole after a relaunch', async () => {
     const app = await launchStorage();
     await app.completeInspection();
-    await app.session.applyAction({
+    await app.session.applyActions({
       type: 'answerChecklistItem',
       answer: {key: 'voiceCall', result: 'warn'},
     });
@@ -24,7 +24,7 @@ describe('a draft', () => {
 
     await Promise.all(
       ['voiceCall', 'wiredCharging'].map(key =>
-        app.session.applyAction({
+        app.session.applyActions({
           type: 'answerChecklistItem',
           answer: {key, result: 'pass'},
         }),
@@ -42,7 +42,7 @@ describe('a draft', () => {
     app.updateScenario({diskSpace: 'full'});
 
     await expect(
-      app.session.applyAction(buildBatteryAnswer()),
+      app.session.applyActions(buildBatteryAnswer()),
     ).rejects.toThrow();
 
     expect(app.getRecord()).toBe(record);
@@ -72,7 +72,7 @@ describe('a draft', () => {
   it('drops a replaced image when it is saved', async () => {
     const app = await launchStorage();
     await app.completeInspection();
-    await app.session.applyAction(buildBatteryAnswer(null));
+    await app.session.applyActions(buildBatteryAnswer(null));
 
     await app.session.saveInspection(false);
 

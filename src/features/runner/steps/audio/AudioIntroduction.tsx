@@ -1,5 +1,4 @@
 import React from 'react';
-import {Heading} from '../../../../shared/components/Heading';
 import {InstructionList} from '../../../../shared/components/InstructionList';
 import {SoundIllustration} from './SoundIllustration';
 
@@ -12,10 +11,6 @@ const INSTRUCTIONS = [
 export function AudioIntroduction(): React.JSX.Element {
   return (
     <>
-      <Heading
-        title="This test is loud"
-        description="It plays a rising tone for 10 seconds. Keep the phone away from your ear."
-      />
       <SoundIllustration />
       <InstructionList instructions={INSTRUCTIONS} />
     </>

@@ -11,12 +11,12 @@ import {useAudioTest} from './useAudioTest';
 export function AudioStep(): React.JSX.Element {
   const permission = usePermission('microphone');
   const {attemptCount, countAttempt} = useStepAttempt();
-  const test = useAudioTest();
+  const test = useAudioTest(permission.isGranted);
 
-  if (!permission.isGranted) {
+  if (!permission.isGranted && permission.state !== 'checking') {
     return (
       <StepFrame
-        isBlocked={permission.state !== 'checking'}
+        isBlocked
         partialComponents={getAudioComponents(test.evidence)}>
         <PermissionPrompt
           permission={permission}

@@ -16,7 +16,7 @@ import type {AudioTest} from './useAudioTest';
 
 interface AudioStepView extends Pick<
   ComponentProps<typeof StepFrame>,
-  'proposal' | 'primaryAction'
+  'title' | 'instruction' | 'proposal' | 'primaryAction'
 > {
   content: React.JSX.Element;
 }
@@ -75,6 +75,9 @@ export function getAudioStepView(
   }
   if (!microphone) {
     return {
+      title: 'This test is loud',
+      instruction:
+        'It plays a rising tone for 10 seconds. Keep the phone away from your ear.',
       primaryAction: {label: 'Start', icon: Play, onPress: test.start},
       content: <AudioIntroduction />,
     };

@@ -105,11 +105,12 @@ function getRetryState(state: AudioTestState): AudioTestState {
 }
 
 /** Runs the microphone test, then the speaker test. No sound plays before `start`. */
-export function useAudioTest(): AudioTest {
+export function useAudioTest(hasPermission: boolean): AudioTest {
   const services = useServices();
   const isScreenActive = useIsScreenActive();
   const [state, setState] = useState(INITIAL_STATE);
-  const activeRun = state.status === 'running' ? state.run : null;
+  const activeRun =
+    hasPermission && state.status === 'running' ? state.run : null;
 
   useEffect(() => {
     if (!activeRun) {

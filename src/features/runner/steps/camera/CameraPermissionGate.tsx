@@ -6,20 +6,23 @@ import {StepFrame} from '../../StepFrame';
 interface CameraPermissionGateProps {
   title: string;
   reason: string;
-  children: React.JSX.Element;
+  children: (hasPermission: boolean) => React.JSX.Element;
 }
 
-/** Renders `children` once the camera permission is granted, and the prompt until then. */
+/**
+ * Renders the prompt if the camera permission is missing, and `children` otherwise.
+ * That includes the wait for the check, so that a granted step mounts its frame once.
+ */
 export function CameraPermissionGate({
   title,
   reason,
   children,
 }: CameraPermissionGateProps): React.JSX.Element {
   const permission = usePermission('camera');
-  return permission.isGranted ? (
-    children
+  return permission.isGranted || permission.state === 'checking' ? (
+    children(permission.isGranted)
   ) : (
-    <StepFrame title={title} isBlocked={permission.state !== 'checking'}>
+    <StepFrame title={title} isBlocked>
       <PermissionPrompt permission={permission} reason={reason} />
     </StepFrame>
   );

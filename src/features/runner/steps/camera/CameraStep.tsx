@@ -9,7 +9,7 @@ function CameraStep({lens}: {lens: Lens}): React.JSX.Element {
     <CameraPermissionGate
       title={LENS_CONTENT[lens].title}
       reason="The test shows each lens and takes one photo, which is then deleted.">
-      <LensTest lens={lens} />
+      {hasPermission => <LensTest lens={lens} hasPermission={hasPermission} />}
     </CameraPermissionGate>
   );
 }

@@ -16,13 +16,21 @@ import {LENS_CONTENT, ZOOMED_LENS_INSTRUCTION} from './lensContent';
 import {PhotoReview} from './PhotoReview';
 import {useTestPhoto} from './useTestPhoto';
 
+interface LensTestProps {
+  lens: Lens;
+  hasPermission: boolean;
+}
+
 /** Shows exactly `lens`, then a photo from it for the user to judge. */
-export function LensTest({lens}: {lens: Lens}): React.JSX.Element {
+export function LensTest({
+  lens,
+  hasPermission,
+}: LensTestProps): React.JSX.Element {
   const {deviceInfo} = useServices();
   const {state, capture} = useTestPhoto();
   const session = useCameraSession(
     devices => selectLensCamera(devices, lens, deviceInfo.platform),
-    state.status === 'captured',
+    {hasPermission, isPaused: state.status === 'captured'},
   );
   const {name, title, instruction} = LENS_CONTENT[lens];
 

@@ -21,15 +21,19 @@ export function FlashlightStep(): React.JSX.Element {
     <CameraPermissionGate
       title={TITLE}
       reason="The flashlight is part of the camera. No photo is taken.">
-      <FlashlightTest />
+      {hasPermission => <FlashlightTest hasPermission={hasPermission} />}
     </CameraPermissionGate>
   );
 }
 
 /** Neither platform reports whether the lamp lit, so the user gives the result. */
-function FlashlightTest(): React.JSX.Element {
+function FlashlightTest({
+  hasPermission,
+}: {
+  hasPermission: boolean;
+}): React.JSX.Element {
   const {deviceInfo} = useServices();
-  const session = useCameraSession(selectTorchCamera);
+  const session = useCameraSession(selectTorchCamera, {hasPermission});
   const [isTorchOn, setIsTorchOn] = useState(true);
 
   if (session.status === 'absent') {

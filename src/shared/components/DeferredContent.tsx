@@ -1,0 +1,24 @@
+import React, {useDeferredValue} from 'react';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/designTokens';
+import {Entrance} from './Entrance';
+
+/**
+ * Mounts `children` in a background render and fades them in, so that the heading and
+ * the actions of a new screen do not wait for its cards. Later updates are not deferred.
+ */
+export function DeferredContent({
+  children,
+}: {
+  children: ReactNode;
+}): React.JSX.Element {
+  const isReady = useDeferredValue(true, false);
+  return isReady ? (
+    <Entrance style={styles.content}>{children}</Entrance>
+  ) : (
+    <View aria-busy style={styles.content} />
+  );
+}
+
+const styles = StyleSheet.create({content: {flexGrow: 1, gap: spacing.md}});
