@@ -17,7 +17,10 @@ import {SetupScreen} from './src/features/setup/SetupScreen';
 import type {DeviceServices} from './src/services/deviceServices';
 import {RootErrorBoundary} from './src/shared/components/RootErrorBoundary';
 import {KeepAwakeDuringRun} from './src/shared/components/KeepAwakeDuringRun';
-import {ActiveInspectionProvider} from './src/shared/providers/ActiveInspectionProvider';
+import {
+  ActiveInspectionProvider,
+  ActiveInspectionScope,
+} from './src/shared/providers/ActiveInspectionProvider';
 import {ServicesProvider} from './src/shared/providers/ServicesProvider';
 import {StorageProvider} from './src/shared/providers/StorageProvider';
 import {StoredThemeProvider} from './src/shared/providers/StoredThemeProvider';
@@ -51,11 +54,20 @@ export function App({services}: {services: DeviceServices}): React.JSX.Element {
   );
 }
 
+function renderScreenLayout({
+  children,
+}: {
+  children: React.ReactNode;
+}): React.JSX.Element {
+  return <ActiveInspectionScope>{children}</ActiveInspectionScope>;
+}
+
 function Navigator(): React.JSX.Element {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           statusBarStyle: theme.dark ? 'light' : 'dark',

@@ -1,13 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
-import React, {memo, useDeferredValue} from 'react';
+import React from 'react';
 import {
   getNextPendingItemKey,
   isGuidanceOnly,
 } from '../../domain/checklist/checklistItems';
-import type {
-  ChecklistKey,
-  InspectionRecord,
-} from '../../domain/inspection/types';
+import type {ChecklistKey} from '../../domain/inspection/types';
 import {buildChecklist} from '../../domain/report';
 import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
@@ -28,22 +25,7 @@ const INTRODUCTIONS = {
 export function ChecklistScreen({
   navigation,
 }: ScreenProps<'Checklist'>): React.JSX.Element {
-  // Each answer changes the record while an item covers this screen.
-  const record = useDeferredValue(useRunningRecord());
-  return <ChecklistPage record={record} navigation={navigation} />;
-}
-
-interface ChecklistPageProps extends Pick<
-  ScreenProps<'Checklist'>,
-  'navigation'
-> {
-  record: InspectionRecord;
-}
-
-const ChecklistPage = memo(function ChecklistPageContent({
-  record,
-  navigation,
-}: ChecklistPageProps): React.JSX.Element {
+  const record = useRunningRecord();
   const {inspection, checklistAnswers} = record;
   const {title, items, answeredCount, answerableCount} = buildChecklist(record);
   const isSaved = inspection.status === 'saved';
@@ -91,4 +73,4 @@ const ChecklistPage = memo(function ChecklistPageContent({
       </DeferredContent>
     </Screen>
   );
-});
+}

@@ -1,12 +1,12 @@
 import Play from 'lucide-react-native/icons/play';
-import React, {memo, useDeferredValue} from 'react';
+import React from 'react';
 import {getCheck, isIdentityKind} from '../../domain/inspection/checks';
 import {
   getResumeCheckKey,
   getSectionChecks,
   getStepNumber,
 } from '../../domain/inspection/progress';
-import type {CheckKey, InspectionRecord} from '../../domain/inspection/types';
+import type {CheckKey} from '../../domain/inspection/types';
 import {Entrance} from '../../shared/components/Entrance';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
@@ -15,28 +15,12 @@ import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvid
 import {useTheme} from '../../shared/providers/ThemeProvider';
 
 export function DraftCard(): React.JSX.Element | null {
-  const {draft, resumeDraft} = useActiveInspection();
-  // Each answer changes the draft while Home is covered.
-  const deferredDraft = useDeferredValue(draft);
-  return (
-    draft &&
-    deferredDraft && (
-      <DraftRow draft={deferredDraft} resumeDraft={resumeDraft} />
-    )
-  );
-}
-
-interface DraftRowProps {
-  draft: InspectionRecord;
-  resumeDraft: () => void;
-}
-
-const DraftRow = memo(function DraftRowContent({
-  draft,
-  resumeDraft,
-}: DraftRowProps): React.JSX.Element {
   const {colors} = useTheme();
+  const {draft, resumeDraft} = useActiveInspection();
   const {openCheck, openVerdict} = useCheckNavigation();
+  if (!draft) {
+    return null;
+  }
   const resumeKey = getResumeCheckKey(draft);
 
   function resumeInspection(): void {
@@ -64,7 +48,7 @@ const DraftRow = memo(function DraftRowContent({
       </RowGroup>
     </Entrance>
   );
-});
+}
 
 function describeNextCheck(key: CheckKey): string {
   const noun = isIdentityKind(key) ? 'check' : 'test';

@@ -16,10 +16,7 @@ interface VerdictContentProps {
   model: ReportModel;
 }
 
-/**
- * The scrolling part of the Verdict. It updates in the background, so that it delays
- * neither Save nor an answer on a checklist screen above it.
- */
+/** The scrolling part of the Verdict. It updates in the background, after Save's footer. */
 export function VerdictContent({
   record,
   model,

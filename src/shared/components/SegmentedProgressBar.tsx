@@ -77,6 +77,6 @@ function CurrentSegmentFill({color}: {color: string}): React.JSX.Element {
 
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', gap: 3},
-  segment: {flex: 1, height: 5, borderRadius: radius.pill, overflow: 'hidden'},
-  fill: {flex: 1, transformOrigin: 'left'},
+  segment: {flex: 1, height: 5, borderRadius: radius.pill},
+  fill: {flex: 1, borderRadius: radius.pill, transformOrigin: 'left'},
 });

@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import React, {
   createContext,
   useCallback,
+  useDeferredValue,
   useEffect,
   useLayoutEffect,
   useMemo,
@@ -76,6 +78,26 @@ export function ActiveInspectionProvider({
 
   return (
     <ActiveInspectionContext value={activeInspection}>
+      {children}
+    </ActiveInspectionContext>
+  );
+}
+
+/**
+ * Wraps each screen. A covered screen receives changes in a background render, so that
+ * it does not delay the screen above it.
+ */
+export function ActiveInspectionScope({
+  children,
+}: {
+  children: ReactNode;
+}): React.JSX.Element {
+  const navigation = useNavigation();
+  const current = useActiveInspection();
+  const deferred = useDeferredValue(current);
+  return (
+    <ActiveInspectionContext
+      value={navigation.isFocused() ? current : deferred}>
       {children}
     </ActiveInspectionContext>
   );
