@@ -1,5 +1,7 @@
-import React, {useState} from 'react';
+import React, {useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
+import type {TextInput} from 'react-native';
+import {motion} from '../../config/designTokens';
 import {countCharacters} from '../../domain/inspection/textFields';
 import type {InvalidText} from '../../domain/inspection/textFields';
 import {BottomSheet} from '../../shared/components/BottomSheet';
@@ -37,6 +39,16 @@ export function EditTextSheet({
   const [error, setError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {run, isRunning, retry} = useAsyncAction();
+  const inputRef = useRef<TextInput>(null);
+
+  // Not `autoFocus`, which would start the keyboard ahead of the sheet's first frame.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      motion.transitionDurationMs,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -97,11 +109,11 @@ export function EditTextSheet({
         />
       )}
       <TextField
+        ref={inputRef}
         label={fieldLabel}
         hint={`${countCharacters(text)} / ${maxCharacterCount}`}
         value={text}
         error={error}
-        autoFocus
         multiline={isMultiline}
         returnKeyType={isMultiline ? 'default' : 'done'}
         onChangeText={changeText}

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import React from 'react';
+import React, {useState} from 'react';
 import {
   MAX_NOTES_CHARACTER_COUNT,
   MAX_TITLE_CHARACTER_COUNT,
@@ -20,38 +20,36 @@ export type ReportSheetName = 'menu' | 'rename' | 'notes' | 'delete';
 
 interface ReportSheetsProps {
   inspection: Inspection;
-  openSheet: ReportSheetName | null;
-  onChangeSheet: (sheet: ReportSheetName | null) => void;
+  initialSheet: ReportSheetName;
+  onClose: () => void;
   onDeleted: () => void;
 }
 
 export function ReportSheets({
   inspection: {id, title, notes},
-  openSheet,
-  onChangeSheet,
+  initialSheet,
+  onClose,
   onDeleted,
-}: ReportSheetsProps): React.JSX.Element | null {
+}: ReportSheetsProps): React.JSX.Element {
   const store = useInspectionStore();
-  const closeSheet = (): void => onChangeSheet(null);
+  const [openSheet, setOpenSheet] = useState(initialSheet);
 
   switch (openSheet) {
-    case null:
-      return null;
     case 'menu':
       return (
-        <BottomSheet isVisible title="This report" onClose={closeSheet}>
+        <BottomSheet isVisible title="This report" onClose={onClose}>
           <RowGroup>
             <ListRow
               icon={Pencil}
               title="Rename"
-              onPress={() => onChangeSheet('rename')}
+              onPress={() => setOpenSheet('rename')}
             />
             <ListRow
               icon={Trash}
               tone="fail"
               title="Delete"
               titleColor="fail"
-              onPress={() => onChangeSheet('delete')}
+              onPress={() => setOpenSheet('delete')}
             />
           </RowGroup>
         </BottomSheet>
@@ -68,7 +66,7 @@ export function ReportSheets({
             return result.status === 'valid' ? result.title : result;
           }}
           saveText={text => store.renameInspection(id, text)}
-          onClose={closeSheet}
+          onClose={onClose}
         />
       );
     case 'notes':
@@ -84,7 +82,7 @@ export function ReportSheets({
             return result.status === 'valid' ? result.notes : result;
           }}
           saveText={text => store.updateNotes(id, text)}
-          onClose={closeSheet}
+          onClose={onClose}
         />
       );
     case 'delete':
@@ -92,10 +90,10 @@ export function ReportSheets({
         <DeleteSheet
           deleteReport={async () => {
             await store.deleteInspection(id);
-            closeSheet();
+            onClose();
             onDeleted();
           }}
-          onCancel={closeSheet}
+          onCancel={onClose}
         />
       );
   }

@@ -78,12 +78,14 @@ export function SavedReport({
         </>
       }>
       <ReportContent model={model} onEditNotes={openNotesSheet} />
-      <ReportSheets
-        inspection={record.inspection}
-        openSheet={openSheet}
-        onChangeSheet={setOpenSheet}
-        onDeleted={onClose}
-      />
+      {openSheet && (
+        <ReportSheets
+          inspection={record.inspection}
+          initialSheet={openSheet}
+          onClose={() => setOpenSheet(null)}
+          onDeleted={onClose}
+        />
+      )}
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ import {VerdictContent} from './VerdictContent';
 import {VerdictFeedback} from './VerdictFeedback';
 import {VerdictFooter} from './VerdictFooter';
 
+const SAVE_PROGRESS_DELAY_MS = 150;
+
 export function VerdictScreen({
   navigation,
 }: ScreenProps<'Verdict'>): React.JSX.Element {
@@ -23,7 +25,7 @@ export function VerdictScreen({
   const model = useReportModel(record);
   const {saveInspection, hasDeferredSaveFailed} = useActiveInspection();
   const {openHome} = useCheckNavigation();
-  const saveAction = useAsyncAction();
+  const saveAction = useAsyncAction(SAVE_PROGRESS_DELAY_MS);
   const reportExport = useReportExport();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const {status, isQuick} = record.inspection;

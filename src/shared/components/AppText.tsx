@@ -2,9 +2,9 @@ import React from 'react';
 import {StyleSheet, Text} from 'react-native';
 import type {TextProps} from 'react-native';
 import type {ThemeColors} from '../../config/designTokens';
-import {useTheme} from '../providers/ThemeProvider';
 import {getMaxFontScale, typography} from '../theme/typography';
 import type {TextVariant} from '../theme/typography';
+import {useThemedStyles} from '../theme/useThemedStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -19,18 +19,26 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): React.JSX.Element {
-  const {colors} = useTheme();
+  const colorStyles = useThemedStyles(createColorStyles);
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       {...textProps}
       style={[
         variantStyles[variant],
-        {color: colors[color]},
+        colorStyles[color],
         isCentered && styles.centered,
         style,
       ]}
     />
+  );
+}
+
+function createColorStyles(colors: ThemeColors) {
+  return StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, {color}]),
+    ),
   );
 }
 

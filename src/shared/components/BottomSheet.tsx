@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import React, {useContext, useEffect} from 'react';
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -30,6 +30,7 @@ interface BottomSheetProps {
   isFullHeight?: boolean;
   /** Actions that stay below the scrolling content. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -60,6 +61,7 @@ function SheetContent({
   onClose,
   isFullHeight = false,
   footer,
+  scrollRef,
   children,
 }: Omit<BottomSheetProps, 'isVisible'>): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
@@ -104,6 +106,7 @@ function SheetContent({
           />
         </View>
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           {children}

@@ -1,4 +1,6 @@
-import React, {Fragment} from 'react';
+import React, {Fragment, useRef} from 'react';
+import {View} from 'react-native';
+import type {ScrollView} from 'react-native';
 import {HARDWARE_TESTS, IDENTITY_CHECKS} from '../../domain/inspection/checks';
 import {getCheckResult} from '../../domain/inspection/progress';
 import {RESULT_LABELS} from '../../domain/inspection/results';
@@ -20,6 +22,9 @@ const SECTIONS = [
   {title: 'Hardware tests', checks: HARDWARE_TESTS},
 ];
 
+/** Leaves about three rows visible above the current one. */
+const CURRENT_ROW_OFFSET = 220;
+
 interface CheckOverviewSheetProps {
   record: InspectionRecord;
   currentKey: CheckKey;
@@ -37,6 +42,21 @@ export function CheckOverviewSheet({
   onLeave,
   onClose,
 }: CheckOverviewSheetProps): React.JSX.Element {
+  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<View>(null);
+  const currentRowRef = useRef<View>(null);
+
+  function scrollToCurrentRow(): void {
+    if (listRef.current) {
+      currentRowRef.current?.measureLayout(listRef.current, (_left, top) =>
+        scrollRef.current?.scrollTo({
+          y: Math.max(0, top - CURRENT_ROW_OFFSET),
+          animated: false,
+        }),
+      );
+    }
+  }
+
   function renderRow(key: CheckKey, title: string): React.JSX.Element {
     const result = getCheckResult(record, key);
     const row = {
@@ -71,6 +91,7 @@ export function CheckOverviewSheet({
     <BottomSheet
       isVisible
       isFullHeight
+      scrollRef={scrollRef}
       title="All checks"
       onClose={onClose}
       footer={
@@ -83,16 +104,29 @@ export function CheckOverviewSheet({
           <Button label="See verdict" variant="tinted" onPress={onFinish} />
         </WrappingRow>
       }>
-      <DeferredContent>
-        {SECTIONS.map(({title, checks}) => (
-          <Fragment key={title}>
-            <SectionLabel>{title}</SectionLabel>
-            <RowGroup>
-              {checks.map(check => renderRow(check.key, check.title))}
-            </RowGroup>
-          </Fragment>
-        ))}
-      </DeferredContent>
+      <View ref={listRef}>
+        <DeferredContent>
+          {SECTIONS.map(({title, checks}) => (
+            <Fragment key={title}>
+              <SectionLabel>{title}</SectionLabel>
+              <RowGroup>
+                {checks.map(check =>
+                  check.key === currentKey ? (
+                    <View
+                      key={check.key}
+                      ref={currentRowRef}
+                      onLayout={scrollToCurrentRow}>
+                      {renderRow(check.key, check.title)}
+                    </View>
+                  ) : (
+                    renderRow(check.key, check.title)
+                  ),
+                )}
+              </RowGroup>
+            </Fragment>
+          ))}
+        </DeferredContent>
+      </View>
     </BottomSheet>
   );
 }

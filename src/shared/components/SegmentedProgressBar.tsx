@@ -6,16 +6,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import {chartColors, motion, radius} from '../../config/designTokens';
+import type {ThemeColors} from '../../config/designTokens';
 import type {CheckResult} from '../../domain/inspection/types';
 import {useTheme} from '../providers/ThemeProvider';
-
-const SEGMENT_COLORS: Record<Exclude<CheckResult, 'pending'>, string> = {
-  pass: chartColors.pass,
-  warn: chartColors.warn,
-  fail: chartColors.fail,
-  skipped: chartColors.neutral,
-  unsupported: chartColors.neutral,
-};
+import {useThemedStyles} from '../theme/useThemedStyles';
 
 interface SegmentedProgressBarProps {
   results: readonly CheckResult[];
@@ -27,6 +21,7 @@ export function SegmentedProgressBar({
   currentIndex,
 }: SegmentedProgressBarProps): React.JSX.Element {
   const {colors} = useTheme();
+  const themedStyles = useThemedStyles(createStyles);
   const answeredCount = results.filter(result => result !== 'pending').length;
   return (
     <View
@@ -44,11 +39,7 @@ export function SegmentedProgressBar({
             key={index}
             style={[
               styles.segment,
-              {
-                backgroundColor: isEmpty
-                  ? colors.border
-                  : SEGMENT_COLORS[result],
-              },
+              isEmpty ? themedStyles.empty : styles[result],
             ]}>
             {index === currentIndex && (
               <CurrentSegmentFill color={colors.accent} />
@@ -75,8 +66,17 @@ function CurrentSegmentFill({color}: {color: string}): React.JSX.Element {
   );
 }
 
+function createStyles(colors: ThemeColors) {
+  return StyleSheet.create({empty: {backgroundColor: colors.border}});
+}
+
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', gap: 3},
   segment: {flex: 1, height: 5, borderRadius: radius.pill},
   fill: {flex: 1, borderRadius: radius.pill, transformOrigin: 'left'},
+  pass: {backgroundColor: chartColors.pass},
+  warn: {backgroundColor: chartColors.warn},
+  fail: {backgroundColor: chartColors.fail},
+  skipped: {backgroundColor: chartColors.neutral},
+  unsupported: {backgroundColor: chartColors.neutral},
 });

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useRetryableAction} from './useRetryableAction';
 import type {RetryableAction} from './useRetryableAction';
 
@@ -6,8 +6,22 @@ export interface AsyncAction extends RetryableAction {
   isRunning: boolean;
 }
 
-/** A retryable action whose progress is shown, for example by a busy button. */
-export function useAsyncAction(): AsyncAction {
+/**
+ * A retryable action whose progress is shown, for example by a busy button. An
+ * operation that ends within `progressDelayMs` shows none, so no spinner flashes.
+ */
+export function useAsyncAction(progressDelayMs = 0): AsyncAction {
   const [isRunning, setIsRunning] = useState(false);
-  return {...useRetryableAction(setIsRunning), isRunning};
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function showProgress(hasStarted: boolean): void {
+    clearTimeout(timerRef.current);
+    if (hasStarted && progressDelayMs > 0) {
+      timerRef.current = setTimeout(() => setIsRunning(true), progressDelayMs);
+    } else {
+      setIsRunning(hasStarted);
+    }
+  }
+
+  return {...useRetryableAction(showProgress), isRunning};
 }
