@@ -19,7 +19,7 @@ import {HomeActions} from './HomeActions';
 import {HomeHeader} from './HomeHeader';
 import {SavedInspectionRow} from './SavedInspectionRow';
 import {SavedListStatus} from './SavedListStatus';
-import {useFormatterWarmUp} from './useFormatterWarmUp';
+import {useReportWarmUp} from './useReportWarmUp';
 import {useSavedSummaries} from './useSavedSummaries';
 
 const MIN_ROW_COUNT_FOR_SEARCH = 8;
@@ -34,7 +34,7 @@ export function HomeScreen(): React.JSX.Element {
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const {list, hasFailed, loadMore, reload} = useSavedSummaries(searchText);
   useFocusEffect(endInspection);
-  useFormatterWarmUp();
+  useReportWarmUp();
 
   const summaries = hasFailed || !list ? [] : list.summaries;
   // The actions are hidden during a search, so that the matches show above the keyboard.
