@@ -44,3 +44,15 @@ it('shows the failure of a save that waited for a purchase', async () => {
 
   expect(await screen.findByText('The report was not saved')).toBeOnTheScreen();
 });
+
+it('shows that a slow save is in progress', async () => {
+  const {services} = await openQuickCheckVerdict();
+  jest
+    .spyOn(services.database, 'executeBatch')
+    .mockReturnValue(new Promise(() => {}));
+
+  await press('Save report');
+  await advanceTime(200);
+
+  expect(screen.getByRole('button', {name: 'Save report'})).toBeBusy();
+});

@@ -122,6 +122,14 @@ describe('the runner', () => {
     expect(screen.getByText('Test 12 of 15')).toBeOnTheScreen();
   });
 
+  it('stores the last answer and the completion in one transaction', async () => {
+    const {services} = await openStep('haptics');
+    const executeBatch = jest.spyOn(services.database, 'executeBatch');
+    await press('Pass');
+    expect(screen.getByText('Save report')).toBeOnTheScreen();
+    expect(executeBatch).toHaveBeenCalledTimes(1);
+  });
+
   it('stays on the step when its answer cannot be written', async () => {
     const app = await openStep('gps');
     await app.updateScenario({diskSpace: 'full'});

@@ -26,6 +26,19 @@ function listPhotos(fileSystem) {
 }
 
 describe('the preview', () => {
+  it('lists no camera while the permission check is pending', async () => {
+    const {permissions, camera} = await openStep('haptics');
+    jest
+      .spyOn(permissions, 'checkPermission')
+      .mockReturnValue(new Promise(() => {}));
+    const listDevices = jest.spyOn(camera, 'listDevices');
+
+    await openCheck('wideCamera');
+
+    expect(screen.getByLabelText('Starting the camera')).toBeOnTheScreen();
+    expect(listDevices).not.toHaveBeenCalled();
+  });
+
   it.each([
     ['frontCamera', 'iphonePro', 'front', 1],
     ['wideCamera', 'iphonePro', 'back-wide', 1],
