@@ -60,6 +60,26 @@ describe('two presses of one control', () => {
   });
 });
 
+describe('a tap during a slow write', () => {
+  it('does not go back past "Walk away now"', async () => {
+    const {services} = await openCheck('findMy');
+    const {executeBatch} = services.database;
+    jest
+      .spyOn(services.database, 'executeBatch')
+      .mockImplementation(async statements => {
+        await new Promise(resolve =>
+          setTimeout(resolve, SECOND_TAP_DELAY_MS + 50),
+        );
+        return executeBatch(statements);
+      });
+
+    await doubleTap('No', 'Back');
+    await advanceTime(100);
+
+    expect(hasText('Walk away now')).toBe(true);
+  });
+});
+
 describe('a second tap on the control that replaced the first', () => {
   it('does not answer the check behind a sheet that closed', async () => {
     await openCheck('haptics');

@@ -33,6 +33,22 @@ const VARIANTS = [
 
 const sessions = new WeakMap();
 
+/** A screen that is pinned to its end scrolls again after each resize. */
+async function waitUntilScrollEnds(page: Page): Promise<void> {
+  let previousOffset;
+  let offset = null;
+  while (offset !== previousOffset) {
+    previousOffset = offset;
+    await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    offset = await page.evaluate(() =>
+      [...document.querySelectorAll('div')].reduce(
+        (sum, view) => sum + view.scrollTop,
+        0,
+      ),
+    );
+  }
+}
+
 async function applyVariant(
   page: Page,
   {phone, colorScheme, textScale}: (typeof VARIANTS)[number],
@@ -48,7 +64,7 @@ async function applyVariant(
     .send('Emulation.setSafeAreaInsetsOverride', {insets: phone.insets});
   await page.emulateMedia({colorScheme});
   await updateScenario(page, {textScale});
-  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  await waitUntilScrollEnds(page);
 }
 
 /** A browser renders text directly inside a `View`, but a phone throws. */

@@ -63,7 +63,7 @@ const ILLUSTRATION_ROWS = [
 ];
 
 const EmptyReportIllustration = memo(
-  function EmptyReportDrawing(): React.JSX.Element {
+  function EmptyReportIllustrationContent(): React.JSX.Element {
     const {colors} = useTheme();
     return (
       <Svg width={140} height={96} aria-hidden>

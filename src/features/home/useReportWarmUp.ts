@@ -4,7 +4,7 @@ import {buildReportModel} from '../../domain/report';
 import type {Locale} from '../../services/device/locale';
 import {useServices} from '../../shared/providers/ServicesProvider';
 
-/** After Home's entrance, and before a user can choose an action. */
+/** Lets Home's entrance finish first. */
 const WARM_UP_DELAY_MS = 350;
 
 function buildBlankReport(locale: Locale): void {

@@ -61,7 +61,7 @@ export function WalkAwayPage({
           />
         </>
       }>
-      <Entrance>
+      <Entrance isOpaque>
         <View style={styles.card}>
           <OctagonX color={verdictColors.red.text} size={56} />
           <AppText variant="label" style={styles.text}>

@@ -19,7 +19,7 @@ interface ReportContentProps {
 }
 
 /** The scrolling part of a saved report. */
-export const ReportContent = memo(function ReportSections({
+function ReportSections({
   model,
   onEditNotes,
 }: ReportContentProps): React.JSX.Element {
@@ -54,4 +54,6 @@ export const ReportContent = memo(function ReportSections({
       </AppText>
     </VerdictSummary>
   );
-});
+}
+
+export const ReportContent = memo(ReportSections);

@@ -80,9 +80,10 @@ export function VerdictFooter({
           onPress={onExport}
         />
         {isSaved ? (
-          <Button label="Done" onPress={onDone} />
+          <Button key="done" label="Done" onPress={onDone} />
         ) : (
           <Button
+            key="save"
             label="Save report"
             icon={hasIcons ? Bookmark : undefined}
             isBusy={isSaving}

@@ -87,6 +87,7 @@ function SheetContent({
         />
       </Entrance>
       <Entrance
+        isOpaque
         offsetY={80}
         style={[
           styles.sheet,

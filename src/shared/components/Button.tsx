@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {fixedColors, radius, sizes, spacing} from '../../config/designTokens';
 import type {ThemeColors, Tone} from '../../config/designTokens';
+import {MIN_DOUBLE_TAP_INTERVAL_MS} from '../../config/interaction';
 import {RestartGuardContext} from '../hooks/useDoubleTapGuard';
 import {useTheme} from '../providers/ThemeProvider';
 import {AppText} from './AppText';
@@ -14,7 +15,7 @@ type ButtonVariant = 'solid' | 'tinted' | 'outline' | 'text' | 'inverse';
 
 export interface ButtonProps {
   label: string;
-  /** A returned promise delays the double-tap guard until the controls can move. */
+  /** The double-tap guard restarts when a returned promise settles. */
   onPress: () => void | Promise<void>;
   variant?: ButtonVariant;
   tone?: Tone;
@@ -52,7 +53,10 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={async () => {
+        // A write that ends before a second tap can start needs no guard of its own.
+        const timer = setTimeout(restartGuard, MIN_DOUBLE_TAP_INTERVAL_MS);
         await onPress();
+        clearTimeout(timer);
         restartGuard();
       }}
       style={[

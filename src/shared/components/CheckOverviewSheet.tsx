@@ -23,7 +23,7 @@ const SECTIONS = [
 ];
 
 /** Leaves about three rows visible above the current one. */
-const CURRENT_ROW_OFFSET = 220;
+const CURRENT_ROW_TOP_OFFSET = 220;
 
 interface CheckOverviewSheetProps {
   record: InspectionRecord;
@@ -50,7 +50,7 @@ export function CheckOverviewSheet({
     if (listRef.current) {
       currentRowRef.current?.measureLayout(listRef.current, (_left, top) =>
         scrollRef.current?.scrollTo({
-          y: Math.max(0, top - CURRENT_ROW_OFFSET),
+          y: Math.max(0, top - CURRENT_ROW_TOP_OFFSET),
           animated: false,
         }),
       );
@@ -115,7 +115,10 @@ export function CheckOverviewSheet({
                     <View
                       key={check.key}
                       ref={currentRowRef}
-                      onLayout={scrollToCurrentRow}>
+                      // Android clamps a scroll that is sent before the rows' views are mounted.
+                      onLayout={() =>
+                        requestAnimationFrame(scrollToCurrentRow)
+                      }>
                       {renderRow(check.key, check.title)}
                     </View>
                   ) : (

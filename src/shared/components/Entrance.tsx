@@ -13,6 +13,8 @@ interface EntranceProps {
   /** Position among sibling entrances; each starts `staggerDelayMs` later. */
   index?: number;
   offsetY?: number;
+  /** Slides without the fade, for content that must be legible in the first frame. */
+  isOpaque?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -21,6 +23,7 @@ interface EntranceProps {
 export function Entrance({
   index = 0,
   offsetY = 10,
+  isOpaque = false,
   style,
   children,
 }: EntranceProps): React.JSX.Element {
@@ -34,7 +37,7 @@ export function Entrance({
     );
   }, [index, progress]);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.value,
+    opacity: isOpaque ? 1 : progress.value,
     transform: [{translateY: offsetY * (1 - progress.value)}],
   }));
   return (

@@ -14,14 +14,14 @@ export function useAsyncAction(progressDelayMs = 0): AsyncAction {
   const [isRunning, setIsRunning] = useState(false);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function showProgress(hasStarted: boolean): void {
+  function updateProgress(isInProgress: boolean): void {
     clearTimeout(timerRef.current);
-    if (hasStarted && progressDelayMs > 0) {
+    if (isInProgress && progressDelayMs > 0) {
       timerRef.current = setTimeout(() => setIsRunning(true), progressDelayMs);
     } else {
-      setIsRunning(hasStarted);
+      setIsRunning(isInProgress);
     }
   }
 
-  return {...useRetryableAction(showProgress), isRunning};
+  return {...useRetryableAction(updateProgress), isRunning};
 }

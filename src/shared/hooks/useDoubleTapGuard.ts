@@ -14,16 +14,14 @@ export const RestartGuardContext = createContext<() => void>(() => undefined);
  * tap of a double tap cannot press a control that the first moved under the finger.
  */
 export function useDoubleTapGuard(): DoubleTapGuard {
-  const [isGuarding, setIsGuarding] = useState(true);
+  // Zero while touches are accepted. Each further start resets the timer.
+  const [startCount, setStartCount] = useState(1);
   useEffect(() => {
-    if (isGuarding) {
-      const timer = setTimeout(
-        () => setIsGuarding(false),
-        DOUBLE_TAP_INTERVAL_MS,
-      );
+    if (startCount > 0) {
+      const timer = setTimeout(() => setStartCount(0), DOUBLE_TAP_INTERVAL_MS);
       return () => clearTimeout(timer);
     }
-  }, [isGuarding]);
-  const restartGuard = useCallback(() => setIsGuarding(true), []);
-  return {pointerEvents: isGuarding ? 'none' : 'auto', restartGuard};
+  }, [startCount]);
+  const restartGuard = useCallback(() => setStartCount(count => count + 1), []);
+  return {pointerEvents: startCount > 0 ? 'none' : 'auto', restartGuard};
 }

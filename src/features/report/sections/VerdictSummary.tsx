@@ -39,7 +39,7 @@ export function VerdictSummary({
 
   return (
     <>
-      <Entrance>
+      <Entrance isOpaque>
         <VerdictCard verdict={verdict} />
       </Entrance>
       <DeferredContent>

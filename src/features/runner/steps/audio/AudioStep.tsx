@@ -4,19 +4,21 @@ import {PermissionPrompt} from '../../../../shared/components/PermissionPrompt';
 import {usePermission} from '../../../../shared/hooks/usePermission';
 import {useStepAttempt} from '../../stepContext';
 import {StepFrame} from '../../StepFrame';
-import {getAudioStepView} from './audioStepView';
+import {getAudioStepView, INTRODUCTION_HEADING} from './audioStepView';
 import {PartPills} from './PartPills';
 import {useAudioTest} from './useAudioTest';
 
 export function AudioStep(): React.JSX.Element {
   const permission = usePermission('microphone');
   const {attemptCount, countAttempt} = useStepAttempt();
-  const test = useAudioTest(permission.isGranted);
+  const test = useAudioTest();
 
-  if (!permission.isGranted && permission.state !== 'checking') {
+  if (!permission.isGranted) {
     return (
       <StepFrame
-        isBlocked
+        key="introduction"
+        {...INTRODUCTION_HEADING}
+        isBlocked={permission.state !== 'checking'}
         partialComponents={getAudioComponents(test.evidence)}>
         <PermissionPrompt
           permission={permission}

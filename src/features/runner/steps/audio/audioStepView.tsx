@@ -21,6 +21,12 @@ interface AudioStepView extends Pick<
   content: React.JSX.Element;
 }
 
+export const INTRODUCTION_HEADING = {
+  title: 'This test is loud',
+  instruction:
+    'It plays a rising tone for 10 seconds. Keep the phone away from your ear.',
+};
+
 function getListeningActions(test: AudioTest): ButtonProps[] {
   return [
     {
@@ -75,9 +81,7 @@ export function getAudioStepView(
   }
   if (!microphone) {
     return {
-      title: 'This test is loud',
-      instruction:
-        'It plays a rising tone for 10 seconds. Keep the phone away from your ear.',
+      ...INTRODUCTION_HEADING,
       primaryAction: {label: 'Start', icon: Play, onPress: test.start},
       content: <AudioIntroduction />,
     };

@@ -105,12 +105,11 @@ function getRetryState(state: AudioTestState): AudioTestState {
 }
 
 /** Runs the microphone test, then the speaker test. No sound plays before `start`. */
-export function useAudioTest(hasPermission: boolean): AudioTest {
+export function useAudioTest(): AudioTest {
   const services = useServices();
   const isScreenActive = useIsScreenActive();
   const [state, setState] = useState(INITIAL_STATE);
-  const activeRun =
-    hasPermission && state.status === 'running' ? state.run : null;
+  const activeRun = state.status === 'running' ? state.run : null;
 
   useEffect(() => {
     if (!activeRun) {
