@@ -134,22 +134,25 @@ export function buildRecordInsert(record: InspectionRecord): SqlStatement[] {
   ];
 }
 
-/** Writes what an answer or a save can change. */
+function buildOutcomeUpdate(inspection: Inspection): SqlStatement {
+  const {id, status, completedAt, verdict, suggestedDiscountPct} = inspection;
+  return {
+    sql: `UPDATE inspections
+      SET status = ?, completed_at = ?, verdict = ?, suggested_discount_pct = ?
+      WHERE id = ?`,
+    parameters: [status, completedAt, verdict, suggestedDiscountPct, id],
+  };
+}
+
+/** Writes what an answer or a save has changed. */
 export function buildRecordUpdate(
   record: InspectionRecord,
   previous: InspectionRecord,
 ): SqlStatement[] {
-  const {id, status, completedAt, verdict, suggestedDiscountPct} =
-    record.inspection;
-  return [
-    {
-      sql: `UPDATE inspections
-        SET status = ?, completed_at = ?, verdict = ?, suggested_discount_pct = ?
-        WHERE id = ?`,
-      parameters: [status, completedAt, verdict, suggestedDiscountPct, id],
-    },
-    ...buildChildWrites(record, previous),
-  ];
+  const childWrites = buildChildWrites(record, previous);
+  return record.inspection === previous.inspection
+    ? childWrites
+    : [buildOutcomeUpdate(record.inspection), ...childWrites];
 }
 
 export function buildTitleUpdate(id: string, title: string): SqlStatement[] {
