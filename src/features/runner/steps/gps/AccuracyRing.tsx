@@ -12,9 +12,11 @@ import {GPS} from '../../../../config/sensors';
 import {ProgressRing} from '../../../../shared/components/ProgressRing';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
 import {PulseRing} from '../sensors/PulseRing';
+import {useGaugeSize} from '../sensors/useGaugeSize';
 import type {GpsSearch} from './useGpsTest';
 
 const MAP_SIZE = 180;
+const COMPACT_MAP_SIZE = 112;
 const MAP_RADIUS = MAP_SIZE / 2;
 /** Streets of an imaginary map. Each one ends on the edge of the disc. */
 const MAIN_STREETS = 'M5 62L177 112M118 5L66 176';
@@ -37,6 +39,7 @@ export function AccuracyRing({
   elapsedMs,
 }: GpsSearch): React.JSX.Element {
   const {colors} = useTheme();
+  const mapSize = useGaugeSize(MAP_SIZE, COMPACT_MAP_SIZE);
   const hasPassed = grade.result === 'pass';
   const hasFix = grade.measurement !== null;
   const color = hasPassed ? chartColors.pass : colors.accent;
@@ -54,9 +57,12 @@ export function AccuracyRing({
     <ProgressRing
       progress={hasPassed ? 1 : Math.max(1 - elapsedMs / GPS.timeoutMs, 0)}
       color={color}
-      size={MAP_SIZE + 28}
+      size={mapSize + 28}
       strokeWidth={8}>
-      <Svg width={MAP_SIZE} height={MAP_SIZE}>
+      <Svg
+        width={mapSize}
+        height={mapSize}
+        viewBox={`0 0 ${MAP_SIZE} ${MAP_SIZE}`}>
         <Circle {...center} r={MAP_RADIUS} fill={colors.neutralTint} />
         <G stroke={colors.surface} strokeLinecap="round">
           <Path d={MAIN_STREETS} strokeWidth={8} />
@@ -73,16 +79,21 @@ export function AccuracyRing({
       </Svg>
       {hasFix && (
         <Animated.View
-          style={[styles.disc, {backgroundColor: color}, discStyle]}
+          style={[
+            styles.disc,
+            {width: mapSize, height: mapSize, backgroundColor: color},
+            discStyle,
+          ]}
         />
       )}
-      {status === 'searching' && <PulseRing size={MAP_SIZE} />}
+      {status === 'searching' && <PulseRing size={mapSize} />}
       <View
         style={[
           styles.dot,
           {
             backgroundColor: hasFix ? color : chartColors.neutral,
             borderColor: colors.surface,
+            transform: [{scale: mapSize / MAP_SIZE}],
           },
         ]}
       />
@@ -93,8 +104,6 @@ export function AccuracyRing({
 const styles = StyleSheet.create({
   disc: {
     position: 'absolute',
-    width: MAP_SIZE,
-    height: MAP_SIZE,
     borderRadius: radius.pill,
     opacity: 0.28,
   },

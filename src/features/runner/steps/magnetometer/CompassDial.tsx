@@ -21,8 +21,8 @@ import {
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const SIZE = 248;
-const CENTER = SIZE / 2;
+export const DIAL_SIZE = 248;
+const CENTER = DIAL_SIZE / 2;
 const RADIUS = 93;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const TRACK = `M${CENTER} ${CENTER - RADIUS}a${RADIUS} ${RADIUS} 0 0 1 0 ${2 * RADIUS}a${RADIUS} ${RADIUS} 0 0 1 0 ${-2 * RADIUS}`;
@@ -36,6 +36,7 @@ const MINOR_TICKS = buildTickPath(MINOR_RING, TICK_ANGLES_DEG);
 const MAJOR_TICKS = buildTickPath(MAJOR_RING, MAJOR_ANGLES_DEG);
 
 interface CompassDialProps {
+  size: number;
   angleDeg: number;
   color: string;
   /** Centred inside the dial. */
@@ -43,6 +44,7 @@ interface CompassDialProps {
 }
 
 export function CompassDial({
+  size,
   angleDeg,
   color,
   children,
@@ -66,7 +68,7 @@ export function CompassDial({
     buildTickPath(MAJOR_RING, MAJOR_ANGLES_DEG.filter(isSwept));
   return (
     <View accessible style={styles.dial}>
-      <Svg width={SIZE} height={SIZE}>
+      <Svg width={size} height={size} viewBox={`0 0 ${DIAL_SIZE} ${DIAL_SIZE}`}>
         <G fill="none" strokeLinecap="round" strokeWidth={2}>
           <Path d={MINOR_TICKS} stroke={colors.border} />
           <Path d={MAJOR_TICKS} stroke={colors.secondaryText} />
@@ -89,12 +91,15 @@ export function CompassDial({
           strokeWidth={3}
         />
       </Svg>
-      <View style={styles.content}>{children}</View>
+      <View
+        style={[styles.content, {maxWidth: (1.6 * RADIUS * size) / DIAL_SIZE}]}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   dial: {alignSelf: 'center', alignItems: 'center', justifyContent: 'center'},
-  content: {position: 'absolute', alignItems: 'center', maxWidth: 1.6 * RADIUS},
+  content: {position: 'absolute', alignItems: 'center'},
 });

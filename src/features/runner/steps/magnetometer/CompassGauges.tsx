@@ -1,6 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import React, {useSyncExternalStore} from 'react';
-import {chartColors} from '../../../../config/designTokens';
+import {StyleSheet} from 'react-native';
+import {chartColors, spacing} from '../../../../config/designTokens';
 import {MAGNETOMETER} from '../../../../config/sensors';
 import {formatTimeLeft} from '../../../../domain/format/formatDate';
 import {AppText} from '../../../../shared/components/AppText';
@@ -8,8 +9,11 @@ import {Card} from '../../../../shared/components/Card';
 import {StatTile} from '../../../../shared/components/StatTile';
 import {WrappingRow} from '../../../../shared/components/WrappingRow';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
-import {CompassDial} from './CompassDial';
+import {useGaugeSize} from '../sensors/useGaugeSize';
+import {CompassDial, DIAL_SIZE} from './CompassDial';
 import type {MagnetometerTest} from './useMagnetometerTest';
+
+const COMPACT_DIAL_SIZE = 162;
 
 /** Subscribes to the readout, so that its updates re-render these cards alone. */
 export function CompassGauges({
@@ -21,6 +25,8 @@ export function CompassGauges({
     readout.subscribe,
     readout.getState,
   );
+  const dialSize = useGaugeSize(DIAL_SIZE, COMPACT_DIAL_SIZE);
+  const isCompact = dialSize < DIAL_SIZE;
   const angleDeg = grade ? grade.measurement : Math.floor(progressDeg);
   const threshold = `${MAGNETOMETER.minHeadingSpanDeg}°`;
   const isOverThreshold = (angleDeg ?? 0) > MAGNETOMETER.minHeadingSpanDeg;
@@ -37,8 +43,9 @@ export function CompassGauges({
 
   return (
     <>
-      <Card>
+      <Card style={isCompact && styles.compactCard}>
         <CompassDial
+          size={dialSize}
           angleDeg={angleDeg ?? 0}
           color={
             grade
@@ -46,9 +53,16 @@ export function CompassGauges({
               : colors.accent
           }>
           {angleDeg === null ? (
-            <Compass color={colors.secondaryText} size={56} strokeWidth={1.5} />
+            <Compass
+              color={colors.secondaryText}
+              size={isCompact ? 36 : 56}
+              strokeWidth={1.5}
+            />
           ) : (
-            <AppText variant="reading">{`${angleDeg}°`}</AppText>
+            <AppText
+              variant={
+                isCompact ? 'title' : 'reading'
+              }>{`${angleDeg}°`}</AppText>
           )}
           <AppText variant="caption" color="secondaryText" isCentered>
             {getCaption()}
@@ -71,3 +85,5 @@ export function CompassGauges({
     </>
   );
 }
+
+const styles = StyleSheet.create({compactCard: {paddingVertical: spacing.xs}});

@@ -5,6 +5,8 @@ import {createSensorProposal} from '../sensors/createSensorProposal';
 import {CompassGauges} from './CompassGauges';
 import {useMagnetometerTest} from './useMagnetometerTest';
 
+const PURPOSE = 'Map apps use the compass to show which way you are facing.';
+
 function describeGrade({result, reason}: MagnetometerGrade): string {
   return {
     responsive: 'The compass follows the turn.',
@@ -28,8 +30,11 @@ function getPrompt(grade: MagnetometerGrade | null): {
   if (grade?.result === 'pass' || grade?.reason === 'missing') {
     return {
       title: grade.result === 'pass' ? 'Turn measured' : 'No compass found',
-      instruction: 'Map apps use the compass to show which way you are facing.',
+      instruction: PURPOSE,
     };
+  }
+  if (grade?.result === 'fail') {
+    return {title: 'No compass response', instruction: PURPOSE};
   }
   return {
     title: 'Turn the phone slowly',

@@ -7,8 +7,10 @@ import {radius} from '../../../../config/designTokens';
 import type {Vector} from '../../../../domain/sensors/types';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
 import {buildTickPath, TICK_ANGLES_DEG} from '../sensors/buildTickPath';
+import {useGaugeSize} from '../sensors/useGaugeSize';
 
 const SIZE = 148;
+const COMPACT_SIZE = 108;
 const CENTER = SIZE / 2;
 const VIAL_RADIUS = 62;
 const BUBBLE_SIZE = 32;
@@ -33,15 +35,23 @@ export function BubbleLevel({
   color,
 }: BubbleLevelProps): React.JSX.Element {
   const {colors} = useTheme();
+  const size = useGaugeSize(SIZE, COMPACT_SIZE);
+  const sizeRatio = size / SIZE;
   const bubbleStyle = useAnimatedStyle(() => {
     const {x, y} = tiltG.value;
-    const scale = MAX_OFFSET / Math.max(Math.hypot(x, y), 1);
-    return {transform: [{translateX: x * scale}, {translateY: -y * scale}]};
+    const scale = (sizeRatio * MAX_OFFSET) / Math.max(Math.hypot(x, y), 1);
+    return {
+      transform: [
+        {translateX: x * scale},
+        {translateY: -y * scale},
+        {scale: sizeRatio},
+      ],
+    };
   });
   const center = {cx: CENTER, cy: CENTER};
   return (
     <View accessible role="img" aria-label="Bubble level" style={styles.level}>
-      <Svg width={SIZE} height={SIZE}>
+      <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
         <Path
           d={RIM_TICKS}
           stroke={colors.border}
@@ -81,12 +91,7 @@ export function BubbleLevel({
 }
 
 const styles = StyleSheet.create({
-  level: {
-    width: SIZE,
-    height: SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  level: {alignItems: 'center', justifyContent: 'center'},
   bubble: {
     position: 'absolute',
     width: BUBBLE_SIZE,

@@ -10,7 +10,10 @@ import {AppText} from '../../../../shared/components/AppText';
 import {ProgressRing} from '../../../../shared/components/ProgressRing';
 import {useTheme} from '../../../../shared/providers/ThemeProvider';
 import {useThemedStyles} from '../../../../shared/theme/useThemedStyles';
+import {useGaugeSize} from '../sensors/useGaugeSize';
 
+const SIZE = 72;
+const COMPACT_SIZE = 56;
 const LABELS: Record<Axis, string> = {x: 'Tip', y: 'Roll', z: 'Spin'};
 
 /** The angle at which the drawn phone shows its movement before the user starts. */
@@ -32,6 +35,7 @@ export function RotationDial({
 }: RotationDialProps): React.JSX.Element {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
+  const size = useGaugeSize(SIZE, COMPACT_SIZE);
   const progress = hasPassed
     ? 1
     : Math.min(Math.floor(spanDeg) / ROTATION.promptAngleDeg, 1);
@@ -57,8 +61,8 @@ export function RotationDial({
       <ProgressRing
         progress={progress}
         color={progress === 1 ? chartColors.pass : colors.accent}
-        size={72}
-        strokeWidth={7}>
+        size={size}
+        strokeWidth={Math.floor(size / 10)}>
         <Animated.View style={[styles.phone, phoneStyle]}>
           <View style={styles.earpiece} />
         </Animated.View>
