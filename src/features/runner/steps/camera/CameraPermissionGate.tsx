@@ -1,6 +1,9 @@
 import React from 'react';
 import {PermissionPrompt} from '../../../../shared/components/PermissionPrompt';
 import {usePermission} from '../../../../shared/hooks/usePermission';
+import {GuideIllustration} from '../../guided/GuideIllustration';
+import {TEST_GUIDES} from '../../guided/testGuides';
+import {useStepAttempt} from '../../stepContext';
 import {StepFrame} from '../../StepFrame';
 
 interface CameraPermissionGateProps {
@@ -18,12 +21,14 @@ export function CameraPermissionGate({
   reason,
   children,
 }: CameraPermissionGateProps): React.JSX.Element {
+  const {testKey} = useStepAttempt();
   const permission = usePermission('camera');
   return permission.isGranted || permission.state === 'checking' ? (
     children(permission.isGranted)
   ) : (
     <StepFrame title={title} isBlocked>
       <PermissionPrompt permission={permission} reason={reason} />
+      <GuideIllustration guide={TEST_GUIDES[testKey]} />
     </StepFrame>
   );
 }

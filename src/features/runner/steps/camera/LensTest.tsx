@@ -56,7 +56,7 @@ export function LensTest({
       <StepFrame
         title="Is it sharp and clean?"
         instruction="Look for blur, dark spots and coloured lines. The photo is deleted when you move on.">
-        <PhotoReview photo={state.photo} style={styles.picture} />
+        <PhotoReview photo={state.photo} />
       </StepFrame>
     );
   }
@@ -68,14 +68,14 @@ export function LensTest({
     isBusy: state.status === 'capturing',
     onPress: () => void capture(session.takePhoto),
   };
+  const liveInstruction = session.selection?.isReachedByZoom
+    ? ZOOMED_LENS_INSTRUCTION
+    : instruction;
+  const hasError = session.status === 'error';
   return (
     <StepFrame
-      title={title}
-      instruction={
-        session.selection?.isReachedByZoom
-          ? ZOOMED_LENS_INSTRUCTION
-          : instruction
-      }
+      title={hasError ? 'No picture yet' : title}
+      instruction={hasError ? undefined : liveInstruction}
       primaryAction={takePhotoAction}>
       {state.status === 'failed' && (
         <Notice

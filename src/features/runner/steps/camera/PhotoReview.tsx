@@ -1,15 +1,14 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import React, {useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {Image, StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import {PHOTO_MAGNIFICATION} from '../../../../config/camera';
-import {fixedColors, radius, spacing} from '../../../../config/designTokens';
+import {fixedColors, radius} from '../../../../config/designTokens';
 import type {CameraPhoto, FocusPoint} from '../../../../services/device/camera';
 import {Pill} from '../../../../shared/components/Pill';
 import {PointPressable} from '../../../../shared/components/viewfinder/PointPressable';
@@ -18,14 +17,10 @@ import {useServices} from '../../../../shared/providers/ServicesProvider';
 
 interface PhotoReviewProps {
   photo: CameraPhoto;
-  style: StyleProp<ViewStyle>;
 }
 
 /** Shows the test photo, and magnifies the point that the user taps. */
-export function PhotoReview({
-  photo,
-  style,
-}: PhotoReviewProps): React.JSX.Element {
+export function PhotoReview({photo}: PhotoReviewProps): React.JSX.Element {
   const {fileSystem} = useServices();
   const [isMagnified, setIsMagnified] = useState(false);
   const offset = useSharedValue({x: 0, y: 0});
@@ -48,35 +43,39 @@ export function PhotoReview({
   }
 
   return (
-    <PointPressable
-      label={`Test photo. Tap to zoom ${isMagnified ? 'out' : 'in'}`}
-      onPressAt={toggleMagnification}
-      style={[styles.card, style]}>
-      <Animated.View style={[styles.layer, photoStyle]}>
-        <Image
-          source={{uri: fileSystem.getFileUri(photo.uri)}}
-          // Android otherwise decodes the photo at the size of the view.
-          resizeMethod="none"
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
-      <View style={[styles.layer, styles.hint]}>
-        <Pill
-          tone="neutral"
-          icon={isMagnified ? ZoomOut : ZoomIn}
-          label={isMagnified ? 'Tap to zoom out' : 'Tap to zoom in'}
-        />
-      </View>
-    </PointPressable>
+    <>
+      <PointPressable
+        label={`Test photo. Tap to zoom ${isMagnified ? 'out' : 'in'}`}
+        onPressAt={toggleMagnification}
+        style={styles.card}>
+        <Animated.View style={[styles.layer, photoStyle]}>
+          <Image
+            source={{uri: fileSystem.getFileUri(photo.uri)}}
+            // Android otherwise decodes the photo at the size of the view.
+            resizeMethod="none"
+            resizeMode="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
+      </PointPressable>
+      <Pill
+        style={styles.hint}
+        tone="neutral"
+        icon={isMagnified ? ZoomOut : ZoomIn}
+        label={isMagnified ? 'Tap to zoom out' : 'Tap to zoom in'}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
+    minHeight: 188,
     overflow: 'hidden',
-    borderRadius: radius.hero,
+    borderRadius: radius.field,
     backgroundColor: fixedColors.viewfinder,
   },
   layer: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-  hint: {padding: spacing.md},
+  hint: {alignSelf: 'center'},
 });
