@@ -6,6 +6,7 @@ import {useStepAttempt} from '../../stepContext';
 import {StepFrame} from '../../StepFrame';
 import {getAudioStepView, INTRODUCTION_HEADING} from './audioStepView';
 import {PartPills} from './PartPills';
+import {SoundIllustration} from './SoundIllustration';
 import {useAudioTest} from './useAudioTest';
 
 export function AudioStep(): React.JSX.Element {
@@ -24,6 +25,7 @@ export function AudioStep(): React.JSX.Element {
           permission={permission}
           reason="OnceOver listens for 15 seconds to grade the microphone and the speaker, and keeps no recording."
         />
+        {permission.state !== 'checking' && <SoundIllustration progress={0} />}
       </StepFrame>
     );
   }

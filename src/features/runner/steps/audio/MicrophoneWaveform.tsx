@@ -23,6 +23,7 @@ const BAR_COUNT = Math.round(
 const FLOOR_BAR_COUNT = Math.round(
   MICROPHONE_FLOOR_SECONDS / MICROPHONE_ANALYSIS.waveformBarSeconds,
 );
+const MUTED_OPACITY = 0.45;
 const DASHES = [4, 4];
 
 interface MicrophoneWaveformProps {
@@ -56,7 +57,9 @@ export function MicrophoneWaveform({
         y1={CENTER_Y - height}
         y2={CENTER_Y + height}
         stroke={isPeak ? colors.accent : colors.neutral}
-        strokeOpacity={isPeak && levelDb >= MICROPHONE_PASS_DB ? 1 : 0.45}
+        strokeOpacity={
+          isPeak && levelDb >= MICROPHONE_PASS_DB ? 1 : MUTED_OPACITY
+        }
         strokeWidth={BAR_WIDTH}
         strokeLinecap="round"
       />
@@ -84,7 +87,12 @@ export function MicrophoneWaveform({
       </Svg>
       <View style={styles.legend}>
         <LegendItem label="Room noise">
-          <Rect {...floorProps} height={10} stroke={colors.border} />
+          <Rect
+            {...floorProps}
+            height={10}
+            fill={colors.neutral}
+            fillOpacity={MUTED_OPACITY}
+          />
         </LegendItem>
         <LegendItem label="Pass line">
           <Line {...passProps} y1={5} y2={5} strokeWidth={1.5} />

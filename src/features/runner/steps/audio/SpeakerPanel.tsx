@@ -67,6 +67,12 @@ export function LiveSpeakerPanel({
   );
   return (
     <>
+      <Notice
+        icon={Ear}
+        title="Stay quiet and listen"
+        message="The tone starts too low to hear. Keep your fingers off the speaker."
+        isAnnounced
+      />
       <ReadingCard
         {...formatFrequency(frequencyHz)}
         caption={sweepSeconds < 0 ? 'listening to the room' : 'playing now'}
@@ -77,12 +83,6 @@ export function LiveSpeakerPanel({
         }>
         <SpeakerChart bandLevelsDb={bandLevelsDb} />
       </ReadingCard>
-      <Notice
-        icon={Ear}
-        title="Stay quiet and listen"
-        message="The tone starts too low to hear. Keep your fingers off the speaker."
-        isAnnounced
-      />
     </>
   );
 }

@@ -1,6 +1,8 @@
+import Check from 'lucide-react-native/icons/check';
 import Ear from 'lucide-react-native/icons/ear';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import X from 'lucide-react-native/icons/x';
 import React from 'react';
 import type {ComponentProps} from 'react';
 import {describeFindings, proposeAudioResult} from '../../../../domain/audio';
@@ -11,6 +13,7 @@ import {AudioIntroduction} from './AudioIntroduction';
 import {ByEarOffer, ByEarPanel} from './ByEarPanel';
 import {CaptureProblemCard} from './CaptureProblemCard';
 import {LiveMicrophonePanel, MicrophoneResultPanel} from './MicrophonePanel';
+import {SoundIllustration} from './SoundIllustration';
 import {LiveSpeakerPanel, SpeakerResultPanel} from './SpeakerPanel';
 import type {AudioTest} from './useAudioTest';
 
@@ -30,14 +33,18 @@ export const INTRODUCTION_HEADING = {
 function getListeningActions(test: AudioTest): ButtonProps[] {
   return [
     {
-      label: 'No',
-      variant: 'outline',
-      onPress: () => test.answerListeningCheck(false),
+      label: 'Yes',
+      icon: Check,
+      variant: 'tinted',
+      tone: 'pass',
+      onPress: () => test.answerListeningCheck(true),
     },
     {
-      label: 'Yes',
-      variant: 'outline',
-      onPress: () => test.answerListeningCheck(true),
+      label: 'No',
+      icon: X,
+      variant: 'tinted',
+      tone: 'fail',
+      onPress: () => test.answerListeningCheck(false),
     },
   ];
 }
@@ -76,7 +83,12 @@ export function getAudioStepView(
   if (status !== 'idle') {
     return {
       primaryAction: {label: 'Retry', icon: RotateCcw, onPress: onRetry},
-      content: <CaptureProblemCard problem={status} />,
+      content: (
+        <>
+          <CaptureProblemCard problem={status} />
+          <SoundIllustration progress={0} />
+        </>
+      ),
     };
   }
   if (!microphone) {
