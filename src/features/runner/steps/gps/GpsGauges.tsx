@@ -43,4 +43,13 @@ export function GpsGauges({search}: {search: GpsSearch}): React.JSX.Element {
   );
 }
 
+/** The map with an empty countdown ring, for a search that cannot start. */
+export function IdleMapCard({search}: {search: GpsSearch}): React.JSX.Element {
+  return (
+    <Card aria-hidden style={styles.card}>
+      <AccuracyRing {...search} status="disabled" elapsedMs={GPS.timeoutMs} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({card: {alignItems: 'center'}});

@@ -7,7 +7,7 @@ import {usePermission} from '../../../../shared/hooks/usePermission';
 import {useServices} from '../../../../shared/providers/ServicesProvider';
 import {StepFrame} from '../../StepFrame';
 import {createSensorProposal} from '../sensors/createSensorProposal';
-import {GpsGauges} from './GpsGauges';
+import {GpsGauges, IdleMapCard} from './GpsGauges';
 import {LOCATION_SETTINGS_PATHS, LocationOffCard} from './LocationOffCard';
 import {useGpsTest} from './useGpsTest';
 
@@ -54,11 +54,15 @@ export function GpsStep(): React.JSX.Element {
               message={`No Location row there? Turn on ${LOCATION_SETTINGS_PATHS.ios.join(' › ')} first.`}
             />
           )}
+          {needsPermission && <IdleMapCard search={search} />}
         </>
       );
     }
     return status === 'disabled' ? (
-      <LocationOffCard />
+      <>
+        <LocationOffCard />
+        <IdleMapCard search={search} />
+      </>
     ) : (
       <GpsGauges search={search} />
     );
