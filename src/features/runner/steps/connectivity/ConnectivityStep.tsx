@@ -21,6 +21,7 @@ export function ConnectivityStep(): React.JSX.Element {
   const {title, instruction, endWaitLabel} = getConnectivityPrompt(
     test,
     deviceInfo.platform,
+    permission.state,
   );
   const proposal = createConnectivityProposal(test);
   useAnnouncement(proposal ? null : title);
@@ -47,7 +48,7 @@ export function ConnectivityStep(): React.JSX.Element {
         <RadioDiagram grades={test.grades} />
       )}
       <RadioRows test={test} />
-      {endWaitLabel && !test.observations.hasNetworkWaitEnded && (
+      {endWaitLabel && (
         <Button
           label={endWaitLabel}
           variant="outline"

@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import Clock from 'lucide-react-native/icons/clock';
 import Signal from 'lucide-react-native/icons/signal';
 import Wifi from 'lucide-react-native/icons/wifi';
 import React from 'react';
@@ -70,7 +71,7 @@ export function RadioRows({test}: {test: ConnectivityTest}): React.JSX.Element {
             caption={getCaption(key, test)}
             trailing={
               isPending ? (
-                <Pill label="Waiting" />
+                <Pill icon={Clock} label="Waiting" />
               ) : (
                 <ResultPill result={result} />
               )

@@ -1,4 +1,5 @@
 import type {DeviceInfo} from '../../../../services/device/deviceInfo';
+import type {Permission} from '../../../../shared/hooks/usePermission';
 import type {ConnectivityTest} from './useConnectivityTest';
 
 interface ConnectivityPrompt {
@@ -8,26 +9,41 @@ interface ConnectivityPrompt {
   endWaitLabel?: string;
 }
 
+/** Indexed by the number of radios that passed. */
+const RESULT_TITLES = [
+  'No connection seen',
+  'One of three connects',
+  'Two of three connect',
+  'All three connect',
+];
+
 export function getConnectivityPrompt(
   {observations, grades}: ConnectivityTest,
   platform: DeviceInfo['platform'],
+  permissionState: Permission['state'],
 ): ConnectivityPrompt {
   const panel =
     platform === 'ios' ? '**Control Centre**' : '**Quick Settings**';
+  if (permissionState === 'notAsked') {
+    return {
+      title: 'Start with Bluetooth',
+      instruction: 'Wi-Fi and cellular need no permission.',
+    };
+  }
   if (observations.connectionType === null) {
     return {
       title: 'Checking the radios',
       instruction: 'Wi-Fi, Bluetooth and cellular each get their own result.',
     };
   }
-  if (!observations.hasSeenWifi) {
+  if (grades.wifi.result === 'pending') {
     return {
       title: 'Join a Wi-Fi network',
       instruction: `Turn Wi-Fi on in ${panel}. Your own phone’s hotspot works too.`,
       endWaitLabel: 'There is no Wi-Fi here',
     };
   }
-  if (!observations.hasSeenCellular) {
+  if (grades.cellular.result === 'pending') {
     return {
       title:
         observations.connectionType === 'wifi'
@@ -39,14 +55,13 @@ export function getConnectivityPrompt(
   }
   switch (grades.bluetooth.reason) {
     case 'working':
-      return {
-        title: 'All three connect',
-        instruction: 'You can put Wi-Fi back as it was.',
-      };
     case 'denied':
     case 'missing':
       return {
-        title: 'Two of three connect',
+        title:
+          RESULT_TITLES[
+            Object.values(grades).filter(({result}) => result === 'pass').length
+          ],
         instruction: 'You can put Wi-Fi back as it was.',
       };
     default:
