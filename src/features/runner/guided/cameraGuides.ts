@@ -31,7 +31,7 @@ export const frontCameraGuide: TestGuide = {
   faultSigns: 'the picture is black, stays hazy after a wipe, or has spots.',
   Scene: FrontCameraScene,
   healthyCaption: 'Sharp',
-  faultyCaption: 'Hazy or spotted',
+  faultyCaption: 'Haze or spots',
   alternativeAnswers: [LENS_ABSENT],
 };
 
@@ -46,7 +46,7 @@ export const wideCameraGuide: TestGuide = {
     'it will not focus, the picture shakes or buzzes, or dark spots stay put.',
   Scene: WideCameraScene,
   healthyCaption: 'Sharp',
-  faultyCaption: 'Blurred or spotted',
+  faultyCaption: 'Blur or spots',
   alternativeAnswers: [LENS_ABSENT],
 };
 
@@ -109,6 +109,6 @@ export const flashlightGuide: TestGuide = {
   faultSigns:
     'it stays dark, flickers, or the button is greyed out on a cool, charged phone.',
   Scene: FlashlightScene,
-  healthyCaption: 'Bright and steady',
+  healthyCaption: 'Steady light',
   faultyCaption: 'Stays dark',
 };

@@ -85,7 +85,7 @@ export const audioGuide: TestGuide = {
   faultSigns: 'the sound is missing, faint, muffled or crackling.',
   Scene: AudioScene,
   healthyCaption: 'Loud and clear',
-  faultyCaption: 'Faint or crackling',
+  faultyCaption: 'Faint, crackly',
   componentKeys: ['microphone', 'speaker'],
 };
 

@@ -68,7 +68,7 @@ function SlideHint({
   return (
     <OverlayPanel>
       <AppText variant="label" color="secondaryText" isCentered>
-        Dead pixels · {slideIndex + 1} of {SLIDES.length}
+        {`Dead pixels · ${slideIndex + 1}\u00A0of\u00A0${SLIDES.length}`}
       </AppText>
       <AppText variant="heading" isCentered>
         {SLIDES[slideIndex].hint}
