@@ -70,6 +70,7 @@ export function VerdictScreen({
       footer={
         <VerdictFooter
           record={record}
+          model={model}
           isSaving={saveAction.isRunning}
           isExporting={reportExport.status === 'exporting'}
           onSave={saveReport}
