@@ -2,6 +2,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import React, {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/designTokens';
 import type {InspectionRecord} from '../../domain/inspection/types';
 import {Button} from '../../shared/components/Button';
 import {ExportErrorNotice} from '../../shared/components/ExportErrorNotice';
@@ -55,7 +57,7 @@ export function SavedReport({
         />
       }
       footer={
-        <>
+        <View style={styles.footer}>
           <ExportErrorNotice
             error={reportExport.error}
             onRetry={() => startExport(lastMethod)}
@@ -75,7 +77,7 @@ export function SavedReport({
               onPress={() => startExport('shareReport')}
             />
           </WrappingRow>
-        </>
+        </View>
       }>
       <ReportContent model={model} onEditNotes={openNotesSheet} />
       {openSheet && (
@@ -89,3 +91,5 @@ export function SavedReport({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({footer: {gap: spacing.md}});

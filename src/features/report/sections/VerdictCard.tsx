@@ -4,7 +4,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Hand from 'lucide-react-native/icons/hand';
 import Scale from 'lucide-react-native/icons/scale';
 import React from 'react';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
 import {
   fontFamilies,
   radius,
@@ -14,6 +14,7 @@ import {
 import type {ReportVerdict} from '../../../domain/report';
 import type {VerdictKey} from '../../../domain/verdict';
 import {AppText} from '../../../shared/components/AppText';
+import {getMaxFontScale, typography} from '../../../shared/theme/typography';
 
 const VERDICT_ICONS: Record<VerdictKey, LucideIcon> = {
   green: BadgeCheck,
@@ -22,6 +23,10 @@ const VERDICT_ICONS: Record<VerdictKey, LucideIcon> = {
   incomplete: CircleDashed,
 };
 
+/** Fits the widest label at font scale 1. With less space, the titles wrap below the icon. */
+const MIN_TITLES_WIDTH = 174;
+const MAX_LABEL_SCALE = getMaxFontScale(typography.verdict.fontSize);
+
 export function VerdictCard({
   verdict,
 }: {
@@ -29,13 +34,15 @@ export function VerdictCard({
 }): React.JSX.Element {
   const {background: backgroundColor, text: color} = verdictColors[verdict.key];
   const Icon = VERDICT_ICONS[verdict.key];
+  const {fontScale} = useWindowDimensions();
+  const flexBasis = MIN_TITLES_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
   return (
     <View style={[styles.card, {backgroundColor}]}>
       <View style={styles.titleRow}>
         <View style={styles.iconTile}>
           <Icon color={color} size={30} />
         </View>
-        <View style={styles.titles}>
+        <View style={[styles.titles, {flexBasis}]}>
           <AppText variant="label" style={{color}}>
             {verdict.caption}
           </AppText>
@@ -68,7 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: 'rgba(255, 255, 255, 0.24)',
   },
-  titles: {flexShrink: 1},
+  titles: {flexGrow: 1, flexShrink: 1},
   headline: {fontFamily: fontFamilies.medium},
   alert: {fontFamily: fontFamilies.extraBold},
 });
