@@ -1,6 +1,14 @@
 import React from 'react';
 import type {ReactNode} from 'react';
-import Svg, {Defs, G, LinearGradient, Rect, Stop, Text} from 'react-native-svg';
+import Svg, {
+  Defs,
+  G,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+  Text,
+} from 'react-native-svg';
 import {fontFamilies} from '../../../config/designTokens';
 import {useTheme} from '../../../shared/providers/ThemeProvider';
 import type {ExampleScreen} from './exampleScreen';
@@ -33,12 +41,9 @@ export function PhoneDrawing({
           <Stop offset={0.9} stopColor={colors.surface} stopOpacity={1} />
         </LinearGradient>
       </Defs>
-      <Rect
-        x={2}
-        y={2}
-        width={140}
-        height={200}
-        rx={21}
+      {/* The outline ends under the fade: a letterboxed SVG does not clip at its viewBox. */}
+      <Path
+        d="M2 158V23A21 21 0 0 1 23 2h98a21 21 0 0 1 21 21v135"
         fill={colors.background}
         stroke={colors.text}
         strokeWidth={3}

@@ -3,7 +3,7 @@ import {Circle, G, Path, Rect} from 'react-native-svg';
 import type {ThemeColors} from '../../../config/designTokens';
 import type {LockKind} from '../../../domain/identity';
 
-export type MotifName = LockKind | 'parts';
+export type MotifName = LockKind | 'displayRepair' | 'batteryRepair';
 
 interface MotifProps {
   isPassing: boolean;
@@ -125,41 +125,54 @@ const carrier: Motif = {
   ),
 };
 
-const repair: Motif = {
-  Glyph: ({isPassing, color}) => (
-    <Path
-      {...OUTLINE}
-      d={
-        isPassing
-          ? 'M12 2a10 10 0 1 0 .01 0ZM7.5 12l3 3 6-6'
-          : 'M12 3 2 21h20Zm0 7v5m0 3v.1'
-      }
-      stroke={color}
-    />
-  ),
-  Scene: ({isPassing, color, colors}) => (
-    <G {...OUTLINE} stroke={colors.secondaryText}>
-      <Rect x={14} y={12} width={27} height={17} rx={4} />
-      <Path d="M44 18v5M20 17v7m6-7v7m6-7v7" />
-      <Rect x={85} y={9} width={23} height={23} rx={6} />
-      <Circle cx={96.5} cy={20.5} r={5.5} />
-      <Rect
-        x={54}
-        y={3}
-        width={21}
-        height={36}
-        rx={4}
-        stroke={isPassing ? colors.secondaryText : color}
-        fill={isPassing ? 'none' : colors.warnTint}
-        strokeDasharray={isPassing ? undefined : [4, 3]}
+function createRepairMotif(replacedPart: 'display' | 'battery'): Motif {
+  return {
+    Glyph: ({isPassing, color}) => (
+      <Path
+        {...OUTLINE}
+        d={
+          isPassing
+            ? 'M12 2a10 10 0 1 0 .01 0ZM7.5 12l3 3 6-6'
+            : 'M12 3 2 21h20Zm0 7v5m0 3v.1'
+        }
+        stroke={color}
       />
-    </G>
-  ),
-};
+    ),
+    Scene: ({isPassing, color, colors}) => {
+      const highlight = isPassing
+        ? undefined
+        : {stroke: color, fill: colors.warnTint, strokeDasharray: [4, 3]};
+      return (
+        <G {...OUTLINE} stroke={colors.secondaryText}>
+          <Rect
+            x={14}
+            y={12}
+            width={27}
+            height={17}
+            rx={4}
+            {...(replacedPart === 'battery' && highlight)}
+          />
+          <Path d="M44 18v5M20 17v7m6-7v7m6-7v7" />
+          <Rect x={85} y={9} width={23} height={23} rx={6} />
+          <Circle cx={96.5} cy={20.5} r={5.5} />
+          <Rect
+            x={54}
+            y={3}
+            width={21}
+            height={36}
+            rx={4}
+            {...(replacedPart === 'display' && highlight)}
+          />
+        </G>
+      );
+    },
+  };
+}
 
 export const MOTIFS: Record<MotifName, Motif> = {
   activationLock: account,
   findMy: locator,
   carrierLock: carrier,
-  parts: repair,
+  displayRepair: createRepairMotif('display'),
+  batteryRepair: createRepairMotif('battery'),
 };

@@ -89,11 +89,12 @@ export function PartsSummary({
       />
     );
   }
+  const isIphone = phoneFamily === 'iphone';
   return (
     <ExampleComparison
-      motifName="parts"
+      motifName={isIphone ? 'displayRepair' : 'batteryRepair'}
       phoneFamily={phoneFamily}
-      examples={phoneFamily === 'iphone' ? IPHONE_EXAMPLES : ANDROID_EXAMPLES}
+      examples={isIphone ? IPHONE_EXAMPLES : ANDROID_EXAMPLES}
     />
   );
 }
