@@ -29,7 +29,7 @@ export function TextActions({actions}: TextActionsProps): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', gap: spacing.sm},
   action: {
     flexGrow: 1,
     flexShrink: 1,

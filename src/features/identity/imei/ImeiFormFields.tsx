@@ -11,6 +11,7 @@ import {IconButton} from '../../../shared/components/IconButton';
 import {Notice} from '../../../shared/components/Notice';
 import {ORIGIN_CHOICES} from '../capture/imageOrigins';
 import type {PageCapture} from '../capture/usePageCapture';
+import {ImeiExample} from '../illustrations/ImeiExample';
 import {ImeiFields} from './ImeiFields';
 import {isEntryEmpty, mergeScannedImeis} from './imeiForm';
 import type {ImeiForm} from './imeiForm';
@@ -110,6 +111,7 @@ export function ImeiFormFields({
           }
         />
       )}
+      {!hasLabel && <ImeiExample phoneFamily={inspection.phoneFamily} />}
       {isMatch && (
         <Notice
           tone="pass"

@@ -52,7 +52,7 @@ export function ImeiMismatchPage({
           <Button label="Scan again" icon={ScanBarcode} onPress={onRescan} />
           <TextActions
             actions={[
-              {label: 'Edit the numbers', onPress: onEdit},
+              {label: 'Edit numbers', onPress: onEdit},
               {
                 label: 'They really differ',
                 tone: 'fail',

@@ -26,6 +26,17 @@ import type {ImeiEntry} from './imeiForm';
 import {ImeiFormFields} from './ImeiFormFields';
 import {ImeiMismatchPage} from './ImeiMismatchPage';
 
+const COMPARISON_HEADING = {
+  title: 'Do the IMEIs match?',
+  description:
+    'Scan the number on the SIM tray, box, receipt or listing, then compare it with Settings.',
+};
+
+const NO_LABEL_HEADING = {
+  title: 'What is its IMEI?',
+  description: 'Find it in Settings. Type it below, or let us read the page.',
+};
+
 const LABEL_SUBJECT = {
   title: 'Photograph the digits',
   instruction: 'Show **all 15 digits**. Zoom in on a SIM tray.',
@@ -143,10 +154,7 @@ export function ImeiStep(): React.JSX.Element {
         </>
       }>
       <EarlierAnswer result={flow.storedCheck.result} />
-      <Heading
-        title="Do the IMEIs match?"
-        description="Scan the number on the SIM tray, box, receipt or listing, then compare it with Settings."
-      />
+      <Heading {...(form.hasLabel ? COMPARISON_HEADING : NO_LABEL_HEADING)} />
       <DeferredContent>
         <ImeiFormFields
           inspection={flow.record.inspection}
