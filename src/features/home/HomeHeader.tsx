@@ -3,7 +3,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {sizes, spacing} from '../../config/designTokens';
 import {AppText} from '../../shared/components/AppText';
 import {IconButton} from '../../shared/components/IconButton';
@@ -12,9 +12,13 @@ import {Pill} from '../../shared/components/Pill';
 import {SpringPressable} from '../../shared/components/SpringPressable';
 import {useSubscription} from '../../shared/providers/SubscriptionProvider';
 
+/** In a narrower window, the pill shares the brand's row only without its icon. */
+const MIN_ICON_WINDOW_WIDTH = 350;
+
 export function HomeHeader(): React.JSX.Element {
   const navigation = useNavigation();
   const {isPremium} = useSubscription();
+  const hasPillIcon = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
   return (
     <View style={styles.header}>
       <View style={styles.brand}>
@@ -26,7 +30,11 @@ export function HomeHeader(): React.JSX.Element {
       <View style={styles.actions}>
         {isPremium ? (
           <View>
-            <Pill label="Premium" tone="warn" icon={Crown} />
+            <Pill
+              label="Premium"
+              tone="warn"
+              icon={hasPillIcon ? Crown : undefined}
+            />
           </View>
         ) : (
           <SpringPressable
@@ -34,7 +42,7 @@ export function HomeHeader(): React.JSX.Element {
             aria-label="Upgrade"
             onPress={() => navigation.navigate('Paywall')}
             style={styles.upgrade}>
-            <Pill label="Upgrade" icon={Sparkles} />
+            <Pill label="Upgrade" icon={hasPillIcon ? Sparkles : undefined} />
           </SpringPressable>
         )}
         <IconButton
@@ -48,7 +56,12 @@ export function HomeHeader(): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   brand: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   actions: {
     marginLeft: 'auto',
