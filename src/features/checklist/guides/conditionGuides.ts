@@ -20,7 +20,8 @@ export function getChargingGuide({
   isBuying,
   phoneFamily,
 }: GuideAudience): ChecklistGuide {
-  const cable = phoneFamily === 'iphone' ? 'Lightning or USB-C' : 'USB';
+  // U+2011 is a non-breaking hyphen.
+  const cable = phoneFamily === 'iphone' ? 'Lightning or USB\u2011C' : 'USB';
   return {
     question: 'Does it charge by cable?',
     description: isBuying

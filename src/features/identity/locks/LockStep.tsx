@@ -21,6 +21,9 @@ import {useIdentityFlow} from '../useIdentityFlow';
 import {WalkAwayPage} from '../WalkAwayPage';
 import {getLockGuide} from './getLockGuide';
 
+/** U+2011 is a non-breaking hyphen. */
+const CRITICAL_LABEL = 'Deal\u2011breaker';
+
 export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
   const flow = useIdentityFlow(kind);
   const [isWalkAwayShown, setIsWalkAwayShown] = useState(false);
@@ -76,7 +79,7 @@ export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
       <Pill
         icon={Lock}
         tone={flow.isCritical ? 'fail' : 'neutral'}
-        label={flow.isCritical ? `${title} · Deal-breaker` : title}
+        label={flow.isCritical ? `${title} · ${CRITICAL_LABEL}` : title}
       />
       <Heading title={guide.question} />
       <DeferredContent>
