@@ -21,7 +21,6 @@ import {Pill} from '../../shared/components/Pill';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {SegmentedProgressBar} from '../../shared/components/SegmentedProgressBar';
-import {SettingsPath} from '../../shared/components/SettingsPath';
 import {WriteErrorNotice} from '../../shared/components/WriteErrorNotice';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import {useReportExport} from '../../shared/hooks/useReportExport';
@@ -30,10 +29,8 @@ import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import type {ScreenProps} from '../../shared/routes';
 import {getChecklistGuide} from './guides/getChecklistGuide';
-import {CHECKLIST_SCENES} from './illustrations/checklistScenes';
-import {SceneCard} from './illustrations/SceneCard';
 import {ItemActions} from './ItemActions';
-import {ItemEvidence} from './ItemEvidence';
+import {ItemVisuals} from './ItemVisuals';
 
 export function ChecklistItemScreen(
   props: ScreenProps<'ChecklistItem'>,
@@ -134,11 +131,10 @@ function ItemPage({
       <Heading title={guide.question} description={guide.description} />
       <EarlierAnswer result={earlierResult} />
       <DeferredContent>
-        <ItemEvidence itemKey={itemKey} record={record} />
-        {guide.settingsPath && <SettingsPath segments={guide.settingsPath} />}
-        <SceneCard
-          scene={CHECKLIST_SCENES[itemKey]}
-          isIphone={inspection.phoneFamily === 'iphone'}
+        <ItemVisuals
+          itemKey={itemKey}
+          record={record}
+          settingsPath={guide.settingsPath}
         />
         <InstructionList instructions={guide.instructions} />
         {retry && (

@@ -1,7 +1,7 @@
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Cable from 'lucide-react-native/icons/cable';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import React, {useEffect, useState} from 'react';
+import React from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import type {
@@ -15,18 +15,19 @@ import {Card} from '../../shared/components/Card';
 import {Notice} from '../../shared/components/Notice';
 import {StatTile} from '../../shared/components/StatTile';
 import {WrappingRow} from '../../shared/components/WrappingRow';
-import {useIsScreenActive} from '../../shared/hooks/useIsScreenActive';
-import {useServices} from '../../shared/providers/ServicesProvider';
+import type {ChargingState} from './useChargingState';
 
 interface ItemEvidenceProps {
   itemKey: ChecklistKey;
   record: InspectionRecord;
+  chargingState: ChargingState;
 }
 
 /** What the app itself knows about an item, if anything. */
 export function ItemEvidence({
   itemKey,
   record,
+  chargingState,
 }: ItemEvidenceProps): React.JSX.Element | null {
   const {target, device, phoneFamily} = record.inspection;
   if (itemKey === 'imeiBlacklist') {
@@ -50,7 +51,9 @@ export function ItemEvidence({
       />
     );
   }
-  return itemKey === 'wiredCharging' ? <ChargingStatus /> : null;
+  return chargingState === 'unmonitored' ? null : (
+    <ChargingStatus isCharging={chargingState === 'charging'} />
+  );
 }
 
 function ImeiCard({imeis}: {imeis: readonly string[]}): React.JSX.Element {
@@ -122,17 +125,11 @@ function DetectedPhone({
   );
 }
 
-function ChargingStatus(): React.JSX.Element {
-  const {deviceInfo} = useServices();
-  const isScreenActive = useIsScreenActive();
-  const [isCharging, setIsCharging] = useState(false);
-  useEffect(
-    () =>
-      isScreenActive
-        ? deviceInfo.subscribeToCharging(setIsCharging)
-        : undefined,
-    [deviceInfo, isScreenActive],
-  );
+function ChargingStatus({
+  isCharging,
+}: {
+  isCharging: boolean;
+}): React.JSX.Element {
   return isCharging ? (
     <Notice
       tone="pass"

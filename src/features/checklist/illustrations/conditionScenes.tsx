@@ -68,14 +68,24 @@ export function CallScene({colors, isIphone}: SceneProps): React.JSX.Element {
   );
 }
 
-export function ChargingScene({
+export function ChargingScene(props: SceneProps): React.JSX.Element {
+  return <CableScene {...props} isCharging />;
+}
+
+export function UnpluggedScene(props: SceneProps): React.JSX.Element {
+  return <CableScene {...props} isCharging={false} />;
+}
+
+function CableScene({
   colors,
   isIphone,
-}: SceneProps): React.JSX.Element {
+  isCharging,
+}: SceneProps & {isCharging: boolean}): React.JSX.Element {
+  const batteryTone = isCharging ? 'pass' : 'neutral';
   return (
     <>
       <Path
-        d="M124 80h-14c-34 0-14 44-44 44c-22 0-22-18-22-34"
+        d="M120 80h-10c-34 0-14 44-44 44c-22 0-22-18-22-34"
         stroke={colors.accent}
         strokeWidth={4}
       />
@@ -90,7 +100,24 @@ export function ChargingScene({
         stroke={colors.text}
         strokeWidth={2.5}
       />
-      <Rect x={116} y={72} width={24} height={16} rx={4} fill={colors.accent} />
+      {!isCharging && (
+        <Rect
+          x={122}
+          y={76}
+          width={11}
+          height={8}
+          rx={2}
+          fill={colors.neutral}
+        />
+      )}
+      <Rect
+        x={isCharging ? 116 : 101}
+        y={72}
+        width={24}
+        height={16}
+        rx={4}
+        fill={colors.accent}
+      />
       <G transform="translate(304 38) rotate(90)">
         <PhoneShape x={0} y={0} width={84} height={164} isIphone={isIphone} />
       </G>
@@ -100,12 +127,14 @@ export function ChargingScene({
         width={68}
         height={38}
         rx={9}
-        fill={colors.passTint}
-        stroke={colors.pass}
+        fill={colors[`${batteryTone}Tint`]}
+        stroke={colors[batteryTone]}
         strokeWidth={2.5}
       />
-      <Path d="M256 75v10" stroke={colors.pass} strokeWidth={3.5} />
-      <Path d="M219 66l-13 16h9l-2 12l13-16h-9z" fill={colors.pass} />
+      <Path d="M256 75v10" stroke={colors[batteryTone]} strokeWidth={3.5} />
+      {isCharging && (
+        <Path d="M219 66l-13 16h9l-2 12l13-16h-9z" fill={colors.pass} />
+      )}
     </>
   );
 }
