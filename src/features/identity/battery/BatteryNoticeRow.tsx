@@ -1,4 +1,4 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import React, {useState} from 'react';
 import type {BatteryNotice} from '../../../domain/inspection/types';
@@ -44,8 +44,8 @@ export function BatteryNoticeRow({
   return (
     <>
       <ListRow
-        icon={notices.length > 0 ? TriangleAlert : BadgeCheck}
-        tone={notices.length > 0 ? 'warn' : 'pass'}
+        icon={notices.length > 0 ? TriangleAlert : Info}
+        tone={notices.length > 0 ? 'warn' : 'neutral'}
         title="Battery warning"
         caption={selectedChoice?.label}
         trailing={<EditIcon />}
