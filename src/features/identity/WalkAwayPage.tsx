@@ -1,7 +1,12 @@
-import OctagonX from 'lucide-react-native/icons/octagon-x';
+import Hand from 'lucide-react-native/icons/hand';
 import React, {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {radius, spacing, verdictColors} from '../../config/designTokens';
+import {
+  fontFamilies,
+  radius,
+  spacing,
+  verdictColors,
+} from '../../config/designTokens';
 import {getCheck} from '../../domain/inspection/checks';
 import {VERDICT_CAPTIONS} from '../../domain/verdict';
 import {AppText} from '../../shared/components/AppText';
@@ -63,16 +68,24 @@ export function WalkAwayPage({
       }>
       <Entrance isOpaque>
         <View style={styles.card}>
-          <OctagonX color={verdictColors.red.text} size={56} />
-          <AppText variant="label" style={styles.text}>
-            {mode === 'own'
-              ? VERDICT_CAPTIONS.own
-              : `${getCheck(flow.checkKey).title} failed`}
+          <View style={styles.titleRow}>
+            <View style={styles.iconTile}>
+              <Hand color={verdictColors.red.text} size={30} />
+            </View>
+            <View style={styles.titles}>
+              <AppText variant="label" style={styles.text}>
+                {mode === 'own'
+                  ? VERDICT_CAPTIONS.own
+                  : `${getCheck(flow.checkKey).title} failed`}
+              </AppText>
+              <AppText role="heading" variant="verdict" style={styles.text}>
+                {TITLE}
+              </AppText>
+            </View>
+          </View>
+          <AppText style={[styles.text, styles.consequence]}>
+            {consequence}
           </AppText>
-          <AppText role="heading" variant="verdict" style={styles.text}>
-            {TITLE}
-          </AppText>
-          <AppText style={styles.text}>{consequence}</AppText>
         </View>
       </Entrance>
       <DeferredContent>
@@ -85,10 +98,21 @@ export function WalkAwayPage({
 
 const styles = StyleSheet.create({
   card: {
-    gap: spacing.sm,
+    gap: spacing.md,
     padding: spacing.xl,
     borderRadius: radius.hero,
     backgroundColor: verdictColors.red.background,
   },
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  iconTile: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: 'rgba(255, 255, 255, 0.24)',
+  },
+  titles: {flex: 1},
+  consequence: {fontFamily: fontFamilies.medium},
   text: {color: verdictColors.red.text},
 });
