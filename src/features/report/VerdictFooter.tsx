@@ -1,13 +1,16 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import FileDown from 'lucide-react-native/icons/file-down';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import React from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import {getOpenCriticalItems} from '../../domain/checklist/checklistItems';
-import type {InspectionRecord} from '../../domain/inspection/types';
-import type {ReportModel} from '../../domain/report';
+import {formatList} from '../../domain/format/formatText';
+import type {
+  ChecklistKey,
+  InspectionRecord,
+} from '../../domain/inspection/types';
+import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {Pill} from '../../shared/components/Pill';
 import {WrappingRow} from '../../shared/components/WrappingRow';
@@ -18,9 +21,15 @@ const SAVED_MESSAGE = 'Report saved';
 /** At font scale 1. In a narrower window, the two buttons share a row only without their icons. */
 const MIN_ICON_WINDOW_WIDTH = 350;
 
+const SHORT_TITLES: Partial<Record<ChecklistKey, string>> = {
+  listingMatch: 'model',
+  deviceManagement: 'company lock',
+  imeiBlacklist: 'blacklist',
+  eraseAndActivate: 'erase',
+};
+
 interface VerdictFooterProps {
   record: InspectionRecord;
-  model: ReportModel;
   isSaving: boolean;
   isExporting: boolean;
   onSave: () => Promise<void>;
@@ -30,7 +39,6 @@ interface VerdictFooterProps {
 
 export function VerdictFooter({
   record,
-  model,
   isSaving,
   isExporting,
   onSave,
@@ -38,11 +46,9 @@ export function VerdictFooter({
   onDone,
 }: VerdictFooterProps): React.JSX.Element {
   const isSaved = record.inspection.status === 'saved';
-  const {title, answeredCount, answerableCount} = model.checklist;
-  const isPurchaseRuledOut =
-    model.mode === 'buying' && model.verdict.key === 'red';
-  const hasChecklistReminder =
-    !isSaved && !isPurchaseRuledOut && getOpenCriticalItems(record).length > 0;
+  const openTitles = getOpenCriticalItems(record).map(
+    item => SHORT_TITLES[item.key] ?? item.title,
+  );
   const {width, fontScale} = useWindowDimensions();
   const hasIcons = width >= MIN_ICON_WINDOW_WIDTH * fontScale;
   useAnnouncement(isSaved ? SAVED_MESSAGE : null);
@@ -56,13 +62,14 @@ export function VerdictFooter({
           style={styles.status}
         />
       )}
-      {hasChecklistReminder && (
-        <Pill
-          tone="neutral"
-          icon={ShieldCheck}
-          label={`${title}: ${answerableCount - answeredCount} to do`}
-          style={styles.status}
-        />
+      {!isSaved && openTitles.length > 0 && (
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          isCentered
+          style={styles.status}>
+          Still to check before saving: {formatList(openTitles)}
+        </AppText>
       )}
       <WrappingRow>
         <Button

@@ -70,7 +70,6 @@ export function VerdictScreen({
       footer={
         <VerdictFooter
           record={record}
-          model={model}
           isSaving={saveAction.isRunning}
           isExporting={reportExport.status === 'exporting'}
           onSave={saveReport}
