@@ -3,3 +3,6 @@ export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** The shortest such interval that Android recognises. */
 export const MIN_DOUBLE_TAP_INTERVAL_MS = 40;
+
+/** A quicker write shows no spinner. */
+export const WRITE_PROGRESS_DELAY_MS = 150;

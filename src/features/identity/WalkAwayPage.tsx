@@ -1,21 +1,13 @@
-import Hand from 'lucide-react-native/icons/hand';
 import React, {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {
-  fontFamilies,
-  radius,
-  spacing,
-  verdictColors,
-} from '../../config/designTokens';
 import {getCheck} from '../../domain/inspection/checks';
 import {VERDICT_CAPTIONS} from '../../domain/verdict';
-import {AppText} from '../../shared/components/AppText';
 import {Button} from '../../shared/components/Button';
 import {CheckScaffold} from '../../shared/components/CheckScaffold';
 import {DeferredContent} from '../../shared/components/DeferredContent';
 import {Entrance} from '../../shared/components/Entrance';
 import {InstructionList} from '../../shared/components/InstructionList';
 import {SectionLabel} from '../../shared/components/SectionLabel';
+import {VerdictCard} from '../../shared/components/VerdictCard';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import type {CheckFlow} from '../../shared/hooks/useCheckFlow';
 import {useServices} from '../../shared/providers/ServicesProvider';
@@ -67,26 +59,18 @@ export function WalkAwayPage({
         </>
       }>
       <Entrance isOpaque>
-        <View style={styles.card}>
-          <View style={styles.titleRow}>
-            <View style={styles.iconTile}>
-              <Hand color={verdictColors.red.text} size={30} />
-            </View>
-            <View style={styles.titles}>
-              <AppText variant="label" style={styles.text}>
-                {mode === 'own'
-                  ? VERDICT_CAPTIONS.own
-                  : `${getCheck(flow.checkKey).title} failed`}
-              </AppText>
-              <AppText role="heading" variant="verdict" style={styles.text}>
-                {TITLE}
-              </AppText>
-            </View>
-          </View>
-          <AppText style={[styles.text, styles.consequence]}>
-            {consequence}
-          </AppText>
-        </View>
+        <VerdictCard
+          verdict={{
+            key: 'red',
+            caption:
+              mode === 'own'
+                ? VERDICT_CAPTIONS.own
+                : `${getCheck(flow.checkKey).title} failed`,
+            label: TITLE,
+            alert: null,
+            headline: consequence,
+          }}
+        />
       </Entrance>
       <DeferredContent>
         <SectionLabel>What to do</SectionLabel>
@@ -95,24 +79,3 @@ export function WalkAwayPage({
     </CheckScaffold>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    gap: spacing.md,
-    padding: spacing.xl,
-    borderRadius: radius.hero,
-    backgroundColor: verdictColors.red.background,
-  },
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  iconTile: {
-    width: 60,
-    height: 60,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.card,
-    backgroundColor: 'rgba(255, 255, 255, 0.24)',
-  },
-  titles: {flex: 1},
-  consequence: {fontFamily: fontFamilies.medium},
-  text: {color: verdictColors.red.text},
-});

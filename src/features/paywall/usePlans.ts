@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import type {PlansOutcome} from '../../services/subscription/subscriptionService';
 import {useSubscription} from '../../shared/providers/SubscriptionProvider';
 
@@ -12,7 +12,10 @@ export function usePlans(): {plans: PlansState; reloadPlans: () => void} {
 
   useEffect(() => {
     if (isLoading) {
-      void loadPlans().then(setPlans);
+      // Cached plans arrive at once, and must not delay the Paywall's first frame.
+      void loadPlans().then(outcome =>
+        startTransition(() => setPlans(outcome)),
+      );
       // A subscriber whose cache lapsed offline must not be asked to pay again.
       void refreshEntitlement();
     }

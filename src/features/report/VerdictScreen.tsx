@@ -1,4 +1,5 @@
 import React, {useState} from 'react';
+import {WRITE_PROGRESS_DELAY_MS} from '../../config/interaction';
 import {BackInterceptor} from '../../shared/components/BackInterceptor';
 import {ExportErrorNotice} from '../../shared/components/ExportErrorNotice';
 import {LeaveQuickCheckSheet} from '../../shared/components/LeaveQuickCheckSheet';
@@ -16,8 +17,6 @@ import {VerdictContent} from './VerdictContent';
 import {VerdictFeedback} from './VerdictFeedback';
 import {VerdictFooter} from './VerdictFooter';
 
-const SAVE_PROGRESS_DELAY_MS = 150;
-
 export function VerdictScreen({
   navigation,
 }: ScreenProps<'Verdict'>): React.JSX.Element {
@@ -25,7 +24,7 @@ export function VerdictScreen({
   const model = useReportModel(record);
   const {saveInspection, hasDeferredSaveFailed} = useActiveInspection();
   const {openHome} = useCheckNavigation();
-  const saveAction = useAsyncAction(SAVE_PROGRESS_DELAY_MS);
+  const saveAction = useAsyncAction(WRITE_PROGRESS_DELAY_MS);
   const reportExport = useReportExport();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const {status, isQuick} = record.inspection;

@@ -3,12 +3,12 @@ import type {ReactNode} from 'react';
 import type {ReportFinding, ReportModel} from '../../../domain/report';
 import {DeferredContent} from '../../../shared/components/DeferredContent';
 import {Entrance} from '../../../shared/components/Entrance';
+import {VerdictCard} from '../../../shared/components/VerdictCard';
 import {ExplanationCard} from './ExplanationCard';
 import {FindingList} from './FindingList';
 import {GapList} from './GapList';
 import {NegotiationCard} from './NegotiationCard';
 import {OfferCard} from './OfferCard';
-import {VerdictCard} from './VerdictCard';
 
 interface VerdictSummaryProps {
   model: ReportModel;

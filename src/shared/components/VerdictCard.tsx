@@ -10,11 +10,11 @@ import {
   radius,
   spacing,
   verdictColors,
-} from '../../../config/designTokens';
-import type {ReportVerdict} from '../../../domain/report';
-import type {VerdictKey} from '../../../domain/verdict';
-import {AppText} from '../../../shared/components/AppText';
-import {getMaxFontScale, typography} from '../../../shared/theme/typography';
+} from '../../config/designTokens';
+import type {ReportVerdict} from '../../domain/report';
+import type {VerdictKey} from '../../domain/verdict';
+import {AppText} from './AppText';
+import {getMaxFontScale, typography} from '../theme/typography';
 
 const VERDICT_ICONS: Record<VerdictKey, LucideIcon> = {
   green: BadgeCheck,
@@ -30,7 +30,7 @@ const MAX_LABEL_SCALE = getMaxFontScale(typography.verdict.fontSize);
 export function VerdictCard({
   verdict,
 }: {
-  verdict: ReportVerdict;
+  verdict: Omit<ReportVerdict, 'explanation'>;
 }): React.JSX.Element {
   const {background: backgroundColor, text: color} = verdictColors[verdict.key];
   const Icon = VERDICT_ICONS[verdict.key];
