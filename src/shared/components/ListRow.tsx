@@ -2,13 +2,15 @@ import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import React from 'react';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import type {ThemeColors, Tone} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 import {SpringPressable} from './SpringPressable';
+
+const LARGE_FONT_SCALE = 1.3;
 
 interface ListRowProps {
   icon: LucideIcon;
@@ -34,11 +36,15 @@ export function ListRow({
   onPress,
 }: ListRowProps): React.JSX.Element {
   const {colors} = useTheme();
+  // `trailing` wraps first when the text cannot: a single word, or a large font scale.
+  const hasTextPriority =
+    (!caption && !title.includes(' ')) ||
+    PixelRatio.getFontScale() > LARGE_FONT_SCALE;
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={hasTextPriority ? styles.contentWidthText : styles.text}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
@@ -85,5 +91,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
+  contentWidthText: {flexGrow: 1, maxWidth: '100%'},
   trailing: {maxWidth: '100%'},
 });
