@@ -22,7 +22,7 @@ export function CardTitle({
   return (
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} size={iconSize} />
-      <AppText role="heading" variant="button" style={styles.title}>
+      <AppText role="heading" variant="bodyStrong" style={styles.title}>
         {title}
       </AppText>
     </View>

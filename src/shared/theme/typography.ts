@@ -51,11 +51,18 @@ export type TextVariant = keyof typeof typography;
 
 /**
  * Returns the largest system font scale applied to text of `fontSize`. Body text
- * doubles; display text grows less, as in both platforms' own text styles.
+ * doubles; display text grows less, as in both platforms' own text styles. Small
+ * text stays below the `button` variant, which header titles use.
  */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= typography.verdict.fontSize) {
     return 1.2;
   }
-  return fontSize >= typography.button.fontSize ? 1.5 : 2;
+  if (fontSize === typography.value.fontSize) {
+    return (typography.body.fontSize * 2) / fontSize;
+  }
+  if (fontSize >= typography.button.fontSize) {
+    return 1.5;
+  }
+  return fontSize > typography.caption.fontSize ? 2 : 1.75;
 }
