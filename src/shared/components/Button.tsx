@@ -105,12 +105,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  textButton: {minHeight: sizes.touchTarget},
+  textButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 2,
+  },
   label: {flexShrink: 1},
 });

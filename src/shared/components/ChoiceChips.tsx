@@ -23,7 +23,8 @@ export function ChoiceChips<Value extends string>({
 }: ChoiceChipsProps<Value>): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   // An even number of choices forms two equal columns; an odd number, three.
-  const minWidth = choices.length % 2 === 0 ? '45%' : '30%';
+  // The percentages leave room for the gaps on a 320-point screen.
+  const minWidth = choices.length % 2 === 0 ? '48.5%' : '31.4%';
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map(choice => {
@@ -57,7 +58,7 @@ function createStyles(colors: ThemeColors) {
       maxWidth: '100%',
       minHeight: sizes.touchTarget,
       justifyContent: 'center',
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: spacing.sm,
       borderRadius: radius.field,
       borderWidth: 1,
       borderColor: colors.border,

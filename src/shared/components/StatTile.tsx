@@ -25,7 +25,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: 0,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: 10,
     borderRadius: radius.button,
   },

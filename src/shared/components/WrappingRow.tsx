@@ -10,7 +10,8 @@ export function WrappingRow({
   children: ReactNode;
 }): React.JSX.Element {
   const items = Children.toArray(children).filter(isValidElement);
-  const minWidth = `${90 / items.length}%` as const;
+  // Just under 100%, so that rounding cannot wrap the last column.
+  const minWidth = `${99.8 / items.length}%` as const;
   return (
     <View style={styles.row}>
       {items.map(item => (
@@ -23,6 +24,12 @@ export function WrappingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  column: {flexGrow: 1, maxWidth: '100%'},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.xs,
+  },
+  // Padding replaces `columnGap`, which a percentage `minWidth` cannot subtract.
+  column: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs},
 });
