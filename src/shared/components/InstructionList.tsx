@@ -21,7 +21,7 @@ export function InstructionList({
       {instructions.map((instruction, index) => (
         <View key={instruction} accessible style={styles.item}>
           <View style={styles.badge}>
-            <AppText variant="pill" color="accent">
+            <AppText variant="pill" color="accent" style={styles.number}>
               {index + 1}
             </AppText>
           </View>
@@ -44,6 +44,7 @@ function createStyles(colors: ThemeColors) {
       borderRadius: radius.pill,
       backgroundColor: colors.accentTint,
     },
+    number: {fontVariant: ['tabular-nums']},
     text: {flex: 1, paddingTop: 1},
   });
 }

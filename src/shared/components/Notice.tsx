@@ -47,7 +47,9 @@ export function Notice({
             aria-label={action.label}
             onPress={() => action.onPress()}
             style={styles.action}>
-            <AppText variant="bodyStrong" color={tone}>
+            <AppText
+              variant="bodyStrong"
+              color={tone === 'neutral' ? 'accent' : tone}>
               {action.label}
             </AppText>
           </SpringPressable>
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
