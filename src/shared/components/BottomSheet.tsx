@@ -145,7 +145,7 @@ function createStyles(colors: ThemeColors) {
       paddingRight: spacing.xs,
       paddingVertical: spacing.sm,
     },
-    title: {flex: 1},
+    title: {flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs},
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.lg,

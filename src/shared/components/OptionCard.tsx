@@ -1,5 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import React from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -10,13 +12,18 @@ import {useTheme} from '../providers/ThemeProvider';
 import {useThemedStyles} from '../theme/useThemedStyles';
 import {SpringPressable} from './SpringPressable';
 
+const INDICATORS = {
+  radio: {selected: CircleCheck, unselected: Circle},
+  checkbox: {selected: SquareCheck, unselected: Square},
+};
+
 interface OptionCardProps {
   /** The screen-reader label. */
   label: string;
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onSelect: () => void;
-  /** Where the radio indicator is: before the content, or in the top corner. */
+  /** Where the indicator is: before the content, or in the top corner. */
   indicatorPosition?: 'leading' | 'corner';
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -34,7 +41,7 @@ export function OptionCard({
 }: OptionCardProps): React.JSX.Element {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const Indicator = isSelected ? CircleCheck : Circle;
+  const Indicator = INDICATORS[role][isSelected ? 'selected' : 'unselected'];
   return (
     <SpringPressable
       role={role}

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import React, {Fragment} from 'react';
+import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
@@ -18,10 +18,12 @@ export function SettingsPath({
       aria-label={`Open ${segments.join(', then ')}`}
       style={styles.path}>
       {segments.map((segment, index) => (
-        <Fragment key={segment}>
-          {index > 0 && <ChevronRight color={colors.secondaryText} size={14} />}
-          <Pill label={segment} />
-        </Fragment>
+        <View key={segment} style={styles.segment}>
+          <Pill label={segment} style={styles.pill} />
+          {index < segments.length - 1 && (
+            <ChevronRight color={colors.secondaryText} size={14} />
+          )}
+        </View>
       ))}
     </View>
   );
@@ -34,4 +36,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  segment: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  pill: {flexShrink: 1},
 });

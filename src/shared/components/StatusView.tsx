@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   text: {gap: 6, maxWidth: '100%', width: 300},
-  action: {minWidth: 180, maxWidth: '100%'},
+  action: {minWidth: 180, maxWidth: '100%', paddingHorizontal: spacing.xl},
 });

@@ -1,9 +1,11 @@
 import React from 'react';
 import {StyleSheet, View} from 'react-native';
-import {darkColors, radius} from '../../../config/designTokens';
+import {darkColors, radius, sizes, spacing} from '../../../config/designTokens';
 
 const ARM_LENGTH = 28;
 const STROKE_WIDTH = 3.5;
+/** Clears the zoom and torch buttons in the bottom corners. */
+const HORIZONTAL_INSET = sizes.touchTarget + spacing.lg;
 
 const CORNER_STYLES = [
   {left: 0, top: 0},
@@ -31,8 +33,8 @@ export function TargetBrackets({
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    left: '17%',
-    right: '17%',
+    left: HORIZONTAL_INSET,
+    right: HORIZONTAL_INSET,
     top: '20%',
     bottom: '20%',
     pointerEvents: 'none',

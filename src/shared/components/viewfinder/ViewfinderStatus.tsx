@@ -42,10 +42,19 @@ export function ViewfinderStatus({
     return (
       <View style={[styles.container, isLoading && styles.opaque]}>
         {isLoading && (
-          <ActivityIndicator
-            aria-label="Starting the camera"
-            color={darkColors.secondaryText}
-          />
+          <>
+            <ActivityIndicator
+              aria-label="Starting the camera"
+              color={darkColors.secondaryText}
+            />
+            <AppText
+              aria-hidden
+              variant="caption"
+              isCentered
+              style={styles.message}>
+              Starting the camera
+            </AppText>
+          </>
         )}
       </View>
     );
@@ -53,7 +62,7 @@ export function ViewfinderStatus({
   return (
     <View style={[styles.container, styles.opaque]}>
       <CameraOff color={darkColors.warn} size={32} />
-      <AppText variant="button" isCentered style={styles.title}>
+      <AppText variant="bodyStrong" isCentered style={styles.title}>
         {text.title}
       </AppText>
       <AppText isCentered style={styles.message}>
