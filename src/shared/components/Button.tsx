@@ -104,8 +104,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    gap: 6,
+    // Narrow, so that two buttons with icons share a row at the largest font scale.
+    paddingHorizontal: 6,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
     borderWidth: 1,
