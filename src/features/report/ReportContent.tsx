@@ -4,6 +4,7 @@ import type {ReportModel} from '../../domain/report';
 import {AppText} from '../../shared/components/AppText';
 import {Card} from '../../shared/components/Card';
 import {ChecklistRows} from '../../shared/components/ChecklistRows';
+import {DeferredContent} from '../../shared/components/DeferredContent';
 import {SectionLabel} from '../../shared/components/SectionLabel';
 import {CheckBreakdown} from './sections/CheckBreakdown';
 import {DetailList} from './sections/DetailList';
@@ -34,24 +35,27 @@ function ReportSections({
       <Card>
         <ResultTallies model={model} />
       </Card>
-      <CheckBreakdown model={model} />
-      {model.images.length > 0 && (
-        <>
-          <SectionLabel>Images</SectionLabel>
-          {model.images.map(image => (
-            <EvidenceImage key={image.path} image={image} />
-          ))}
-        </>
-      )}
-      {checklistItems.length > 0 && (
-        <>
-          <SectionLabel>{model.checklist.title}</SectionLabel>
-          <ChecklistRows items={checklistItems} />
-        </>
-      )}
-      <AppText variant="caption" color="secondaryText">
-        {model.limitations}
-      </AppText>
+      {/* Most of the report's views are here, well below the first cards. */}
+      <DeferredContent>
+        <CheckBreakdown model={model} />
+        {model.images.length > 0 && (
+          <>
+            <SectionLabel>Images</SectionLabel>
+            {model.images.map(image => (
+              <EvidenceImage key={image.path} image={image} />
+            ))}
+          </>
+        )}
+        {checklistItems.length > 0 && (
+          <>
+            <SectionLabel>{model.checklist.title}</SectionLabel>
+            <ChecklistRows items={checklistItems} />
+          </>
+        )}
+        <AppText variant="caption" color="secondaryText">
+          {model.limitations}
+        </AppText>
+      </DeferredContent>
     </VerdictSummary>
   );
 }

@@ -1,4 +1,4 @@
-import React, {useDeferredValue} from 'react';
+import React, {startTransition, useEffect, useState} from 'react';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/designTokens';
@@ -13,7 +13,9 @@ export function DeferredContent({
 }: {
   children: ReactNode;
 }): React.JSX.Element {
-  const isReady = useDeferredValue(true, false);
+  // Not `useDeferredValue`, which would mount a nested instance in the same render.
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => startTransition(() => setIsReady(true)), []);
   return isReady ? (
     <Entrance style={styles.content}>{children}</Entrance>
   ) : (
