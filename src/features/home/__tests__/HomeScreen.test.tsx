@@ -47,6 +47,17 @@ describe('the saved list', () => {
     expect(getLoadedTitles()).toEqual(['Galaxy S23 (120)']);
   });
 
+  it('ignores a late layout event of a row that a search removed', async () => {
+    await renderApp({scenario: {savedData: 'many'}});
+    const {onLayout} = screen.UNSAFE_root.find(
+      ({type, props}) => type === 'View' && props.index === 3 && props.onLayout,
+    ).props;
+    await typeText(SEARCH_LABEL, 'GALAXY 120');
+
+    const event = {nativeEvent: {layout: {width: 350, height: 64}}};
+    expect(() => onLayout(event)).not.toThrow();
+  });
+
   it('says when no title matches', async () => {
     await renderApp({scenario: {savedData: 'many'}});
     await typeText(SEARCH_LABEL, 'Nokia');
