@@ -2,7 +2,8 @@ const {version: runtimeVersion} = require('@babel/runtime/package.json');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  // React Compiler must run first, on the source as it was written.
+  plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
   env: {
     production: {
       // Both shorten the output. They hold while no code enumerates a module's exports

@@ -17,16 +17,13 @@ const extensions = [
 ];
 const moduleTypes = {'.js': 'jsx'} as const;
 
-/** Applies the Babel plugin that Metro applies, which Reanimated's hooks need. */
-function createWorkletsPlugin(): Plugin {
+/** Applies the Babel plugins that Metro applies: React Compiler and Reanimated's worklets. */
+function createBabelPlugin(): Plugin {
   return {
-    name: 'worklets',
+    name: 'babel',
     enforce: 'pre',
     transform: {
-      filter: {
-        id: {include: /\.tsx?$/, exclude: /node_modules/},
-        code: /react-native-reanimated|'worklet'/,
-      },
+      filter: {id: {include: /\.tsx?$/, exclude: /node_modules/}},
       async handler(source, filename) {
         const output = await transformAsync(source, {
           filename,
@@ -38,6 +35,7 @@ function createWorkletsPlugin(): Plugin {
               : ['typescript'],
           },
           plugins: [
+            'babel-plugin-react-compiler',
             ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
           ],
         });
@@ -50,7 +48,7 @@ function createWorkletsPlugin(): Plugin {
 export default defineConfig(({command}) => ({
   root: import.meta.dirname,
   cacheDir: '../node_modules/.cache/vite',
-  plugins: [createWorkletsPlugin(), react(), createPrintPdfPlugin()],
+  plugins: [createBabelPlugin(), react(), createPrintPdfPlugin()],
   define: {__DEV__: JSON.stringify(command === 'serve'), global: 'globalThis'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import React from 'react';
 import type {ReactNode} from 'react';
-import {PixelRatio, StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import type {ThemeColors, Tone} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
@@ -36,10 +36,10 @@ export function ListRow({
   onPress,
 }: ListRowProps): React.JSX.Element {
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
   // `trailing` wraps first when the text cannot: a single word, or a large font scale.
   const hasTextPriority =
-    (!caption && !title.includes(' ')) ||
-    PixelRatio.getFontScale() > LARGE_FONT_SCALE;
+    (!caption && !title.includes(' ')) || fontScale > LARGE_FONT_SCALE;
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
