@@ -5,6 +5,7 @@ import type {
 } from '../../src/services/device/audioSession';
 import type {Scenario, ScenarioStore} from '../scenario/scenario';
 import {createMicrophoneInput} from './audio/microphoneInput';
+import type {MicrophoneInput} from './audio/microphoneInput';
 
 const CHUNK_DURATION_MS = 100;
 /** The chunk in mid-sweep at which a call arrives or samples are lost. */
@@ -32,9 +33,15 @@ export function createFakeAudioSession(
   function createRecording(listener: RecordingListener): AudioRecording {
     const scenario = scenarioStore.getScenario();
     const sampleRateHz = SAMPLE_RATES_HZ[scenario.phone];
-    const input = createMicrophoneInput(scenario, sampleRateHz);
     const startedAtMs = Date.now();
     let timer: ReturnType<typeof setTimeout>;
+    let input: MicrophoneInput | undefined;
+
+    // Synthesis is slow to set up, and a real recorder starts without blocking the thread.
+    function getInput(): MicrophoneInput {
+      input ??= createMicrophoneInput(scenario, sampleRateHz);
+      return input;
+    }
 
     // Due times are absolute, so a busy thread delays chunks but loses none.
     function scheduleChunk(chunkIndex: number): void {
@@ -50,7 +57,7 @@ export function createFakeAudioSession(
 
     function deliverChunk(chunkIndex: number): void {
       const fault = scenarioStore.getScenario().audioSession;
-      const samples = input.readSamples(
+      const samples = getInput().readSamples(
         (sampleRateHz * CHUNK_DURATION_MS) / 1000,
       );
       const faultOffset = chunkIndex - FAULT_CHUNK_INDEX;
@@ -72,7 +79,7 @@ export function createFakeAudioSession(
         scenarioStore.getScenario().audioSession !== 'headphones',
       playSweep(sweep) {
         playedSweepCount++;
-        input.playSweep(sweep);
+        getInput().playSweep(sweep);
       },
       async stop() {
         clearTimeout(timer);
