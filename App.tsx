@@ -1,7 +1,9 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import React from 'react';
+import {configureReanimatedLogger} from 'react-native-reanimated';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {isIdentityKind} from './src/domain/inspection/checks';
 import {ChecklistItemScreen} from './src/features/checklist/ChecklistItemScreen';
 import {ChecklistScreen} from './src/features/checklist/ChecklistScreen';
 import {PrepareMeetingScreen} from './src/features/checklist/PrepareMeetingScreen';
@@ -15,6 +17,7 @@ import {LegalScreen} from './src/features/settings/LegalScreen';
 import {SettingsScreen} from './src/features/settings/SettingsScreen';
 import {SetupScreen} from './src/features/setup/SetupScreen';
 import type {DeviceServices} from './src/services/deviceServices';
+import {InspectionPager} from './src/shared/components/InspectionPager';
 import {RootErrorBoundary} from './src/shared/components/RootErrorBoundary';
 import {KeepAwakeDuringRun} from './src/shared/components/KeepAwakeDuringRun';
 import {
@@ -26,8 +29,16 @@ import {StorageProvider} from './src/shared/providers/StorageProvider';
 import {StoredThemeProvider} from './src/shared/providers/StoredThemeProvider';
 import {SubscriptionProvider} from './src/shared/providers/SubscriptionProvider';
 import {ThemeProvider} from './src/shared/providers/ThemeProvider';
-import type {RouteParams} from './src/shared/routes';
+import type {
+  InspectionPage,
+  RouteParams,
+  ScreenProps,
+} from './src/shared/routes';
 import {useNavigationTheme} from './src/shared/theme/useNavigationTheme';
+
+// Strict mode warns whenever a pre-rendered page updates, because Reanimated itself
+// reads shared values in each render that precedes `componentDidMount`.
+configureReanimatedLogger({strict: false});
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -54,6 +65,28 @@ export function App({services}: {services: DeviceServices}): React.JSX.Element {
   );
 }
 
+function InspectionScreen({
+  route,
+}: ScreenProps<'Inspection'>): React.JSX.Element {
+  const {initialPage, isQuick = false} = route.params;
+
+  function renderPage(page: InspectionPage): React.JSX.Element {
+    if (page === 'setup') {
+      return <SetupScreen isQuickRequested={isQuick} />;
+    }
+    if (page === 'verdict') {
+      return <VerdictScreen />;
+    }
+    return isIdentityKind(page) ? (
+      <IdentityScreen kind={page} />
+    ) : (
+      <RunnerScreen testKey={page} />
+    );
+  }
+
+  return <InspectionPager initialPage={initialPage} renderPage={renderPage} />;
+}
+
 function renderScreenLayout({
   children,
 }: {
@@ -73,10 +106,7 @@ function Navigator(): React.JSX.Element {
           statusBarStyle: theme.dark ? 'light' : 'dark',
         }}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Setup" component={SetupScreen} />
-        <Stack.Screen name="Identity" component={IdentityScreen} />
-        <Stack.Screen name="Runner" component={RunnerScreen} />
-        <Stack.Screen name="Verdict" component={VerdictScreen} />
+        <Stack.Screen name="Inspection" component={InspectionScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="ChecklistItem" component={ChecklistItemScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />

@@ -4,5 +4,5 @@ export const DOUBLE_TAP_INTERVAL_MS = 300;
 /** The shortest such interval that Android recognises. */
 export const MIN_DOUBLE_TAP_INTERVAL_MS = 40;
 
-/** A quicker write shows no spinner. */
-export const WRITE_PROGRESS_DELAY_MS = 150;
+/** A quicker read or write shows no spinner. */
+export const PROGRESS_DELAY_MS = 150;

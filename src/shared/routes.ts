@@ -1,17 +1,13 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {
-  ChecklistKey,
-  IdentityKind,
-  TestKey,
-} from '../domain/inspection/types';
+import type {CheckKey, ChecklistKey} from '../domain/inspection/types';
+
+export type InspectionPage = 'setup' | CheckKey | 'verdict';
 
 export type RouteParams = {
   Home: undefined;
   PrepareMeeting: undefined;
-  Setup: {isQuick: boolean};
-  Identity: {kind: IdentityKind};
-  Runner: {testKey: TestKey};
-  Verdict: undefined;
+  /** `isQuick` asks Setup for a Quick Check. */
+  Inspection: {initialPage: InspectionPage; isQuick?: boolean};
   Checklist: undefined;
   ChecklistItem: {itemKey: ChecklistKey};
   Report: {inspectionId: string};

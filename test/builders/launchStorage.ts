@@ -66,11 +66,13 @@ export async function launchStorage(
       'data:battery-page',
       getRecord().inspection,
     );
-    await session.applyActions(buildBatteryAnswer(imagePath));
-    await session.applyActions({
-      type: 'complete',
-      completedAt: '2027-01-10T14:09:00.000Z',
-    });
+    await session.applyActions([buildBatteryAnswer(imagePath)]);
+    await session.applyActions([
+      {
+        type: 'complete',
+        completedAt: '2027-01-10T14:09:00.000Z',
+      },
+    ]);
     return {id: getRecord().inspection.id, imagePath};
   }
 

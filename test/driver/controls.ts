@@ -6,6 +6,9 @@ import type {ReactTestInstance} from 'react-test-renderer';
 
 export type LabelMatcher = string | RegExp;
 
+const PAGE_ID_PREFIX = 'page-';
+const PAGE_NAMES = {setup: 'Setup', verdict: 'Verdict'};
+
 function matchLabel(label: string, matcher: LabelMatcher): boolean {
   return typeof matcher === 'string' ? label === matcher : matcher.test(label);
 }
@@ -27,8 +30,16 @@ function getTopScreen(): ReactTestInstance {
   return findHostElements(root, 'RNSScreen').at(-1) ?? root;
 }
 
+/** Returns the visible page of an inspection, as opposed to the pre-rendered ones. */
+function getCurrentPage(): ReactTestInstance | undefined {
+  return findHostElements(getTopScreen(), 'View').find(
+    ({props}) =>
+      props.testID?.startsWith(PAGE_ID_PREFIX) && !props['aria-hidden'],
+  );
+}
+
 function getTopLayer(): ReactTestInstance {
-  return getOpenSheet() ?? getTopScreen();
+  return getOpenSheet() ?? getCurrentPage() ?? getTopScreen();
 }
 
 /** Returns the enabled pressable elements of the open sheet, or else of the top screen. */
@@ -56,14 +67,17 @@ export function hasText(matcher: LabelMatcher): boolean {
   );
 }
 
-/** Returns the top route's name, or the check's key on the Identity and Runner routes. */
+/** Returns the top route's name, or the current page of an inspection. */
 export function getScreenName(): string | undefined {
+  const page = getCurrentPage()?.props.testID.replace(PAGE_ID_PREFIX, '');
+  if (page) {
+    return PAGE_NAMES[page] ?? page;
+  }
   const [scene] = getTopScreen().findAll(
     ({props}) => props.route && props.navigation,
     {deep: false},
   );
-  const route = scene?.props.route;
-  return route?.params?.kind ?? route?.params?.testKey ?? route?.name;
+  return scene?.props.route.name;
 }
 
 /** Sends the event that react-native-screens sends for a completed iOS back swipe. */

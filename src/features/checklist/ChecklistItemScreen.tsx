@@ -32,14 +32,7 @@ import {getChecklistGuide} from './guides/getChecklistGuide';
 import {ItemActions} from './ItemActions';
 import {ItemVisuals} from './ItemVisuals';
 
-export function ChecklistItemScreen(
-  props: ScreenProps<'ChecklistItem'>,
-): React.JSX.Element {
-  // The key resets the scroll position and the double-tap guard for each item.
-  return <ItemPage key={props.route.params.itemKey} {...props} />;
-}
-
-function ItemPage({
+export function ChecklistItemScreen({
   navigation,
   route,
 }: ScreenProps<'ChecklistItem'>): React.JSX.Element {
@@ -55,6 +48,21 @@ function ItemPage({
   const earlierResult = getChecklistResult(checklistAnswers, itemKey);
   useAnnouncement(guide.question);
 
+  function returnToVerdict(): void {
+    navigation.popTo('Inspection', {initialPage: 'verdict'});
+  }
+
+  function openNextScreen(result: ChecklistAnswer['result']): void {
+    const nextKey = getNextPendingItemKey(checklistAnswers, itemKey);
+    if (isCritical && result === 'fail') {
+      returnToVerdict();
+    } else if (earlierResult === 'pending' && nextKey) {
+      navigation.setParams({itemKey: nextKey});
+    } else {
+      navigation.goBack();
+    }
+  }
+
   async function submitAnswer(
     result: ChecklistAnswer['result'],
   ): Promise<void> {
@@ -63,20 +71,12 @@ function ItemPage({
       navigation.goBack();
       return;
     }
-    await run(async () => {
-      await applyActions({
-        type: 'answerChecklistItem',
-        answer: {key: itemKey, result},
-      });
-      const nextKey = getNextPendingItemKey(checklistAnswers, itemKey);
-      if (isCritical && result === 'fail') {
-        navigation.popTo('Verdict');
-      } else if (earlierResult === 'pending' && nextKey) {
-        navigation.setParams({itemKey: nextKey});
-      } else {
-        navigation.goBack();
-      }
-    });
+    await run(() =>
+      applyActions(
+        [{type: 'answerChecklistItem', answer: {key: itemKey, result}}],
+        () => openNextScreen(result),
+      ),
+    );
   }
 
   function sendPdf(): void {
@@ -96,7 +96,7 @@ function ItemPage({
           <Button
             label="See verdict"
             variant="text"
-            onPress={() => navigation.popTo('Verdict')}
+            onPress={returnToVerdict}
           />
         </>
       );
@@ -110,6 +110,7 @@ function ItemPage({
 
   return (
     <Screen
+      contentKey={itemKey}
       isPinnedToEnd={retry !== null || reportExport.error !== null}
       header={
         <>

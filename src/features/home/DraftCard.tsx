@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import React from 'react';
 import {getCheck, isIdentityKind} from '../../domain/inspection/checks';
@@ -10,14 +11,13 @@ import type {CheckKey} from '../../domain/inspection/types';
 import {Entrance} from '../../shared/components/Entrance';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
-import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import {useTheme} from '../../shared/providers/ThemeProvider';
 
 export function DraftCard(): React.JSX.Element | null {
   const {colors} = useTheme();
   const {draft, resumeDraft} = useActiveInspection();
-  const {openCheck, openVerdict} = useCheckNavigation();
+  const navigation = useNavigation();
   if (!draft) {
     return null;
   }
@@ -25,11 +25,7 @@ export function DraftCard(): React.JSX.Element | null {
 
   function resumeInspection(): void {
     resumeDraft();
-    if (resumeKey) {
-      openCheck(resumeKey);
-    } else {
-      openVerdict();
-    }
+    navigation.navigate('Inspection', {initialPage: resumeKey ?? 'verdict'});
   }
 
   return (

@@ -14,7 +14,9 @@ export function HomeActions(): React.JSX.Element {
     <>
       <Entrance>
         <HeroCard
-          onStart={() => navigation.navigate('Setup', {isQuick: false})}
+          onStart={() =>
+            navigation.navigate('Inspection', {initialPage: 'setup'})
+          }
         />
       </Entrance>
       <DraftCard />
@@ -24,7 +26,12 @@ export function HomeActions(): React.JSX.Element {
             icon={Zap}
             title="Quick Check"
             caption="The same tests, nothing saved"
-            onPress={() => navigation.navigate('Setup', {isQuick: true})}
+            onPress={() =>
+              navigation.navigate('Inspection', {
+                initialPage: 'setup',
+                isQuick: true,
+              })
+            }
           />
           <ListRow
             icon={MessagesSquare}

@@ -1,14 +1,15 @@
 import React from 'react';
-import type {ScreenProps} from '../../shared/routes';
+import type {IdentityKind} from '../../domain/inspection/types';
 import {BatteryStep} from './battery/BatteryStep';
 import {ImeiStep} from './imei/ImeiStep';
 import {LockStep} from './locks/LockStep';
 import {PartsStep} from './parts/PartsStep';
 
 export function IdentityScreen({
-  route,
-}: ScreenProps<'Identity'>): React.JSX.Element {
-  const {kind} = route.params;
+  kind,
+}: {
+  kind: IdentityKind;
+}): React.JSX.Element {
   switch (kind) {
     case 'imei':
       return <ImeiStep />;
@@ -17,6 +18,6 @@ export function IdentityScreen({
     case 'battery':
       return <BatteryStep />;
     default:
-      return <LockStep key={kind} kind={kind} />;
+      return <LockStep kind={kind} />;
   }
 }

@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import React from 'react';
+import React, {useEffect, useState} from 'react';
+import {PROGRESS_DELAY_MS} from '../../config/interaction';
 import {Screen} from '../../shared/components/Screen';
 import {ScreenHeader} from '../../shared/components/ScreenHeader';
 import {StatusView} from '../../shared/components/StatusView';
@@ -11,10 +12,19 @@ import {useSavedRecord} from './useSavedRecord';
 export function ReportScreen({
   navigation,
   route,
-}: ScreenProps<'Report'>): React.JSX.Element {
+}: ScreenProps<'Report'>): React.JSX.Element | null {
   const {state, retry} = useSavedRecord(route.params.inspectionId);
+  const [isLoadSlow, setIsLoadSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLoadSlow(true), PROGRESS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   if (state.status === 'loaded') {
     return <SavedReport record={state.record} onClose={navigation.goBack} />;
+  }
+  if (state.status === 'loading' && !isLoadSlow) {
+    return null;
   }
   return (
     <Screen

@@ -5,7 +5,7 @@ import {
   MAX_NOTES_CHARACTER_COUNT,
   MAX_TITLE_CHARACTER_COUNT,
 } from '../../config/inputLimits';
-import {WRITE_PROGRESS_DELAY_MS} from '../../config/interaction';
+import {PROGRESS_DELAY_MS} from '../../config/interaction';
 import {parseNotes, parseTitle} from '../../domain/inspection/textFields';
 import type {Inspection} from '../../domain/inspection/types';
 import {BottomSheet} from '../../shared/components/BottomSheet';
@@ -108,7 +108,7 @@ function DeleteSheet({
   onCancel: () => void;
 }): React.JSX.Element {
   const {isPremium} = useSubscription();
-  const {run, isRunning, retry} = useAsyncAction(WRITE_PROGRESS_DELAY_MS);
+  const {run, isRunning, retry} = useAsyncAction(PROGRESS_DELAY_MS);
   const freeSaveWarning = isPremium
     ? ''
     : ' Deleting it does not give your free save back.';
@@ -120,7 +120,7 @@ function DeleteSheet({
       confirmLabel="Delete report"
       isBusy={isRunning}
       error={retry && 'The report was not deleted. Try again.'}
-      onConfirm={() => void run(deleteReport)}
+      onConfirm={() => run(deleteReport)}
       onCancel={onCancel}
     />
   );

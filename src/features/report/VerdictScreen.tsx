@@ -1,5 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
-import {WRITE_PROGRESS_DELAY_MS} from '../../config/interaction';
+import {PROGRESS_DELAY_MS} from '../../config/interaction';
 import {BackInterceptor} from '../../shared/components/BackInterceptor';
 import {ExportErrorNotice} from '../../shared/components/ExportErrorNotice';
 import {LeaveQuickCheckSheet} from '../../shared/components/LeaveQuickCheckSheet';
@@ -11,20 +12,18 @@ import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useReportExport} from '../../shared/hooks/useReportExport';
 import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
-import type {ScreenProps} from '../../shared/routes';
 import {getReportSubtitle, useReportModel} from './useReportModel';
 import {VerdictContent} from './VerdictContent';
 import {VerdictFeedback} from './VerdictFeedback';
 import {VerdictFooter} from './VerdictFooter';
 
-export function VerdictScreen({
-  navigation,
-}: ScreenProps<'Verdict'>): React.JSX.Element {
+export function VerdictScreen(): React.JSX.Element {
+  const navigation = useNavigation();
   const record = useRunningRecord();
   const model = useReportModel(record);
   const {saveInspection, hasDeferredSaveFailed} = useActiveInspection();
   const {openHome} = useCheckNavigation();
-  const saveAction = useAsyncAction(WRITE_PROGRESS_DELAY_MS);
+  const saveAction = useAsyncAction(PROGRESS_DELAY_MS);
   const reportExport = useReportExport();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const {status, isQuick} = record.inspection;
@@ -54,7 +53,7 @@ export function VerdictScreen({
   return (
     <Screen
       // A new verdict starts at the top of the scroll view, and is never deferred.
-      key={model.verdict.key}
+      contentKey={model.verdict.key}
       isPinnedToEnd={hasSaveFailed || reportExport.error !== null}
       header={
         <ScreenHeader

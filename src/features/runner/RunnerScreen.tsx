@@ -2,22 +2,13 @@ import React, {useMemo, useState} from 'react';
 import {getTestResult} from '../../domain/inspection/progress';
 import type {TestKey} from '../../domain/inspection/types';
 import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
-import type {ScreenProps} from '../../shared/routes';
 import {GuidedStep} from './guided/GuidedStep';
 import {StepContext} from './stepContext';
 import type {StepAttempt} from './stepContext';
 import {MEASURED_STEPS} from './steps/measuredSteps';
 
-export function RunnerScreen({
-  route,
-}: ScreenProps<'Runner'>): React.JSX.Element {
-  return (
-    <StepVisit key={route.params.testKey} testKey={route.params.testKey} />
-  );
-}
-
 /** One visit to a step. Remounting the step on Retry releases and reacquires its hardware. */
-function StepVisit({testKey}: {testKey: TestKey}): React.JSX.Element {
+export function RunnerScreen({testKey}: {testKey: TestKey}): React.JSX.Element {
   const record = useRunningRecord();
   const [attemptCount, setAttemptCount] = useState(
     getTestResult(record, testKey).attempts + 1,

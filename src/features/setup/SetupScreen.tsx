@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import React, {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
@@ -21,16 +22,17 @@ import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
 import {useFreeSave} from '../../shared/providers/StorageProvider';
 import {useSubscription} from '../../shared/providers/SubscriptionProvider';
-import type {ScreenProps} from '../../shared/routes';
 import {BlockedPermissionsNotice} from './BlockedPermissionsNotice';
 import {ModePicker} from './ModePicker';
 import {PhonePicker} from './PhonePicker';
 import {useSetupForm} from './useSetupForm';
 
 export function SetupScreen({
-  navigation,
-  route,
-}: ScreenProps<'Setup'>): React.JSX.Element {
+  isQuickRequested,
+}: {
+  isQuickRequested: boolean;
+}): React.JSX.Element {
+  const navigation = useNavigation();
   const {draft, startInspection} = useActiveInspection();
   const {isFreeSaveUsed} = useFreeSave();
   const {isPremium} = useSubscription();
@@ -45,7 +47,7 @@ export function SetupScreen({
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
 
   const isSaveUnavailable = isFreeSaveUsed && !isPremium;
-  const isQuick = route.params.isQuick || isSaveUnavailable;
+  const isQuick = isQuickRequested || isSaveUnavailable;
   const priceError = isPriceFinished ? form.priceError : null;
 
   function startChecks(setup: Omit<InspectionSetup, 'isQuick'>): Promise<void> {
@@ -80,7 +82,7 @@ export function SetupScreen({
       isPinnedToEnd={priceError !== null || startAction.retry !== null}
       header={
         <ScreenHeader
-          title={route.params.isQuick ? 'Quick Check' : 'New Inspection'}
+          title={isQuickRequested ? 'Quick Check' : 'New Inspection'}
           onLeadingPress={navigation.goBack}
         />
       }
@@ -91,7 +93,7 @@ export function SetupScreen({
           onPress={submitForm}
         />
       }>
-      {isSaveUnavailable && !route.params.isQuick && (
+      {isSaveUnavailable && !isQuickRequested && (
         <Notice
           tone="warn"
           title="This run will be a Quick Check"
@@ -155,7 +157,7 @@ export function SetupScreen({
         message={`“${draft?.inspection.title}” has not been saved. Starting another one deletes its answers.`}
         confirmLabel="Discard and start"
         cancelLabel="Keep it"
-        onConfirm={() => form.setup && startChecks(form.setup)}
+        onConfirm={() => (form.setup ? startChecks(form.setup) : undefined)}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
       <ConfirmSheet

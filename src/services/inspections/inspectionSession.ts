@@ -31,8 +31,14 @@ export interface InspectionSession extends Observable<SessionState> {
   /** A full inspection replaces the draft; a Quick Check writes nothing. */
   startInspection(setup: InspectionSetup): Promise<void>;
   resumeDraft(): void;
-  /** Stores `actions` in one transaction. */
-  applyActions(...actions: InspectionAction[]): Promise<void>;
+  /**
+   * Stores `actions` in one transaction. `onStored` runs synchronously with the state
+   * change, so that React renders its updates together with the new record.
+   */
+  applyActions(
+    actions: InspectionAction[],
+    onStored?: () => void,
+  ): Promise<void>;
   saveInspection(isPremium: boolean): Promise<SaveOutcome>;
   /** Clears `record` and removes the files of an unsaved Quick Check. */
   endInspection(): void;
@@ -131,7 +137,7 @@ export function createInspectionSession(
         replaceRecord(record);
       }),
     resumeDraft: () => replaceRecord(getState().draft),
-    applyActions: (...actions) =>
+    applyActions: (actions, onStored) =>
       enqueueWrite(async () => {
         const previous = getRunningRecord();
         const record = actions.reduce(reduceInspection, previous);
@@ -139,6 +145,7 @@ export function createInspectionSession(
           await database.executeBatch(buildRecordUpdate(record, previous));
         }
         publishRecord(record);
+        onStored?.();
       }),
     saveInspection: isPremium =>
       enqueueWrite(async (): Promise<SaveOutcome> => {

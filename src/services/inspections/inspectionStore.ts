@@ -26,6 +26,7 @@ export interface InspectionStore extends Pick<
   loadRecord(id: string): Promise<InspectionRecord | null>;
   renameInspection(id: string, title: string): Promise<void>;
   updateNotes(id: string, notes: string): Promise<void>;
+  /** Resolves once the rows are deleted. The removal of the files is queued behind it. */
   deleteInspection(id: string): Promise<void>;
   /** Keeps the preferences, the free-save flag and the entitlement. */
   deleteAllData(): Promise<void>;
@@ -42,13 +43,18 @@ export function createInspectionStore(
 ): InspectionStore {
   function commitChange(
     statements: SqlStatement[],
-    removeFiles?: () => Promise<void>,
+    onCommit?: () => void | Promise<void>,
   ): Promise<void> {
     return enqueueWrite(async () => {
       await database.executeBatch(statements);
-      await removeFiles?.().catch(logCleanupFailure);
+      await onCommit?.();
       notifyListChanged();
     });
+  }
+
+  async function removeAllFiles(): Promise<void> {
+    await files.removeAllFiles();
+    await files.removeTemporaryFiles(Date.now());
   }
 
   return {
@@ -61,14 +67,15 @@ export function createInspectionStore(
     renameInspection: (id, title) => commitChange(buildTitleUpdate(id, title)),
     updateNotes: (id, notes) => commitChange(buildNotesUpdate(id, notes)),
     deleteInspection: id =>
-      commitChange(buildRecordDelete(id), () =>
-        files.removeInspectionFiles(id),
-      ),
+      commitChange(buildRecordDelete(id), () => {
+        enqueueWrite(() => files.removeInspectionFiles(id)).catch(
+          logCleanupFailure,
+        );
+      }),
     deleteAllData: () =>
       commitChange(buildAllRecordsDelete(), async () => {
         session.clearState();
-        await files.removeAllFiles();
-        await files.removeTemporaryFiles(Date.now());
+        await removeAllFiles().catch(logCleanupFailure);
       }),
     getPreference: key => readSetting(database, key),
     setPreference: (key, value) =>

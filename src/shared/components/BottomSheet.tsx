@@ -66,7 +66,7 @@ function SheetContent({
 }: Omit<BottomSheetProps, 'isVisible'>): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const {pointerEvents} = useDoubleTapGuard();
+  const {pointerEvents, restartGuard} = useDoubleTapGuard();
   const restartScreenGuard = useContext(RestartGuardContext);
   // Closing uncovers the screen's footer under the finger.
   useEffect(() => restartScreenGuard, [restartScreenGuard]);
@@ -106,13 +106,15 @@ function SheetContent({
             onPress={onClose}
           />
         </View>
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <RestartGuardContext value={restartGuard}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </RestartGuardContext>
       </Entrance>
     </KeyboardAvoidingView>
   );

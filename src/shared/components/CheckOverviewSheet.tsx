@@ -29,7 +29,7 @@ interface CheckOverviewSheetProps {
   record: InspectionRecord;
   currentKey: CheckKey;
   onSelectCheck: (key: CheckKey) => void;
-  onFinish: () => void;
+  onFinish: () => Promise<void>;
   onLeave: () => void;
   onClose: () => void;
 }

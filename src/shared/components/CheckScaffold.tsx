@@ -52,6 +52,12 @@ export function CheckScaffold({
     action();
   }
 
+  async function finishInspection(): Promise<void> {
+    await flow.finishInspection();
+    // After a failed write, this uncovers the error.
+    setOpenSheet(null);
+  }
+
   function leaveInspection(): void {
     if (record.inspection.isQuick) {
       setOpenSheet('leave');
@@ -114,7 +120,7 @@ export function CheckScaffold({
           record={record}
           currentKey={checkKey}
           onSelectCheck={key => closeSheetThen(() => openCheck(key))}
-          onFinish={() => closeSheetThen(flow.finishInspection)}
+          onFinish={finishInspection}
           onLeave={leaveInspection}
           onClose={() => setOpenSheet(null)}
         />

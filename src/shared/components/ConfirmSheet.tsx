@@ -2,6 +2,7 @@ import React from 'react';
 import {AppText} from './AppText';
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
+import type {ButtonProps} from './Button';
 import {Notice} from './Notice';
 
 interface ConfirmSheetProps {
@@ -13,7 +14,7 @@ interface ConfirmSheetProps {
   isBusy?: boolean;
   /** Why the last confirmation failed. */
   error?: string | null;
-  onConfirm: () => void;
+  onConfirm: ButtonProps['onPress'];
   onCancel: () => void;
 }
 

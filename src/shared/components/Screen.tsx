@@ -19,6 +19,8 @@ interface ScreenProps {
   isScrollable?: boolean;
   /** Scrolls to the end when the content grows, to show a result that arrived there. */
   isPinnedToEnd?: boolean;
+  /** A change remounts `children` at the top of the scroll view, and keeps the header and footer. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -28,11 +30,12 @@ export function Screen({
   footer,
   isScrollable = true,
   isPinnedToEnd = false,
+  contentKey,
   children,
 }: ScreenProps): React.JSX.Element {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const {pointerEvents, restartGuard} = useDoubleTapGuard();
+  const {pointerEvents, restartGuard} = useDoubleTapGuard(contentKey);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   useScrollToFocusedInput(scrollRef, contentRef);
@@ -48,6 +51,7 @@ export function Screen({
         {header ? <View style={styles.header}>{header}</View> : null}
         {isScrollable ? (
           <ScrollView
+            key={contentKey}
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

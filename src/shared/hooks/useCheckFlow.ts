@@ -34,9 +34,14 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
   const {openCheck, openVerdict} = useCheckNavigation();
   const {run, retry} = useRetryableAction();
 
-  async function storeActions(actions: InspectionAction[]): Promise<void> {
+  async function storeActions(
+    actions: InspectionAction[],
+    onStored: () => void,
+  ): Promise<void> {
     if (actions.length > 0) {
-      await applyActions(...actions);
+      await applyActions(actions, onStored);
+    } else {
+      onStored();
     }
   }
 
@@ -45,15 +50,13 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
     if (record.inspection.status === 'draft') {
       actions.push({type: 'complete', completedAt: new Date().toISOString()});
     }
-    await storeActions(actions);
-    openVerdict();
+    await storeActions(actions, openVerdict);
   }
 
   async function storeAndContinue(answers: InspectionAction[]): Promise<void> {
     const nextKey = getNextPendingCheckKey(record, checkKey);
     if (nextKey) {
-      await storeActions(answers);
-      openCheck(nextKey);
+      await storeActions(answers, () => openCheck(nextKey));
     } else {
       await storeAndFinish(answers);
     }
@@ -64,9 +67,7 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
     onStored?: () => void,
   ): Promise<void> {
     return run(() =>
-      onStored
-        ? applyActions(action).then(onStored)
-        : storeAndContinue([action]),
+      onStored ? applyActions([action], onStored) : storeAndContinue([action]),
     );
   }
 

@@ -1,13 +1,8 @@
-import {
-  CommonActions,
-  StackActions,
-  useNavigation,
-  useRoute,
-} from '@react-navigation/native';
-import {useMemo} from 'react';
-import {isIdentityKind} from '../../domain/inspection/checks';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {createContext} from 'react';
 import type {CheckKey} from '../../domain/inspection/types';
-import type {RouteParams} from '../routes';
+import type {InspectionPage} from '../routes';
+import {useRequiredContext} from './useRequiredContext';
 
 interface CheckNavigation {
   openCheck(key: CheckKey): void;
@@ -15,31 +10,17 @@ interface CheckNavigation {
   openHome(): void;
 }
 
-/** Moves through an inspection, keeping exactly one of its screens above Home. */
+export const OpenPageContext = createContext<
+  ((page: InspectionPage) => void) | null
+>(null);
+
+/** Moves between the pages of the enclosing `InspectionPager`, or closes it. */
 export function useCheckNavigation(): CheckNavigation {
   const navigation = useNavigation();
-  const currentRoute = useRoute().name;
-
-  return useMemo(() => {
-    function openRoute<Route extends keyof RouteParams>(
-      route: Route,
-      params: RouteParams[Route],
-    ): void {
-      if (currentRoute === route) {
-        navigation.dispatch(CommonActions.setParams({...params}));
-      } else if (currentRoute === 'Home') {
-        navigation.dispatch(CommonActions.navigate(route, params));
-      } else {
-        navigation.dispatch(StackActions.replace(route, params));
-      }
-    }
-    return {
-      openCheck: key =>
-        isIdentityKind(key)
-          ? openRoute('Identity', {kind: key})
-          : openRoute('Runner', {testKey: key}),
-      openVerdict: () => openRoute('Verdict', undefined),
-      openHome: () => navigation.dispatch(StackActions.popToTop()),
-    };
-  }, [navigation, currentRoute]);
+  const openPage = useRequiredContext(OpenPageContext, 'InspectionPager');
+  return {
+    openCheck: openPage,
+    openVerdict: () => openPage('verdict'),
+    openHome: () => navigation.dispatch(StackActions.popToTop()),
+  };
 }

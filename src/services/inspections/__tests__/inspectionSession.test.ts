@@ -8,10 +8,12 @@ describe('a draft', () => {
   it('is read back whole after a relaunch', async () => {
     const app = await launchStorage();
     await app.completeInspection();
-    await app.session.applyActions({
-      type: 'answerChecklistItem',
-      answer: {key: 'voiceCall', result: 'warn'},
-    });
+    await app.session.applyActions([
+      {
+        type: 'answerChecklistItem',
+        answer: {key: 'voiceCall', result: 'warn'},
+      },
+    ]);
 
     const {session} = await app.relaunch();
 
@@ -24,10 +26,12 @@ describe('a draft', () => {
 
     await Promise.all(
       ['voiceCall', 'wiredCharging'].map(key =>
-        app.session.applyActions({
-          type: 'answerChecklistItem',
-          answer: {key, result: 'pass'},
-        }),
+        app.session.applyActions([
+          {
+            type: 'answerChecklistItem',
+            answer: {key, result: 'pass'},
+          },
+        ]),
       ),
     );
 
@@ -42,7 +46,7 @@ describe('a draft', () => {
     app.updateScenario({diskSpace: 'full'});
 
     await expect(
-      app.session.applyActions(buildBatteryAnswer()),
+      app.session.applyActions([buildBatteryAnswer()]),
     ).rejects.toThrow();
 
     expect(app.getRecord()).toBe(record);
@@ -72,7 +76,7 @@ describe('a draft', () => {
   it('drops a replaced image when it is saved', async () => {
     const app = await launchStorage();
     await app.completeInspection();
-    await app.session.applyActions(buildBatteryAnswer(null));
+    await app.session.applyActions([buildBatteryAnswer(null)]);
 
     await app.session.saveInspection(false);
 

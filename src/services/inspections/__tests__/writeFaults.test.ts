@@ -39,7 +39,7 @@ describe.each(['error', 'crash'])('with an injected %s at each write', kind => {
   it('an answer is stored whole or not at all', () =>
     failEachWrite(kind, {
       prepare: app => app.completeInspection(),
-      operate: app => app.session.applyActions(buildBatteryAnswer(null)),
+      operate: app => app.session.applyActions([buildBatteryAnswer(null)]),
       verify(app, {hasSucceeded, recordBefore, recordAfter}) {
         expect(recordAfter !== recordBefore).toBe(hasSucceeded);
         expect(app.session.getState().draft).toEqual(recordAfter);
