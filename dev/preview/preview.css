@@ -41,6 +41,12 @@ svg {
   flex-shrink: 0;
 }
 
+/* A phone keeps the layout of a covered screen, which `display: none` would discard. */
+[aria-hidden='true'][style*='display: none;'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 [data-scaled] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
