@@ -1,4 +1,4 @@
-import React, {memo} from 'react';
+import React from 'react';
 import {listRecordedChecklistItems} from '../../domain/report';
 import type {ReportModel} from '../../domain/report';
 import {AppText} from '../../shared/components/AppText';
@@ -15,12 +15,11 @@ import {VerdictSummary} from './sections/VerdictSummary';
 
 interface ReportContentProps {
   model: ReportModel;
-  /** Must be referentially stable, or each sheet renders the whole report again. */
   onEditNotes: () => void;
 }
 
 /** The scrolling part of a saved report. */
-function ReportSections({
+export function ReportContent({
   model,
   onEditNotes,
 }: ReportContentProps): React.JSX.Element {
@@ -59,5 +58,3 @@ function ReportSections({
     </VerdictSummary>
   );
 }
-
-export const ReportContent = memo(ReportSections);

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
-import React, {useCallback, useState} from 'react';
+import React, {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import type {InspectionRecord} from '../../domain/inspection/types';
@@ -32,7 +32,6 @@ export function SavedReport({
   const reportExport = useReportExport();
   const [lastMethod, setLastMethod] = useState<ExportMethod>('exportReport');
   const [openSheet, setOpenSheet] = useState<ReportSheetName | null>(null);
-  const openNotesSheet = useCallback(() => setOpenSheet('notes'), []);
   const busyMethod = reportExport.status === 'exporting' ? lastMethod : null;
 
   function startExport(method: ExportMethod): void {
@@ -79,7 +78,7 @@ export function SavedReport({
           </WrappingRow>
         </View>
       }>
-      <ReportContent model={model} onEditNotes={openNotesSheet} />
+      <ReportContent model={model} onEditNotes={() => setOpenSheet('notes')} />
       {openSheet && (
         <ReportSheets
           inspection={record.inspection}

@@ -40,8 +40,8 @@ export function ActiveInspectionProvider({
 }): React.JSX.Element {
   const {session} = useAppStorage();
   const {isPremium} = useSubscription();
-  // Not `useSyncExternalStore`, which renders at once: an answer and the navigation
-  // that follows it then share one render, and the outgoing screen has none.
+  // Not `useSyncExternalStore`, whose updates are urgent: an answer and the page change
+  // that follows it then share one render, and the outgoing page has none.
   const [{record, draft, isSavePending}, setSessionState] = useState(
     session.getState,
   );

@@ -1,0 +1,68 @@
+import {screen} from '@testing-library/react-native';
+import {getScreenName, hasText} from '../driver/controls';
+import {buildPermissionScenario, getOpenHandles} from '../driver/deviceState';
+import {renderApp} from '../renderApp';
+import {resumeInspection} from '../resumeInspection';
+import {advanceTime, press} from '../userActions';
+
+function queryHiddenText(text) {
+  return screen.queryByText(text, {includeHiddenElements: true});
+}
+
+/** Opens the battery check, which holds no hardware, with `nextKey` pending after it. */
+async function openCheckBefore(nextKey, scenario) {
+  const app = await resumeInspection(
+    {target: 'thisPhone', checks: {battery: 'pending', [nextKey]: 'pending'}},
+    scenario,
+  );
+  await advanceTime(1000);
+  return app;
+}
+
+describe('an upcoming page', () => {
+  it('is rendered, and hidden, before the first check starts', async () => {
+    await renderApp();
+    await press('New Inspection');
+
+    expect(queryHiddenText('Do the IMEIs match?')).not.toBeNull();
+    expect(screen.queryByText('Do the IMEIs match?')).toBeNull();
+  });
+
+  it.each(['wideCamera', 'motionSensors', 'gps', 'buttons', 'connectivity'])(
+    'holds no hardware for %s',
+    async key => {
+      const {services} = await openCheckBefore(
+        key,
+        buildPermissionScenario('granted'),
+      );
+
+      // The one handle is the keep-awake override of the run.
+      expect(getOpenHandles(services)).toEqual({deviceControls: 1});
+    },
+  );
+
+  it('shows the verdict of the last answer, not the one it was rendered with', async () => {
+    await resumeInspection({checks: {findMy: 'pending'}});
+    await advanceTime(1000);
+    expect(queryHiddenText('Incomplete')).not.toBeNull();
+
+    await press('Yes');
+
+    expect(getScreenName()).toBe('Verdict');
+    expect(hasText('Buy')).toBe(true);
+  });
+});
+
+it('does not resume the sound test when the user leaves it and returns', async () => {
+  const {services} = await resumeInspection(
+    {target: 'thisPhone', checks: {audio: 'pending'}},
+    buildPermissionScenario('granted'),
+  );
+  await press('Start');
+  await press('Back');
+
+  await press('Skip');
+
+  expect(hasText('This test is loud')).toBe(true);
+  expect(services.audio.getOpenHandleCount()).toBe(0);
+});
