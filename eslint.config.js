@@ -25,6 +25,11 @@ module.exports = [
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**', 'src/domain/ocr/labels/**'],
     rules: {
+      // React Compiler relies on these.
+      'react-hooks/globals': 'error',
+      'react-hooks/immutability': 'error',
+      'react-hooks/purity': 'error',
+      'react-hooks/refs': 'error',
       'no-restricted-syntax': [
         'error',
         {

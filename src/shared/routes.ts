@@ -6,7 +6,7 @@ export type InspectionPage = 'setup' | CheckKey | 'verdict';
 export type RouteParams = {
   Home: undefined;
   PrepareMeeting: undefined;
-  /** `isQuick` asks Setup for a Quick Check. */
+  /** `initialPage` is read once, when the route opens. `isQuick` asks Setup for a Quick Check. */
   Inspection: {initialPage: InspectionPage; isQuick?: boolean};
   Checklist: undefined;
   ChecklistItem: {itemKey: ChecklistKey};

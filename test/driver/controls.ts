@@ -25,7 +25,7 @@ export function getOpenSheet(): ReactTestInstance | undefined {
   return screen.UNSAFE_queryAllByType(Modal).at(-1);
 }
 
-function getTopScreen(): ReactTestInstance {
+export function getTopScreen(): ReactTestInstance {
   const root = screen.UNSAFE_root;
   return findHostElements(root, 'RNSScreen').at(-1) ?? root;
 }

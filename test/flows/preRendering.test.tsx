@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {getScreenName, hasText} from '../driver/controls';
+import {AccessibilityInfo} from 'react-native';
+import {getScreenName, getTopScreen, hasText} from '../driver/controls';
 import {buildPermissionScenario, getOpenHandles} from '../driver/deviceState';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
-import {advanceTime, press} from '../userActions';
+import {advanceTime, openVerdict, press, startInspection} from '../userActions';
 
 function queryHiddenText(text) {
   return screen.queryByText(text, {includeHiddenElements: true});
@@ -40,6 +41,25 @@ describe('an upcoming page', () => {
       expect(getOpenHandles(services)).toEqual({deviceControls: 1});
     },
   );
+
+  it('does not block the iOS back swipe after it is discarded', async () => {
+    await renderApp();
+    await startInspection();
+
+    await openVerdict();
+
+    expect(getTopScreen().props.preventNativeDismiss).toBeFalsy();
+  });
+
+  it('is announced when it opens', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+    await openCheckBefore('haptics');
+    announce.mockClear();
+
+    await press('Skip');
+
+    expect(announce.mock.calls).toEqual([['Haptics. Test 12 of 15']]);
+  });
 
   it('shows the verdict of the last answer, not the one it was rendered with', async () => {
     await resumeInspection({checks: {findMy: 'pending'}});

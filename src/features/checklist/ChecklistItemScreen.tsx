@@ -53,6 +53,10 @@ export function ChecklistItemScreen({
   }
 
   function openNextScreen(result: ChecklistAnswer['result']): void {
+    // The user can go back during the write.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const nextKey = getNextPendingItemKey(checklistAnswers, itemKey);
     if (isCritical && result === 'fail') {
       returnToVerdict();

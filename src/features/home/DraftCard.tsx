@@ -24,6 +24,10 @@ export function DraftCard(): React.JSX.Element | null {
   const resumeKey = getResumeCheckKey(draft);
 
   function resumeInspection(): void {
+    // Home still receives taps while Setup slides in.
+    if (!navigation.isFocused()) {
+      return;
+    }
     resumeDraft();
     navigation.navigate('Inspection', {initialPage: resumeKey ?? 'verdict'});
   }

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import React, {memo} from 'react';
+import React from 'react';
 import Svg, {Circle, Ellipse, G, Rect} from 'react-native-svg';
 import {chartColors} from '../../config/designTokens';
 import {Card} from '../../shared/components/Card';
@@ -62,36 +62,34 @@ const ILLUSTRATION_ROWS = [
   {color: chartColors.fail, width: 17},
 ];
 
-const EmptyReportIllustration = memo(
-  function EmptyReportIllustrationContent(): React.JSX.Element {
-    const {colors} = useTheme();
-    return (
-      <Svg width={140} height={96} aria-hidden>
-        <Ellipse cx={70} cy={48} rx={70} ry={47} fill={colors.accentTint} />
-        <Rect
-          x={39}
-          y={5}
-          width={62}
-          height={84}
-          rx={10}
-          fill={colors.surface}
-          stroke={colors.accent}
-          strokeWidth={2}
-        />
-        {ILLUSTRATION_ROWS.map(({color, width}, index) => (
-          <G key={color} transform={`translate(54 ${28 + 19 * index})`}>
-            <Circle r={5} fill={color} />
-            <Rect
-              x={10}
-              y={-3}
-              width={width}
-              height={6}
-              rx={3}
-              fill={colors.border}
-            />
-          </G>
-        ))}
-      </Svg>
-    );
-  },
-);
+function EmptyReportIllustration(): React.JSX.Element {
+  const {colors} = useTheme();
+  return (
+    <Svg width={140} height={96} aria-hidden>
+      <Ellipse cx={70} cy={48} rx={70} ry={47} fill={colors.accentTint} />
+      <Rect
+        x={39}
+        y={5}
+        width={62}
+        height={84}
+        rx={10}
+        fill={colors.surface}
+        stroke={colors.accent}
+        strokeWidth={2}
+      />
+      {ILLUSTRATION_ROWS.map(({color, width}, index) => (
+        <G key={color} transform={`translate(54 ${28 + 19 * index})`}>
+          <Circle r={5} fill={color} />
+          <Rect
+            x={10}
+            y={-3}
+            width={width}
+            height={6}
+            rx={3}
+            fill={colors.border}
+          />
+        </G>
+      ))}
+    </Svg>
+  );
+}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
-import React, {memo, useDeferredValue} from 'react';
+import React, {useDeferredValue} from 'react';
 import {isChecklistKey} from '../../domain/checklist/checklistItems';
 import type {InspectionRecord} from '../../domain/inspection/types';
 import type {ReportFinding, ReportModel} from '../../domain/report';
@@ -26,7 +26,7 @@ export function VerdictContent({
   return <VerdictSections record={deferredRecord} model={deferredModel} />;
 }
 
-const VerdictSections = memo(function VerdictSectionsContent({
+function VerdictSections({
   record,
   model,
 }: VerdictContentProps): React.JSX.Element {
@@ -68,4 +68,4 @@ const VerdictSections = memo(function VerdictSectionsContent({
       </AppText>
     </VerdictSummary>
   );
-});
+}

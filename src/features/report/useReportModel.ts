@@ -1,4 +1,3 @@
-import {useMemo} from 'react';
 import type {InspectionRecord} from '../../domain/inspection/types';
 import {buildReportModel} from '../../domain/report';
 import type {ReportModel} from '../../domain/report';
@@ -6,10 +5,7 @@ import {useServices} from '../../shared/providers/ServicesProvider';
 
 export function useReportModel(record: InspectionRecord): ReportModel {
   const {locale} = useServices();
-  return useMemo(
-    () => buildReportModel(record, locale.getLanguageTag()),
-    [record, locale],
-  );
+  return buildReportModel(record, locale.getLanguageTag());
 }
 
 export function getReportSubtitle({date, duration}: ReportModel): string {

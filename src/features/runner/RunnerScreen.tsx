@@ -1,10 +1,9 @@
-import React, {useMemo, useState} from 'react';
+import React, {useState} from 'react';
 import {getTestResult} from '../../domain/inspection/progress';
 import type {TestKey} from '../../domain/inspection/types';
 import {useRunningRecord} from '../../shared/hooks/useRunningRecord';
 import {GuidedStep} from './guided/GuidedStep';
 import {StepContext} from './stepContext';
-import type {StepAttempt} from './stepContext';
 import {MEASURED_STEPS} from './steps/measuredSteps';
 
 /** One visit to a step. Remounting the step on Retry releases and reacquires its hardware. */
@@ -15,25 +14,21 @@ export function RunnerScreen({testKey}: {testKey: TestKey}): React.JSX.Element {
   );
   const [restartCount, setRestartCount] = useState(0);
 
-  const attempt = useMemo((): StepAttempt => {
-    const countAttempt = () => setAttemptCount(count => count + 1);
-    return {
-      testKey,
-      attemptCount,
-      countAttempt,
-      restartStep() {
-        countAttempt();
-        setRestartCount(count => count + 1);
-      },
-    };
-  }, [testKey, attemptCount]);
+  function countAttempt(): void {
+    setAttemptCount(count => count + 1);
+  }
+
+  function restartStep(): void {
+    countAttempt();
+    setRestartCount(count => count + 1);
+  }
 
   const Step =
     record.inspection.target === 'thisPhone'
       ? MEASURED_STEPS[testKey]
       : GuidedStep;
   return (
-    <StepContext value={attempt}>
+    <StepContext value={{testKey, attemptCount, countAttempt, restartStep}}>
       <Step key={restartCount} />
     </StepContext>
   );

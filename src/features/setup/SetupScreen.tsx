@@ -20,7 +20,10 @@ import {DeferredContent} from '../../shared/components/DeferredContent';
 import {useRetryableAction} from '../../shared/hooks/useRetryableAction';
 import {useCheckNavigation} from '../../shared/hooks/useCheckNavigation';
 import {useActiveInspection} from '../../shared/providers/ActiveInspectionProvider';
-import {useFreeSave} from '../../shared/providers/StorageProvider';
+import {
+  useAppStorage,
+  useFreeSave,
+} from '../../shared/providers/StorageProvider';
 import {useSubscription} from '../../shared/providers/SubscriptionProvider';
 import {BlockedPermissionsNotice} from './BlockedPermissionsNotice';
 import {ModePicker} from './ModePicker';
@@ -34,6 +37,7 @@ export function SetupScreen({
 }): React.JSX.Element {
   const navigation = useNavigation();
   const {draft, startInspection} = useActiveInspection();
+  const {endInspection} = useAppStorage().session;
   const {isFreeSaveUsed} = useFreeSave();
   const {isPremium} = useSubscription();
   const {openCheck, openHome} = useCheckNavigation();
@@ -54,7 +58,12 @@ export function SetupScreen({
     setIsConfirmingDiscard(false);
     return startAction.run(async () => {
       await startInspection({...setup, isQuick});
-      openCheck('imei');
+      // The user can go back to Home during the write.
+      if (navigation.isFocused()) {
+        openCheck('imei');
+      } else {
+        endInspection();
+      }
     });
   }
 

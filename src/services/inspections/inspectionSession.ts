@@ -33,7 +33,7 @@ export interface InspectionSession extends Observable<SessionState> {
   resumeDraft(): void;
   /**
    * Stores `actions` in one transaction. `onStored` runs synchronously with the state
-   * change, so that React renders its updates together with the new record.
+   * change, so that React renders its updates together with the new record. It must not throw.
    */
   applyActions(
     actions: InspectionAction[],

@@ -9,6 +9,7 @@ import {
   getStepNumber,
 } from '../../domain/inspection/progress';
 import {BackInterceptor} from './BackInterceptor';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import type {CheckFlow} from '../hooks/useCheckFlow';
 import {useCheckNavigation} from '../hooks/useCheckNavigation';
 import {CheckOverviewSheet} from './CheckOverviewSheet';
@@ -46,6 +47,8 @@ export function CheckScaffold({
   const stepNumber = getStepNumber(checkKey);
   const isIdentity = isIdentityKind(checkKey);
   const position = `${isIdentity ? 'Check' : 'Test'} ${stepNumber} of ${sectionChecks.length}`;
+  const {title} = getCheck(checkKey);
+  useAnnouncement(`${title}. ${position}`);
 
   function closeSheetThen(action: () => void): void {
     setOpenSheet(null);
@@ -85,7 +88,7 @@ export function CheckScaffold({
       header={
         <>
           <ScreenHeader
-            title={isIdentity ? 'Identity' : getCheck(checkKey).title}
+            title={isIdentity ? 'Identity' : title}
             subtitle={
               subtitleSuffix ? `${position} · ${subtitleSuffix}` : position
             }

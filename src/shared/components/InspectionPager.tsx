@@ -33,21 +33,27 @@ function getUpcomingPages(
   return nextKey ? [nextKey, 'verdict'] : ['verdict'];
 }
 
-function moveToPage(state: PagerState, page: InspectionPage): PagerState {
+/** Ignores a request from a page that the user has left, such as after a slow write. */
+function changePage(
+  state: PagerState,
+  sourcePage: InspectionPage,
+  targetPage: InspectionPage,
+): PagerState {
   const {currentPage, exitCounts} = state;
-  if (page === currentPage) {
+  if (sourcePage !== currentPage || targetPage === currentPage) {
     return state;
   }
   const exitCount = (exitCounts[currentPage] ?? 0) + 1;
   return {
-    currentPage: page,
+    currentPage: targetPage,
     exitCounts: {...exitCounts, [currentPage]: exitCount},
   };
 }
 
 /**
  * Shows one page of an inspection, and pre-renders the upcoming ones while the user
- * reads it. A hidden `Activity` runs no effects, so those pages touch no hardware.
+ * reads it. A hidden `Activity` runs neither `useEffect` nor `useLayoutEffect`, so those
+ * pages touch no hardware.
  */
 export function InspectionPager({
   initialPage,
@@ -59,24 +65,51 @@ export function InspectionPager({
     exitCounts: {},
   });
 
-  function openPage(page: InspectionPage): void {
-    setPagerState(state => moveToPage(state, page));
+  function openPage(
+    sourcePage: InspectionPage,
+    targetPage: InspectionPage,
+  ): void {
+    setPagerState(state => changePage(state, sourcePage, targetPage));
   }
 
   return (
-    <OpenPageContext value={openPage}>
+    <>
       {[currentPage, ...getUpcomingPages(currentPage, record)].map(page => (
-        <Activity
+        <PageSlot
           key={`${page}-${exitCounts[page] ?? 0}`}
-          mode={page === currentPage ? 'visible' : 'hidden'}>
-          <View
-            testID={`page-${page}`}
-            aria-hidden={page !== currentPage}
-            style={styles.page}>
-            {renderPage(page)}
-          </View>
-        </Activity>
+          page={page}
+          isCurrent={page === currentPage}
+          onOpenPage={openPage}>
+          {renderPage(page)}
+        </PageSlot>
       ))}
+    </>
+  );
+}
+
+interface PageSlotProps {
+  page: InspectionPage;
+  isCurrent: boolean;
+  onOpenPage: (sourcePage: InspectionPage, targetPage: InspectionPage) => void;
+  children: ReactNode;
+}
+
+function PageSlot({
+  page,
+  isCurrent,
+  onOpenPage,
+  children,
+}: PageSlotProps): React.JSX.Element {
+  return (
+    <OpenPageContext value={targetPage => onOpenPage(page, targetPage)}>
+      <Activity mode={isCurrent ? 'visible' : 'hidden'}>
+        <View
+          testID={`page-${page}`}
+          aria-hidden={!isCurrent}
+          style={styles.page}>
+          {children}
+        </View>
+      </Activity>
     </OpenPageContext>
   );
 }

@@ -34,9 +34,8 @@ export function useRetryableAction(
       setFailure(null);
     } catch {
       setFailure({operation});
-    } finally {
-      setIsRunning(false);
     }
+    setIsRunning(false);
   }
 
   return {run, retry: failure && (() => void run(failure.operation))};

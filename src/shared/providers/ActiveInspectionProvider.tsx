@@ -92,6 +92,8 @@ export function ActiveInspectionScope({
 }: {
   children: ReactNode;
 }): React.JSX.Element {
+  // React Compiler would cache the result of `isFocused`.
+  'use no memo';
   const navigation = useNavigation();
   const current = useActiveInspection();
   const deferred = useDeferredValue(current);

@@ -1,4 +1,4 @@
-import React, {memo, useId} from 'react';
+import React, {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {ClipPath, Defs, G, Path, Rect} from 'react-native-svg';
 import {radius, spacing} from '../../../config/designTokens';
@@ -13,7 +13,7 @@ import type {TestGuide} from './testGuide';
 const PHONE_SHAPE = {width: SCENE_WIDTH, height: SCENE_HEIGHT + 30, rx: 17};
 
 /** A healthy phone beside a faulty one. */
-export const GuideIllustration = memo(function GuideIllustrationContent({
+export function GuideIllustration({
   guide,
 }: {
   guide: TestGuide;
@@ -34,7 +34,7 @@ export const GuideIllustration = memo(function GuideIllustrationContent({
         isCentered>{`**Fail** if ${guide.faultSigns}`}</RichText>
     </Card>
   );
-});
+}
 
 function Example({
   guide,
