@@ -1,9 +1,13 @@
+import {Dimensions} from 'react-native';
 import {getMaxFontScale} from '../../src/shared/theme/typography';
 import type {ScenarioStore} from '../scenario/scenario';
 
 const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 
-/** Applies the `textScale` option as a phone applies its font scale, which a browser lacks. */
+/**
+ * Applies the `textScale` option as a phone applies its font scale, which a browser
+ * lacks. Call it before the app renders, so that its `Dimensions` listener runs first.
+ */
 export function simulateTextScale({
   getScenario,
   subscribe,
@@ -38,12 +42,18 @@ export function simulateTextScale({
 
   const observer = new MutationObserver(scaleNewElements);
 
+  // react-native-web creates new metrics, with a `fontScale` of 1, on each resize.
+  Dimensions.addEventListener('change', metrics => {
+    metrics.window.fontScale = appliedScale;
+  });
+
   function applyScenario(): void {
     const scale = Number(getScenario().textScale);
     if (scale === appliedScale) {
       return;
     }
     appliedScale = scale;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
     observer.disconnect();
     scaledElements.forEach(element => element.removeAttribute('data-scaled'));
     scaledElements.clear();
@@ -53,6 +63,8 @@ export function simulateTextScale({
     }
   }
 
+  // The first `get` also creates new metrics, without a `change` event.
+  Dimensions.get('window');
   applyScenario();
   subscribe(applyScenario);
 }
