@@ -42,7 +42,7 @@ test('purchase outcomes', async ({page}) => {
   await openPaywall(page);
   await press(page, 'Restore');
   await captureScreen(page, 'paywall-nothing-to-restore');
-  for (const store of ['cancelled', 'pending', 'refused']) {
+  for (const store of ['cancelled', 'refused', 'pending']) {
     await updateScenario(page, {store});
     await press(page, TRIAL_BUTTON);
     await captureScreen(page, `paywall-${store}`);

@@ -109,6 +109,8 @@ export function PaywallScreen({
               <Button
                 label={getPurchaseLabel(product)}
                 isBusy={checkout.runningOperation === 'purchase'}
+                // The stores report no decline, so this lasts only until the Paywall closes.
+                isDisabled={checkout.noticeKey === 'pending'}
                 onPress={() => checkout.startPurchase(product.planId)}
               />
               <AppText variant="caption" color="secondaryText" isCentered>

@@ -18,7 +18,8 @@ export const STORE_NOTICES = {
     tone: 'accent',
     icon: Clock,
     title: 'Waiting for approval',
-    message: 'Premium starts by itself once the store confirms the payment.',
+    message:
+      'Premium starts by itself once the store confirms the payment. If it is declined, close this page and try again.',
   },
   refused: {
     tone: 'fail',

@@ -118,6 +118,24 @@ describe('purchase', () => {
     },
   );
 
+  it('disables the purchase button while a purchase is pending', async () => {
+    const app = await openPaywall();
+    await app.updateScenario({store: 'pending'});
+    await press(TRIAL_BUTTON);
+    expect(screen.getByRole('button', {name: TRIAL_BUTTON})).toBeDisabled();
+  });
+
+  it('enables the purchase button when reopened after a pending purchase', async () => {
+    const app = await openPaywall();
+    await app.updateScenario({store: 'pending'});
+    await press(TRIAL_BUTTON);
+    await press('Close');
+    await press('Upgrade');
+    expect(
+      await screen.findByRole('button', {name: TRIAL_BUTTON}),
+    ).toBeEnabled();
+  });
+
   it('starts no second operation while the payment sheet is open', async () => {
     await openPaywall({store: 'sheetOpen'});
     await press(TRIAL_BUTTON);
