@@ -62,6 +62,7 @@ export function CameraFrame({
       isTorchOn={isTorchOn}
       zoomFactor={zoomFactor}
       onBarcodesScanned={onBarcodesScanned}
+      onRetry={session.restart}
       style={{minHeight: height}}>
       {onBarcodesScanned && <TargetBrackets isTargetFound={isTargetFound} />}
       <View style={styles.controls}>

@@ -19,6 +19,8 @@ interface ViewfinderProps extends Pick<
   isTorchOn?: boolean;
   /** Multiplies the zoom of the selected camera. */
   zoomFactor?: number;
+  /** Adds Retry to a failure. Omit it where the screen's footer has Retry. */
+  onRetry?: () => void;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the preview while the camera is running. */
   children?: ReactNode;
@@ -30,6 +32,7 @@ export function Viewfinder({
   label,
   isTorchOn = false,
   zoomFactor = 1,
+  onRetry,
   style,
   children,
   ...cameraProps
@@ -54,7 +57,11 @@ export function Viewfinder({
       {isRunning && label && selection?.device.supportsFocus && (
         <FocusArea label={label} onFocusAt={session.focus} />
       )}
-      {isRunning ? children : <ViewfinderStatus session={session} />}
+      {isRunning ? (
+        children
+      ) : (
+        <ViewfinderStatus session={session} onRetry={onRetry} />
+      )}
     </View>
   );
 }

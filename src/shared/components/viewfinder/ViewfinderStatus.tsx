@@ -30,8 +30,10 @@ const FAILURE_TEXT: Record<CameraFailure, {title: string; message: string}> = {
 /** Covers the preview of a session that is not running. */
 export function ViewfinderStatus({
   session,
+  onRetry,
 }: {
   session: CameraSession;
+  onRetry?: () => void;
 }): React.JSX.Element {
   const failure = session.status === 'absent' ? 'noDevices' : session.failure;
   const text = failure && FAILURE_TEXT[failure];
@@ -68,14 +70,16 @@ export function ViewfinderStatus({
       <AppText isCentered style={styles.message}>
         {text.message}
       </AppText>
-      <Button
-        label="Retry"
-        accessibilityLabel="Retry the camera"
-        variant="inverse"
-        icon={RotateCcw}
-        onPress={session.restart}
-        style={styles.button}
-      />
+      {onRetry && (
+        <Button
+          label="Retry"
+          accessibilityLabel="Retry the camera"
+          variant="inverse"
+          icon={RotateCcw}
+          onPress={onRetry}
+          style={styles.button}
+        />
+      )}
     </View>
   );
 }

@@ -14,6 +14,7 @@ import {StepFrame} from '../../StepFrame';
 import {CameraModuleCard} from './CameraModuleCard';
 import {LENS_CONTENT, ZOOMED_LENS_INSTRUCTION} from './lensContent';
 import {PhotoReview} from './PhotoReview';
+import {useCameraRetryAction} from './useCameraRetryAction';
 import {useTestPhoto} from './useTestPhoto';
 
 interface LensTestProps {
@@ -32,6 +33,7 @@ export function LensTest({
     devices => selectLensCamera(devices, lens, deviceInfo.platform),
     {hasPermission, isPaused: state.status === 'captured'},
   );
+  const retryAction = useCameraRetryAction(session);
   const {name, title, instruction} = LENS_CONTENT[lens];
 
   if (session.status === 'absent') {
@@ -76,7 +78,7 @@ export function LensTest({
     <StepFrame
       title={hasError ? 'No picture yet' : title}
       instruction={hasError ? undefined : liveInstruction}
-      primaryAction={takePhotoAction}>
+      primaryAction={retryAction ?? takePhotoAction}>
       {state.status === 'failed' && (
         <Notice
           tone="warn"

@@ -12,6 +12,7 @@ import {useServices} from '../../../../shared/providers/ServicesProvider';
 import {StepFrame} from '../../StepFrame';
 import {CameraModuleCard} from '../camera/CameraModuleCard';
 import {CameraPermissionGate} from '../camera/CameraPermissionGate';
+import {useCameraRetryAction} from '../camera/useCameraRetryAction';
 import {FlashlightIllustration} from './FlashlightIllustration';
 
 const TITLE = 'Does the light work?';
@@ -34,6 +35,7 @@ function FlashlightTest({
 }): React.JSX.Element {
   const {deviceInfo} = useServices();
   const session = useCameraSession(selectTorchCamera, {hasPermission});
+  const retryAction = useCameraRetryAction(session);
   const [isTorchOn, setIsTorchOn] = useState(true);
 
   if (session.status === 'absent') {
@@ -52,7 +54,8 @@ function FlashlightTest({
   return (
     <StepFrame
       title={TITLE}
-      instruction="Shine it on your hand. A hot or nearly flat phone may keep it off.">
+      instruction="Shine it on your hand. A hot or nearly flat phone may keep it off."
+      primaryAction={retryAction}>
       <Viewfinder
         session={session}
         photoResolution="full"

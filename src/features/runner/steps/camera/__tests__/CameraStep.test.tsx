@@ -152,10 +152,15 @@ describe('a fault', () => {
     expect(camera.getOpenHandleCount()).toBe(0);
   });
 
+  it.each(['wideCamera', 'flashlight'])('in %s shows one Retry', async key => {
+    await openStep(key, {camera: 'emptyList'});
+    expect(screen.getAllByRole('button', {name: /^Retry/})).toHaveLength(1);
+  });
+
   it('clears on Retry once the camera works', async () => {
     const app = await openStep('wideCamera', {camera: 'emptyList'});
     await app.updateScenario({camera: 'healthy'});
-    await press('Retry the camera');
+    await press('Retry');
     expect(await screen.findByText('Wide · Live')).toBeOnTheScreen();
   });
 });
