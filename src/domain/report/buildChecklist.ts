@@ -14,13 +14,15 @@ export function buildChecklist({
   inspection,
   checklistAnswers,
 }: InspectionRecord): ReportChecklist {
+  const isSaved = inspection.status === 'saved';
   const items = CHECKLIST_ITEMS.map(({key, title}) => {
     const result = getChecklistResult(checklistAnswers, key);
     return {
       key,
       title,
       result,
-      resultLabel: result === 'pending' ? 'To do' : RESULT_LABELS[result],
+      resultLabel:
+        result === 'pending' && !isSaved ? 'To do' : RESULT_LABELS[result],
       caption: getAnswerSummary(key, result),
     };
   });

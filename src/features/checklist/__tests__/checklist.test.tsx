@@ -88,6 +88,13 @@ describe('answering', () => {
     await press(/^Phone call,/);
     expect(queryButton('Yes')).toBeNull();
   });
+
+  it('is labelled Not verified when a saved report lacks it', async () => {
+    await resumeAtVerdict();
+    await press('Save report');
+    await press(/^Before you pay/);
+    expect(queryButton(/^Phone call,.*Not verified$/)).toBeOnTheScreen();
+  });
 });
 
 describe('guides', () => {
