@@ -60,7 +60,9 @@ const MEASURING_STATES = [
 ];
 
 async function seedStep(page, testKey, scenario = {}) {
-  const components = [{key: 'gyroscope', result: 'pass'}];
+  const components = [
+    {key: 'gyroscope', result: 'pass', measurement: null, unit: null},
+  ];
   const record = buildInspection({
     target: 'thisPhone',
     checks: {motionSensors: {components}, [testKey]: 'pending'},
@@ -103,6 +105,7 @@ for (const [testKey, name, scenario, elapsedMs] of MEASURING_STATES) {
     await limitIntervals(page, elapsedMs);
     await resumeStep(page);
     await page.waitForTimeout(elapsedMs);
+    await page.getByRole('button', {name: 'Skip'}).waitFor();
     await captureScreen(page, `${testKey}-${name}`);
   });
 }
