@@ -13,7 +13,7 @@ import {useGaugeSize} from '../sensors/useGaugeSize';
 import {CompassDial, DIAL_SIZE} from './CompassDial';
 import type {MagnetometerTest} from './useMagnetometerTest';
 
-const COMPACT_DIAL_SIZE = 162;
+const COMPACT_DIAL_SIZE = 150;
 
 /** Subscribes to the readout, so that its updates re-render these cards alone. */
 export function CompassGauges({
@@ -36,7 +36,7 @@ export function CompassGauges({
       return 'No heading';
     }
     if (!isOverThreshold) {
-      return `of ${threshold} needed`;
+      return isCompact ? `of ${threshold}` : `of ${threshold} needed`;
     }
     return grade ? 'turned' : 'Keep turning';
   }
@@ -86,4 +86,4 @@ export function CompassGauges({
   );
 }
 
-const styles = StyleSheet.create({compactCard: {paddingVertical: spacing.xs}});
+const styles = StyleSheet.create({compactCard: {paddingVertical: spacing.md}});

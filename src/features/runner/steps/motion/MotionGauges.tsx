@@ -77,7 +77,7 @@ function createStyles(colors: ThemeColors) {
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-around',
-      rowGap: spacing.sm,
+      gap: spacing.sm,
     },
     reading: {flexGrow: 1, flexBasis: 104, alignItems: 'center'},
     figures: {fontVariant: ['tabular-nums']},
