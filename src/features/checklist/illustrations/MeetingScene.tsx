@@ -46,7 +46,7 @@ export function MeetingScene({
         />
         <Rect x={20} y={52} width={33} height={15} rx={3} fill={colors.pass} />
         <Path d="M61 57v5" stroke={colors.pass} strokeWidth={2.5} />
-        <Label x={38} y={90} size={12} color="pass">
+        <Label x={38} y={90} color="pass">
           100%
         </Label>
       </PhoneShape>

@@ -1,7 +1,7 @@
 import React from 'react';
 import {Circle, G, Path, Rect} from 'react-native-svg';
 import {fixedColors} from '../../../config/designTokens';
-import {Label, PhoneShape, TextLine} from './shapes';
+import {CAPTION_SIZE, Label, PhoneShape, TextLine} from './shapes';
 import type {SceneProps} from './shapes';
 
 export function CallScene({colors, isIphone}: SceneProps): React.JSX.Element {
@@ -34,7 +34,7 @@ export function CallScene({colors, isIphone}: SceneProps): React.JSX.Element {
         stroke={colors.accent}
         strokeWidth={2.5}
       />
-      <Label x={87} y={153} size={11} color="secondaryText">
+      <Label x={87} y={153} size={CAPTION_SIZE} color="secondaryText">
         Clear voice
       </Label>
       <PhoneShape
@@ -61,7 +61,7 @@ export function CallScene({colors, isIphone}: SceneProps): React.JSX.Element {
         stroke={colors.text}
         strokeWidth={2}
       />
-      <Label x={228} y={153} size={11} color="secondaryText">
+      <Label x={228} y={153} size={CAPTION_SIZE} color="secondaryText">
         Dark at the ear
       </Label>
     </>
@@ -139,6 +139,12 @@ function CableScene({
   );
 }
 
+const DAMAGE_CAPTIONS = [
+  {label: 'Cracks', x: 56},
+  {label: 'Lifting screen', x: 152},
+  {label: 'Red indicator', x: 262},
+];
+
 export function ConditionScene({
   colors,
   isIphone,
@@ -177,8 +183,8 @@ export function ConditionScene({
         {...outline}
       />
       <Circle cx={260} cy={66} r={5.5} fill={colors.fail} />
-      {['Cracks', 'Lifting screen', 'Red indicator'].map((label, index) => (
-        <Label key={label} x={56 + index * 102} y={152} size={11} color="fail">
+      {DAMAGE_CAPTIONS.map(({label, x}) => (
+        <Label key={label} x={x} y={152} size={CAPTION_SIZE} color="fail">
           {label}
         </Label>
       ))}

@@ -1,6 +1,6 @@
 import React from 'react';
 import {G, Path, Rect} from 'react-native-svg';
-import {Label, PhoneShape, ResultBadge, TextLine} from './shapes';
+import {CAPTION_SIZE, Label, PhoneShape, ResultBadge, TextLine} from './shapes';
 import type {SceneProps} from './shapes';
 
 export function ManagementScene({
@@ -8,7 +8,7 @@ export function ManagementScene({
   isIphone,
 }: SceneProps): React.JSX.Element {
   const title = (
-    <Label x={10} y={36} anchor="start" size={12}>
+    <Label x={10} y={36} anchor="start">
       {isIphone ? 'Settings' : '9:41'}
     </Label>
   );
@@ -39,9 +39,9 @@ export function ManagementScene({
       <PhoneShape x={176} y={12} width={116} height={144} isIphone={isIphone}>
         {title}
         <Rect
-          x={9}
+          x={6}
           y={46}
-          width={98}
+          width={104}
           height={40}
           rx={8}
           fill={colors.failTint}
@@ -49,7 +49,7 @@ export function ManagementScene({
           strokeWidth={1.5}
         />
         {warningLines.map((line, index) => (
-          <Label key={line} x={58} y={63 + index * 13} color="fail">
+          <Label key={line} x={58} y={63 + index * 14} size={12} color="fail">
             {line}
           </Label>
         ))}
@@ -106,7 +106,7 @@ export function EraseScene({colors, isIphone}: SceneProps): React.JSX.Element {
           <PhoneShape x={0} y={0} width={66} height={118} isIphone={isIphone}>
             {screen}
           </PhoneShape>
-          <Label x={33} y={137} size={11} color="secondaryText">
+          <Label x={33} y={137} size={CAPTION_SIZE} color="secondaryText">
             {label}
           </Label>
         </G>

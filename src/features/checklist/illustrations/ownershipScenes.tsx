@@ -20,10 +20,10 @@ export function ListingScene({
     ['Model', 'Storage'].map((fact, index) => (
       <G key={fact} transform={`translate(${x} ${y + index * 26})`}>
         <Rect width={80} height={21} rx={6} fill={colors.accentTint} />
-        <Label x={8} y={14} anchor="start" color="accent">
+        <Label x={6} y={15} anchor="start" color="accent">
           {fact}
         </Label>
-        <Path d="M56 10.5h16" stroke={colors.accent} strokeWidth={4} />
+        <Path d="M63 10.5h10" stroke={colors.accent} strokeWidth={4} />
       </G>
     ));
   return (
@@ -55,7 +55,7 @@ export function ListingScene({
         strokeWidth={2}
       />
       <Circle cx={74} cy={32} r={2} fill={colors.warn} />
-      <Label x={38} y={84} anchor="start" size={11}>
+      <Label x={38} y={84} anchor="start">
         Listing
       </Label>
       {renderFacts(38, 92)}
@@ -67,7 +67,7 @@ export function ListingScene({
       />
       <ResultBadge x={160} y={115} result="pass" />
       <PhoneShape x={192} y={10} width={100} height={144} isIphone={isIphone}>
-        <Label x={10} y={38} anchor="start" size={11}>
+        <Label x={9} y={38} anchor="start">
           {isIphone ? 'About' : 'About phone'}
         </Label>
         <TextLine x={10} y={50} width={80} />
@@ -135,7 +135,7 @@ export function BlacklistScene({colors}: SceneProps): React.JSX.Element {
         stroke={colors.onAccent}
         strokeWidth={2.4}
       />
-      <Label x={104} y={119} size={12} anchor="start" color="pass">
+      <Label x={104} y={119} anchor="start" color="pass">
         The result to look for
       </Label>
     </>
@@ -154,7 +154,7 @@ export function ProofScene({colors, isIphone}: SceneProps): React.JSX.Element {
       />
       <ResultBadge x={160} y={87} result="pass" />
       <PhoneShape x={192} y={8} width={84} height={144} isIphone={isIphone}>
-        <Label x={11} y={36} anchor="start" size={11}>
+        <Label x={11} y={36} anchor="start">
           About
         </Label>
         <TextLine x={11} y={48} width={62} />

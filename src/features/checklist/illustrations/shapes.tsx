@@ -9,6 +9,9 @@ import {useTheme} from '../../../shared/providers/ThemeProvider';
 export const SCENE_WIDTH = 320;
 export const SCENE_HEIGHT = 160;
 
+/** The font size of a caption below a drawing. A 320-point window scales it to 11.5. */
+export const CAPTION_SIZE = 14;
+
 export interface SceneProps {
   colors: ThemeColors;
   isIphone: boolean;
@@ -70,7 +73,7 @@ interface LabelProps extends Position {
 }
 
 export function Label({
-  size = 10,
+  size = 13,
   color = 'text',
   anchor = 'middle',
   ...textProps
@@ -133,7 +136,7 @@ export function ReceiptShape({x, y}: Position): React.JSX.Element {
         stroke={colors.text}
         strokeWidth={2.5}
       />
-      <Label x={42} y={22} size={11}>
+      <Label x={42} y={23}>
         Receipt
       </Label>
       <TextLine x={12} y={33} width={60} />
@@ -160,8 +163,8 @@ export function ImeiChip({x, y}: Position): React.JSX.Element {
         rx={6}
         fill={colors.accentTint}
       />
-      <Label x={x + 35} y={y + 14.5} size={9} color="accent">
-        IMEI ······
+      <Label x={x + 35} y={y + 15.5} size={12} color="accent">
+        IMEI ····
       </Label>
     </>
   );

@@ -65,20 +65,20 @@ export function ButtonDiagram({
         screenColor={nextButton ? colors.accentTint : colors.passTint}
       />
       <Text
-        y={8}
+        y={6}
         textAnchor="middle"
         fontFamily={fontFamilies.extraBold}
-        fontSize={46}
+        fontSize={56}
         fill={colors.text}>
         {pressedCount}
       </Text>
       <Text
-        y={30}
+        y={36}
         textAnchor="middle"
         fontFamily={fontFamilies.regular}
-        fontSize={13}
+        fontSize={24}
         fill={colors.secondaryText}>
-        {`of ${BUTTON_TEST_ORDER.length} buttons`}
+        {`of ${BUTTON_TEST_ORDER.length}`}
       </Text>
     </Svg>
   );
