@@ -1,5 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import React, {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {radius, spacing} from '../../../config/designTokens';
@@ -9,6 +10,7 @@ import {AppText} from '../../../shared/components/AppText';
 import {BottomSheet} from '../../../shared/components/BottomSheet';
 import {Card} from '../../../shared/components/Card';
 import {ListRow} from '../../../shared/components/ListRow';
+import {Pill} from '../../../shared/components/Pill';
 import {RowGroup} from '../../../shared/components/RowGroup';
 import {SpringPressable} from '../../../shared/components/SpringPressable';
 import {useStoredImage} from '../../../shared/hooks/useStoredImage';
@@ -55,7 +57,12 @@ export function EvidenceImage({
               style={styles.image}
             />
           </View>
-          <AppText variant="bodyStrong">{image.title}</AppText>
+          <View style={styles.caption}>
+            <AppText variant="bodyStrong" style={styles.title}>
+              {image.title}
+            </AppText>
+            <Pill tone="accent" icon={ZoomIn} label="Enlarge" />
+          </View>
         </Card>
       </SpringPressable>
       <BottomSheet
@@ -83,6 +90,14 @@ function createStyles(colors: ThemeColors) {
       borderRadius: radius.field,
       backgroundColor: colors.neutralTint,
     },
+    caption: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+    },
+    title: {flexShrink: 1},
     image: {width: '100%', aspectRatio: 0.56},
   });
 }
