@@ -28,7 +28,7 @@ import {PremiumBenefits} from './PremiumBenefits';
 import {useCheckout} from './useCheckout';
 import {usePlans} from './usePlans';
 
-/** Below this window height, in points, the benefits omit their secondary text. */
+/** Below this window height, in points divided by the font scale, the benefits omit their secondary text. */
 const COMPACT_HEIGHT = 700;
 
 export function PaywallScreen({
@@ -40,7 +40,8 @@ export function PaywallScreen({
   const {plans, reloadPlans} = usePlans();
   const checkout = useCheckout();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
 
   // Covers a purchase, a restore and an approval that arrives later.
@@ -73,7 +74,6 @@ export function PaywallScreen({
               variant="text"
               isBusy={checkout.runningOperation === 'restore'}
               onPress={checkout.startRestore}
-              style={styles.restore}
             />
           }
         />
@@ -109,7 +109,7 @@ export function PaywallScreen({
               <Button
                 label={getPurchaseLabel(product)}
                 isBusy={checkout.runningOperation === 'purchase'}
-                // The stores report no decline, so this lasts only until the Paywall closes.
+                // A decline is never reported, so the pending state must not outlive this screen.
                 isDisabled={checkout.noticeKey === 'pending'}
                 onPress={() => checkout.startPurchase(product.planId)}
               />
@@ -129,6 +129,5 @@ export function PaywallScreen({
 }
 
 const styles = StyleSheet.create({
-  restore: {marginRight: -spacing.md},
   actions: {marginTop: 'auto', gap: spacing.md},
 });
