@@ -14,3 +14,10 @@ export function formatCount(count: number, noun: string): string {
 export function formatSentence(clause: string): string {
   return `${clause.charAt(0).toUpperCase()}${clause.slice(1)}.`;
 }
+
+/** Puts no-break spaces between digit groups and before units, as in `15 dB` and `8 min 40 s`. */
+export function preventNumberBreaks(text: string): string {
+  return text
+    .replace(/(\d) (?=\d|(?:dB|g|GB|m|min|s|µT)\b)/g, '$1\u00a0')
+    .replace(/(\u00a0min) (?=\d)/g, '$1\u00a0');
+}

@@ -1,3 +1,4 @@
+import {preventNumberBreaks} from '../../domain/format/formatText';
 import type {InspectionRecord} from '../../domain/inspection/types';
 import {buildReportModel} from '../../domain/report';
 import type {ReportModel} from '../../domain/report';
@@ -9,5 +10,5 @@ export function useReportModel(record: InspectionRecord): ReportModel {
 }
 
 export function getReportSubtitle({date, duration}: ReportModel): string {
-  return duration ? `${date} · ${duration}` : date;
+  return duration ? `${date} · ${preventNumberBreaks(duration)}` : date;
 }

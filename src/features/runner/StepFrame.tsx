@@ -1,5 +1,6 @@
 import React, {useEffect} from 'react';
 import type {ReactNode} from 'react';
+import {preventNumberBreaks} from '../../domain/format/formatText';
 import {createTestAnswer} from '../../domain/inspection/createTestAnswer';
 import type {
   ChosenResult,
@@ -132,7 +133,7 @@ function ProposalNotice({
             ? 'Could not be confirmed'
             : `Result: ${RESULT_LABELS[proposal.result]}`
         }
-        message={proposal.detail}
+        message={preventNumberBreaks(proposal.detail)}
         isAnnounced
       />
     </Entrance>

@@ -6,11 +6,10 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../config/designTokens';
 import type {ThemeColors, Tone} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
+import {LARGE_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 import {SpringPressable} from './SpringPressable';
-
-const LARGE_FONT_SCALE = 1.3;
 
 interface ListRowProps {
   icon: LucideIcon;

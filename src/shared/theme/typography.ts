@@ -49,6 +49,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Above this system font scale, rows give their width to the text. */
+export const LARGE_FONT_SCALE = 1.3;
+
 /**
  * Returns the largest system font scale applied to text of `fontSize`. Body text
  * doubles; display text grows less, as in both platforms' own text styles. Small

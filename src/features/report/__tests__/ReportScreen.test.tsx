@@ -32,6 +32,13 @@ describe('a saved report', () => {
     expect(screen.getAllByText(/^To pass:/)).toHaveLength(21);
   });
 
+  it('joins a threshold to its unit with a no-break space', async () => {
+    await openReport();
+    expect(
+      screen.getByText(/microphone 15\u00a0dB/, {normalizer: text => text}),
+    ).toBeOnTheScreen();
+  });
+
   it('shows the speaker chart', async () => {
     await openReport();
     expect(

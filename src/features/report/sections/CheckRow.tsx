@@ -1,6 +1,7 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../../config/designTokens';
+import {preventNumberBreaks} from '../../../domain/format/formatText';
 import type {ReportCheck} from '../../../domain/report';
 import {AppText} from '../../../shared/components/AppText';
 import {IconTile} from '../../../shared/components/IconTile';
@@ -8,6 +9,7 @@ import {ResultPill} from '../../../shared/components/ResultPill';
 import {SpringPressable} from '../../../shared/components/SpringPressable';
 import {getCheckIcon} from '../../../shared/theme/checkIcons';
 import {RESULT_APPEARANCE} from '../../../shared/theme/resultAppearance';
+import {LARGE_FONT_SCALE} from '../../../shared/theme/typography';
 
 interface CheckRowProps {
   check: ReportCheck;
@@ -18,14 +20,16 @@ interface CheckRowProps {
 /** One check with its result, reading, threshold and source. */
 export function CheckRow({check, onPress}: CheckRowProps): React.JSX.Element {
   const {key, title, result, resultLabel, reading, detail, attempts} = check;
+  // At a large font scale, an IMEI needs the row's whole width.
+  const hasIcon = useWindowDimensions().fontScale <= LARGE_FONT_SCALE;
   const evidenceLines = [
     ...check.components.map(component =>
       [`${component.title}: ${component.resultLabel}`, component.reading]
         .filter(Boolean)
         .join(', '),
     ),
-    detail,
-  ].filter(Boolean);
+    ...(detail ? [detail] : []),
+  ];
   const source = [check.source, attempts > 1 && `${attempts} attempts`]
     .filter(Boolean)
     .join(' · ');
@@ -33,11 +37,13 @@ export function CheckRow({check, onPress}: CheckRowProps): React.JSX.Element {
 
   const content = (
     <>
-      <IconTile
-        icon={getCheckIcon(key)}
-        tone={RESULT_APPEARANCE[result].tone}
-        size={36}
-      />
+      {hasIcon && (
+        <IconTile
+          icon={getCheckIcon(key)}
+          tone={RESULT_APPEARANCE[result].tone}
+          size={36}
+        />
+      )}
       <View style={styles.body}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" style={styles.title}>
@@ -48,12 +54,12 @@ export function CheckRow({check, onPress}: CheckRowProps): React.JSX.Element {
         {reading && <AppText>{reading}</AppText>}
         {evidenceLines.map(line => (
           <AppText key={line} variant="caption">
-            {line}
+            {preventNumberBreaks(line)}
           </AppText>
         ))}
         {methodLines.map(line => (
           <AppText key={line} variant="caption" color="secondaryText">
-            {line}
+            {preventNumberBreaks(line)}
           </AppText>
         ))}
       </View>
