@@ -3,7 +3,9 @@ import type {
   GeolocationError,
   GeolocationResponse,
 } from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
 import type {LocationProvider} from '../services/device/locationProvider';
+import {pollLocationSetting} from './locationSetting';
 
 /** Both platforms send `mocked`, which the library's type omits. */
 type Position = GeolocationResponse & {mocked?: boolean};
@@ -41,7 +43,19 @@ export function createLocationProviderAdapter(): LocationProvider {
         },
         {enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0},
       );
-      return () => Geolocation.clearWatch(watchId);
+      // On Android the library checks the Location setting only when a watch starts.
+      const stopPolling =
+        Platform.OS === 'android'
+          ? pollLocationSetting(isEnabled => {
+              if (!isEnabled) {
+                onDisabled();
+              }
+            })
+          : undefined;
+      return () => {
+        stopPolling?.();
+        Geolocation.clearWatch(watchId);
+      };
     },
   };
 }

@@ -1,10 +1,16 @@
 import Geolocation from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
+import {isLocationEnabledSync} from 'react-native-device-info';
 import {createLocationProviderAdapter} from '../locationProviderAdapter';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   watchPosition: jest.fn(() => 1000),
   clearWatch: jest.fn(),
+}));
+
+jest.mock('react-native-device-info', () => ({
+  isLocationEnabledSync: jest.fn(),
 }));
 
 const IOS_POSITION = {
@@ -110,5 +116,40 @@ describe('createLocationProviderAdapter', () => {
     startWatching().stop();
 
     expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
+  });
+});
+
+describe('during a watch on Android', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    isLocationEnabledSync.mockReturnValue(true);
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+    jest.restoreAllMocks();
+  });
+
+  it('keeps watching while Location is on', () => {
+    const {onDisabled} = startWatching();
+    jest.advanceTimersByTime(30_000);
+
+    expect(onDisabled).not.toHaveBeenCalled();
+  });
+
+  it('reports that Location was turned off, although the library emits no error', () => {
+    const {onDisabled} = startWatching();
+    jest.advanceTimersByTime(5000);
+    isLocationEnabledSync.mockReturnValue(false);
+    jest.advanceTimersByTime(500);
+
+    expect(onDisabled).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops polling the Location setting when stopped', () => {
+    startWatching().stop();
+
+    expect(jest.getTimerCount()).toBe(0);
   });
 });

@@ -2,7 +2,7 @@ import type {LocationFix} from '../../domain/sensors/types';
 
 export interface LocationObserver {
   onFix(fix: LocationFix): void;
-  /** Location is switched off for the phone or the app. No fix follows. */
+  /** Location is off for the phone or the app, at the start or during the watch. */
   onDisabled(): void;
 }
 

@@ -44,6 +44,15 @@ describe('GpsStep', () => {
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
   });
 
+  it('treats Location turned off during the search as a setting', async () => {
+    const app = await searchForFix({phone: 'pixel', gps: 'noFix'}, 5000);
+    await app.updateScenario({gps: 'locationOff'});
+    await advanceTime(30_000);
+
+    expect(screen.getByText('Location is off')).toBeOnTheScreen();
+    expect(screen.queryByText('Could not be confirmed')).toBeNull();
+  });
+
   it('names Location Services on an iPhone, which reports them as a denial', async () => {
     await searchForFix({gps: 'locationOff'}, 0);
 
