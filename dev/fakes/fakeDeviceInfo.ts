@@ -1,6 +1,6 @@
 import {version} from '../../package.json';
 import type {DeviceInfo} from '../../src/services/device/deviceInfo';
-import {PHONE_PROFILES} from '../scenario/phoneProfiles';
+import {isAndroid11, PHONE_PROFILES} from '../scenario/phoneProfiles';
 import type {ScenarioStore} from '../scenario/scenario';
 
 export interface FakeDeviceInfo extends DeviceInfo {
@@ -16,7 +16,12 @@ export function createFakeDeviceInfo({
     get platform() {
       return PHONE_PROFILES[getScenario().phone].platform;
     },
-    getPhoneIdentity: () => PHONE_PROFILES[getScenario().phone],
+    getPhoneIdentity() {
+      const profile = PHONE_PROFILES[getScenario().phone];
+      return isAndroid11(getScenario())
+        ? {...profile, systemVersion: '11'}
+        : profile;
+    },
     getAppVersion: () => version,
     subscribeToCharging(listener) {
       const reportState = () => listener(getScenario().cable === 'charging');

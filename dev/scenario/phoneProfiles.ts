@@ -35,3 +35,9 @@ export const PHONE_PROFILES: Record<Scenario['phone'], PhoneIdentity> = {
     diskCapacityBytes: 54_760_833_024,
   },
 };
+
+export function isAndroid11({phone, androidVersion}: Scenario): boolean {
+  return (
+    PHONE_PROFILES[phone].platform === 'android' && androidVersion === '11'
+  );
+}

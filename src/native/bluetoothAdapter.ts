@@ -1,7 +1,11 @@
-import {BleManager, ScanMode} from 'react-native-ble-plx';
-import type {State} from 'react-native-ble-plx';
+import {BleErrorCode, BleManager, ScanMode} from 'react-native-ble-plx';
+import type {BleError, State} from 'react-native-ble-plx';
 import type {BluetoothState} from '../domain/sensors/types';
 import type {Bluetooth} from '../services/device/bluetooth';
+import {
+  isLocationRequiredForBluetooth,
+  pollLocationSetting,
+} from './locationSetting';
 
 const MAX_DEVICE_COUNT = 99;
 
@@ -22,11 +26,21 @@ export function createBluetoothAdapter(): Bluetooth {
       // would receive the instance that is being destroyed.
       const manager = new BleManager();
       const deviceIds = new Set<string>();
+      let radioState: BluetoothState = 'unknown';
+      let isLocationEnabled = true;
       let isScanning = false;
 
       function countDevice(deviceId: string) {
         if (!deviceIds.has(deviceId) && deviceIds.size < MAX_DEVICE_COUNT) {
           onDeviceCountChange(deviceIds.add(deviceId).size);
+        }
+      }
+
+      function handleScanError(error: BleError | null) {
+        if (error?.errorCode === BleErrorCode.LocationServicesDisabled) {
+          setLocationEnabled(false);
+        } else {
+          onScanError();
         }
       }
 
@@ -39,19 +53,40 @@ export function createBluetoothAdapter(): Bluetooth {
           ? manager.startDeviceScan(
               null,
               {scanMode: ScanMode.LowLatency},
-              (_error, device) =>
-                device ? countDevice(device.id) : onScanError(),
+              (error, device) =>
+                device ? countDevice(device.id) : handleScanError(error),
             )
           : manager.stopDeviceScan();
         request.catch(onScanError);
       }
 
+      function applyState() {
+        const state =
+          radioState === 'poweredOn' && !isLocationEnabled
+            ? 'locationOff'
+            : radioState;
+        setScanning(state === 'poweredOn');
+        onStateChange(state);
+      }
+
+      function setLocationEnabled(isEnabled: boolean) {
+        if (isEnabled !== isLocationEnabled) {
+          isLocationEnabled = isEnabled;
+          applyState();
+        }
+      }
+
       const stateSubscription = manager.onStateChange(state => {
-        setScanning(STATES[state] === 'poweredOn');
-        onStateChange(STATES[state]);
+        radioState = STATES[state];
+        applyState();
       }, true);
+      // The library checks the Location setting only when a scan starts.
+      const stopPolling = isLocationRequiredForBluetooth()
+        ? pollLocationSetting(setLocationEnabled)
+        : undefined;
 
       return () => {
+        stopPolling?.();
         stateSubscription.remove();
         setScanning(false);
       };

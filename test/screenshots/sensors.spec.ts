@@ -8,6 +8,7 @@ const FAIL = 'Result: Fail';
 const INCONCLUSIVE = 'Could not be confirmed';
 const UNSUPPORTED = 'Result: Unsupported';
 const NOT_VERIFIED = 'Result: Not verified';
+const ANDROID_11 = {phone: 'pixel', androidVersion: '11'};
 
 /** Each row: screenshot name, scenario, text to wait for, milliseconds to skip. */
 const STATES = {
@@ -48,6 +49,11 @@ const STATES = {
     ['no-sim', {cellular: 'noSim'}, NOT_VERIFIED, 18_000],
     ['no-devices', {bluetooth: 'noDevices'}, INCONCLUSIVE, 10_000],
     ['denied', {bluetoothPermission: 'blocked'}, NOT_VERIFIED],
+    [
+      'android-11-location-off',
+      {...ANDROID_11, gps: 'locationOff'},
+      NOT_VERIFIED,
+    ],
   ],
 };
 

@@ -27,6 +27,7 @@ export type RadioReason =
   | 'waiting'
   | 'notConnected'
   | 'poweredOff'
+  | 'locationOff'
   | 'denied'
   | 'noDevices'
   | 'scanError'
@@ -116,8 +117,8 @@ function gradeBluetooth(
   if (isPermissionRefused || bluetoothState === 'unauthorized') {
     return {result: 'skipped', reason: 'denied', measurement: null};
   }
-  if (bluetoothState === 'poweredOff') {
-    return {result: 'skipped', reason: 'poweredOff', measurement: null};
+  if (bluetoothState === 'poweredOff' || bluetoothState === 'locationOff') {
+    return {result: 'skipped', reason: bluetoothState, measurement: null};
   }
   if (bluetoothState === 'unsupported') {
     return gradeMissingHardware(isRequired);

@@ -34,8 +34,14 @@ export type BiometricObstacle =
 export type BiometricOutcome =
   'matched' | 'mismatched' | 'cancelled' | BiometricObstacle;
 
+/** `locationOff`: the radio is on, but Android 11 and earlier scan only with Location on. */
 export type BluetoothState =
-  'unknown' | 'poweredOn' | 'poweredOff' | 'unauthorized' | 'unsupported';
+  | 'unknown'
+  | 'poweredOn'
+  | 'poweredOff'
+  | 'locationOff'
+  | 'unauthorized'
+  | 'unsupported';
 
 /** Describes the default route only: cellular is invisible while on Wi-Fi. */
 export interface NetworkState {

@@ -1,4 +1,9 @@
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {isLocationEnabledSync} from 'react-native-device-info';
+
+jest.mock('react-native-device-info', () => ({
+  isLocationEnabledSync: jest.fn(),
+}));
 
 // Only the native module is replaced: the library's JavaScript runs.
 const nativeModule = {
@@ -28,12 +33,19 @@ const ANDROID_DEVICE = {
   mtu: 23,
   rawScanRecord: 'AgEaAgoM',
 };
-const ANDROID_SCAN_ERROR = JSON.stringify({
+const LOCATION_DISABLED_ERROR = JSON.stringify({
   errorCode: 601,
   attErrorCode: null,
   androidErrorCode: null,
   iosErrorCode: null,
   reason: 'Location Services disabled (code 4)',
+});
+const SCAN_START_ERROR = JSON.stringify({
+  errorCode: 600,
+  attErrorCode: null,
+  androidErrorCode: null,
+  iosErrorCode: null,
+  reason: 'Scan failed because of an internal error (code 7)',
 });
 
 let stopScan = () => {};
@@ -105,7 +117,7 @@ describe('createBluetoothAdapter', () => {
 
   it('reports a scan error', async () => {
     const {onScanError} = await startScanInState('PoweredOn');
-    DeviceEventEmitter.emit('ScanEvent', [ANDROID_SCAN_ERROR, null]);
+    DeviceEventEmitter.emit('ScanEvent', [SCAN_START_ERROR, null]);
 
     expect(onScanError).toHaveBeenCalledTimes(1);
   });
@@ -115,5 +127,64 @@ describe('createBluetoothAdapter', () => {
     stopScan();
 
     expect(nativeModule.stopDeviceScan).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('on Android 11', () => {
+  beforeEach(() => {
+    jest.useFakeTimers({doNotFake: ['setImmediate']});
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+    jest.restoreAllMocks();
+  });
+
+  async function startScanWithLocationOff() {
+    isLocationEnabledSync.mockReturnValue(false);
+    const observer = await startScanInState('PoweredOn');
+    DeviceEventEmitter.emit('ScanEvent', [LOCATION_DISABLED_ERROR, null]);
+    return observer;
+  }
+
+  it('reports Location off as a state, not a scan error', async () => {
+    const {onStateChange, onScanError} = await startScanWithLocationOff();
+
+    expect(onStateChange).toHaveBeenLastCalledWith('locationOff');
+    expect(onScanError).not.toHaveBeenCalled();
+  });
+
+  it('scans again once Location is turned on', async () => {
+    const {onStateChange} = await startScanWithLocationOff();
+    isLocationEnabledSync.mockReturnValue(true);
+    jest.advanceTimersByTime(2000);
+
+    expect(onStateChange).toHaveBeenLastCalledWith('poweredOn');
+    expect(nativeModule.startDeviceScan).toHaveBeenCalledTimes(2);
+  });
+
+  it('reports that Location was turned off during a scan', async () => {
+    const {onStateChange} = await startScanInState('PoweredOn');
+    isLocationEnabledSync.mockReturnValue(false);
+    jest.advanceTimersByTime(500);
+
+    expect(onStateChange).toHaveBeenLastCalledWith('locationOff');
+  });
+
+  it('reports a radio that is off before Location', async () => {
+    isLocationEnabledSync.mockReturnValue(false);
+    const {onStateChange} = await startScanInState('PoweredOff');
+    jest.advanceTimersByTime(500);
+
+    expect(onStateChange).toHaveBeenLastCalledWith('poweredOff');
+  });
+
+  it('stops polling the Location setting when released', async () => {
+    await startScanWithLocationOff();
+    stopScan();
+
+    expect(jest.getTimerCount()).toBe(0);
   });
 });

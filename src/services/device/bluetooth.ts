@@ -10,7 +10,7 @@ export interface BluetoothObserver {
 
 export interface Bluetooth {
   /**
-   * Scans whenever the radio is powered on, and returns the function that stops
+   * Scans whenever the state is `poweredOn`, and returns the function that stops
    * the scan. Requires the Bluetooth permission.
    */
   startScan(observer: BluetoothObserver): () => void;

@@ -50,6 +50,7 @@ describe('gradeConnectivity', () => {
     ['a scan error', [changeBluetooth('poweredOn'), endScan('error')], 'warn'],
     ['no state', [endScan('timeout')], 'warn'],
     ['a radio that is off', [changeBluetooth('poweredOff')], 'skipped'],
+    ['Location off', [changeBluetooth('locationOff')], 'skipped'],
     ['no authorisation', [changeBluetooth('unauthorized')], 'skipped'],
     ['no radio', [changeBluetooth('unsupported')], 'unsupported'],
   ])('grades Bluetooth with %s', (_name, events, expected) => {

@@ -26,6 +26,7 @@ const ICONS: Record<RadioKey, LucideIcon> = {
 
 const BLUETOOTH_OBSTACLES: Partial<Record<RadioReason, string>> = {
   poweredOff: 'Turn Bluetooth on',
+  locationOff: 'Turn Location on',
   denied: 'Access is off',
   noDevices: 'No device nearby',
   scanError: 'The scan did not run',

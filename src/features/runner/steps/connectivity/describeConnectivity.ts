@@ -20,6 +20,7 @@ const DETAILS: Record<RadioKey, Partial<Record<RadioReason, string>>> = {
   wifi: {notConnected: 'No Wi-Fi network was joined.'},
   bluetooth: {
     poweredOff: 'Bluetooth was off.',
+    locationOff: 'Location was off, so Bluetooth could not scan.',
     denied: 'Bluetooth access was off.',
     noDevices: 'The Bluetooth scan found no device.',
     scanError: 'The Bluetooth scan did not run.',

@@ -64,6 +64,11 @@ export function getConnectivityPrompt(
           ],
         instruction: 'You can put Wi-Fi back as it was.',
       };
+    case 'locationOff':
+      return {
+        title: 'Now turn Location on',
+        instruction: `Use ${panel}. Android 11 and earlier scan for Bluetooth devices only while Location is on.`,
+      };
     default:
       return {
         title: 'Now check Bluetooth',

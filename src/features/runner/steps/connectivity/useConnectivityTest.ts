@@ -84,7 +84,10 @@ export function useConnectivityTest(permission: Permission): ConnectivityTest {
     }
   }, [attemptCount, bluetooth, isScanning]);
 
-  const isScanTimed = isScanning && bluetoothState !== 'poweredOff';
+  const isScanTimed =
+    isScanning &&
+    bluetoothState !== 'poweredOff' &&
+    bluetoothState !== 'locationOff';
   useEffect(() => {
     if (isScanTimed) {
       const timeout = setTimeout(

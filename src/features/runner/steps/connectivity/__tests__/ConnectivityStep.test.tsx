@@ -2,6 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {advanceTime, press} from '../../../../../../test/userActions';
 import {openSensorStep} from '../../sensors/__tests__/openSensorStep';
 
+const ANDROID_11 = {phone: 'pixel', androidVersion: '11'};
+
 async function checkRadios(scenario, durationMs) {
   const app = await openSensorStep('connectivity', scenario);
   await advanceTime(durationMs);
@@ -95,5 +97,28 @@ describe('ConnectivityStep', () => {
     expect(
       screen.getByText('Wi-Fi and cellular work. Bluetooth access was off.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('with Location off', () => {
+  it('asks for Location on Android 11, and leaves Bluetooth Not verified', async () => {
+    await checkRadios({...ANDROID_11, gps: 'locationOff'}, 15_000);
+
+    expect(screen.getByText('Now turn Location on')).toBeOnTheScreen();
+    expect(screen.getByText('Result: Not verified')).toBeOnTheScreen();
+  });
+
+  it('scans once Location is turned on, even after the scan timeout', async () => {
+    const app = await checkRadios({...ANDROID_11, gps: 'locationOff'}, 15_000);
+    await app.updateScenario({gps: 'healthy'});
+    await advanceTime(500);
+
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+
+  it('passes on Android 12 and later', async () => {
+    await checkRadios({phone: 'pixel', gps: 'locationOff'}, 2500);
+
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
   });
 });
