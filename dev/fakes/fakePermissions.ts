@@ -1,9 +1,10 @@
 import type {
+  PermissionGroup,
   PermissionName,
   Permissions,
   PermissionStatus,
 } from '../../src/services/device/permissions';
-import {PHONE_PROFILES} from '../scenario/phoneProfiles';
+import {isAndroid11, PHONE_PROFILES} from '../scenario/phoneProfiles';
 import type {Scenario, ScenarioStore} from '../scenario/scenario';
 
 type SystemState = Scenario['locationPermission'];
@@ -32,13 +33,30 @@ export function createFakePermissions(
 ): FakePermissions {
   let openSettingsCount = 0;
 
+  function getPermissionGroup(name: PermissionName): PermissionGroup {
+    if (name !== 'bluetooth' || isIos()) {
+      return name;
+    }
+    return isAndroid11(scenarioStore.getScenario())
+      ? 'location'
+      : 'nearbyDevices';
+  }
+
+  function getOptionName(name: PermissionName): `${PermissionName}Permission` {
+    return getPermissionGroup(name) === 'location'
+      ? 'locationPermission'
+      : `${name}Permission`;
+  }
+
   function getSystemState(name: PermissionName): SystemState {
     const scenario = scenarioStore.getScenario();
     // iOS reports Location Services being off as a denied authorization.
     if (name === 'location' && scenario.gps === 'locationOff' && isIos()) {
       return 'blocked';
     }
-    return scenario[`${name}Permission`];
+    const state = scenario[getOptionName(name)];
+    // Approximate location exists from Android 12.
+    return state === 'approximate' && isAndroid11(scenario) ? 'granted' : state;
   }
 
   function isIos(): boolean {
@@ -55,11 +73,12 @@ export function createFakePermissions(
       getSystemState(name) === 'notAsked' ? 'denied' : 'blocked';
     const isAllowed = scenarioStore.getScenario().permissionDialog === 'allow';
     scenarioStore.updateScenario({
-      [`${name}Permission`]: isAllowed ? 'granted' : refusedState,
+      [getOptionName(name)]: isAllowed ? 'granted' : refusedState,
     });
   }
 
   return {
+    getPermissionGroup,
     async checkPermission(name) {
       const status = getStatus(name);
       return status === 'blocked' && !isIos() ? 'denied' : status;

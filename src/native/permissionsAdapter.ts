@@ -9,16 +9,22 @@ import {
   type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
 import type {
+  PermissionGroup,
   PermissionName,
   Permissions,
   PermissionStatus,
 } from '../services/device/permissions';
-
-/** Android 12. Before it, a Bluetooth scan needs the location permission. */
-const BLUETOOTH_PERMISSIONS_API_LEVEL = 31;
+import {isLocationRequiredForBluetooth} from './locationSetting';
 
 /** The first of these that any library permission has is the result. */
 const REFUSAL_PRECEDENCE = ['unavailable', 'blocked', 'denied'] as const;
+
+function getPermissionGroup(name: PermissionName): PermissionGroup {
+  if (name !== 'bluetooth' || Platform.OS === 'ios') {
+    return name;
+  }
+  return isLocationRequiredForBluetooth() ? 'location' : 'nearbyDevices';
+}
 
 function getLibraryPermissions(name: PermissionName): Permission[] {
   const {ANDROID, IOS} = PERMISSIONS;
@@ -39,10 +45,9 @@ function getLibraryPermissions(name: PermissionName): Permission[] {
     camera: [ANDROID.CAMERA],
     microphone: [ANDROID.RECORD_AUDIO],
     location,
-    bluetooth:
-      Number(Platform.Version) >= BLUETOOTH_PERMISSIONS_API_LEVEL
-        ? [ANDROID.BLUETOOTH_SCAN, ANDROID.BLUETOOTH_CONNECT]
-        : location,
+    bluetooth: isLocationRequiredForBluetooth()
+      ? location
+      : [ANDROID.BLUETOOTH_SCAN, ANDROID.BLUETOOTH_CONNECT],
   }[name];
 }
 
@@ -73,6 +78,7 @@ async function checkPermission(
 
 export function createPermissionsAdapter(): Permissions {
   return {
+    getPermissionGroup,
     checkPermission,
     async requestPermission(name) {
       const statuses = await requestMultiple(getLibraryPermissions(name));

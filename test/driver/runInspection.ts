@@ -11,7 +11,7 @@ import {completeGrid} from './gridActions';
 
 type PerformCheck = (driver: Driver, services: FakeServices) => Promise<void>;
 
-const PERMISSION_BUTTON = /^Continue to the \w+ permission$/;
+const PERMISSION_BUTTON = /^Continue to the [\w ]+ permission$/;
 
 function hasHealthyProposal(): boolean {
   return hasText(/^Result: (Pass|Unsupported)$/);

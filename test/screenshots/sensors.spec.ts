@@ -116,6 +116,25 @@ for (const [testKey, name, scenario, elapsedMs] of MEASURING_STATES) {
   });
 }
 
+for (const [name, scenario] of [
+  ['android-11', {...ANDROID_11, locationPermission: 'notAsked'}],
+  ['nearby-devices', {phone: 'pixel', bluetoothPermission: 'notAsked'}],
+]) {
+  test(`connectivity ${name} permission`, async ({page}) => {
+    await seedStep(page, 'connectivity', {
+      ...scenario,
+      permissionDialog: 'refuse',
+    });
+    await resumeStep(page);
+    await page.getByText('access needed').waitFor();
+    await captureScreen(page, `connectivity-${name}-not-asked`);
+    await press(page, /^Continue to the .+ permission$/);
+    await press(page, 'Ask again');
+    await page.getByText(/Allow .+ in Settings/).waitFor();
+    await captureScreen(page, `connectivity-${name}-blocked`);
+  });
+}
+
 test('biometrics measuring', async ({page}) => {
   await seedStep(page, 'biometrics');
   await page.evaluate(() => {

@@ -24,6 +24,11 @@ test('a subscriber', async ({page}) => {
   await captureScreen(page, 'settings-restored');
 });
 
+test('permissions on android-11', async ({page}) => {
+  await openSettings(page, {phone: 'pixel', androidVersion: '11'});
+  await captureScreen(page, 'settings-android-11');
+});
+
 test('theme and deletion', async ({page}) => {
   await openSettings(page, {savedData: 'few'});
   await captureScreen(page, 'settings-free');

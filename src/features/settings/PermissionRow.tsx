@@ -6,7 +6,10 @@ import {AppText} from '../../shared/components/AppText';
 import {ListRow} from '../../shared/components/ListRow';
 import {Pill} from '../../shared/components/Pill';
 import {usePermission} from '../../shared/hooks/usePermission';
-import {PERMISSION_APPEARANCE} from '../../shared/theme/permissionAppearance';
+import {
+  PERMISSION_APPEARANCE,
+  PERMISSION_GROUP_LABELS,
+} from '../../shared/theme/permissionAppearance';
 
 const PILLS = {
   granted: {label: 'Allowed', tone: 'pass', icon: Check},
@@ -25,8 +28,12 @@ export function PermissionRow({
 }: {
   name: PermissionName;
 }): React.JSX.Element {
-  const {state, request, openSettings} = usePermission(name);
-  const {icon, label, purpose} = PERMISSION_APPEARANCE[name];
+  const {group, state, request, openSettings} = usePermission(name);
+  const {icon, purpose} = PERMISSION_APPEARANCE[name];
+  const label =
+    name === 'bluetooth' && group === 'location'
+      ? 'Location for Bluetooth'
+      : PERMISSION_GROUP_LABELS[group];
 
   if (state === 'checking') {
     return <ListRow icon={icon} title={label} caption={purpose} />;

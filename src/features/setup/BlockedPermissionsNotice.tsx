@@ -3,7 +3,7 @@ import {formatList} from '../../domain/format/formatText';
 import type {InspectionTarget} from '../../domain/inspection/types';
 import {Notice} from '../../shared/components/Notice';
 import {usePermission} from '../../shared/hooks/usePermission';
-import {PERMISSION_APPEARANCE} from '../../shared/theme/permissionAppearance';
+import {PERMISSION_GROUP_LABELS} from '../../shared/theme/permissionAppearance';
 
 /** A permission change can restart the app, so it is best made before a Quick Check starts. */
 export function BlockedPermissionsNotice({
@@ -25,9 +25,11 @@ export function BlockedPermissionsNotice({
   if (blockedPermissions.length === 0) {
     return null;
   }
-  const labels = blockedPermissions.map(
-    ({name}) => PERMISSION_APPEARANCE[name].label,
-  );
+  const labels = [
+    ...new Set(
+      blockedPermissions.map(({group}) => PERMISSION_GROUP_LABELS[group]),
+    ),
+  ];
   return (
     <Notice
       tone="warn"

@@ -8,6 +8,7 @@ jest.mock('react-native-permissions', () => ({
   requestMultiple: jest.fn(),
   checkLocationAccuracy: jest.fn(),
 }));
+jest.mock('react-native-device-info', () => ({}));
 
 const FINE = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
@@ -21,6 +22,15 @@ function setPlatform(os, version) {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+it.each([
+  ['ios', '18.2', 'bluetooth'],
+  ['android', 31, 'nearbyDevices'],
+  ['android', 30, 'location'],
+])('puts Bluetooth on %s %s in the group %s', (os, version, expected) => {
+  setPlatform(os, version);
+  expect(adapter.getPermissionGroup('bluetooth')).toBe(expected);
+});
 
 describe('on iOS', () => {
   beforeEach(() => setPlatform('ios', '18.2'));

@@ -7,6 +7,9 @@ export const PERMISSION_NAMES = [
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
+/** The entry in the system's dialog and Settings that controls a permission. */
+export type PermissionGroup = PermissionName | 'nearbyDevices';
+
 /**
  * - `approximate`: location is granted without precise accuracy.
  * - `denied`: not granted, and a request can show the system dialog.
@@ -18,6 +21,8 @@ export type PermissionStatus =
   'granted' | 'approximate' | 'denied' | 'blocked' | 'unavailable';
 
 export interface Permissions {
+  /** Bluetooth is in `nearbyDevices` from Android 12, and in `location` before it. */
+  getPermissionGroup(name: PermissionName): PermissionGroup;
   /** On Android a blocked permission reads as `denied`. */
   checkPermission(name: PermissionName): Promise<PermissionStatus>;
   /** `blocked` is also any refusal on iOS, and a dismissed first dialog on Android. */

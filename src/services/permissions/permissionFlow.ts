@@ -44,7 +44,11 @@ export function createPermissionFlow(
   name: PermissionName,
   {permissions, platform, preferences}: Dependencies,
 ): PermissionFlow {
-  const key: RefusalKey = `permission.${name}`;
+  // Permissions in the location group share one dialog, and so one refusal.
+  const key: RefusalKey =
+    permissions.getPermissionGroup(name) === 'location'
+      ? 'permission.location'
+      : `permission.${name}`;
 
   async function readRefusal(): Promise<Refusal | null> {
     const value = await preferences.getPreference(key);

@@ -3,7 +3,10 @@ import type {PermissionState} from '../../services/permissions/permissionFlow';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import type {Permission} from '../hooks/usePermission';
 import {useRetryableAction} from '../hooks/useRetryableAction';
-import {PERMISSION_APPEARANCE} from '../theme/permissionAppearance';
+import {
+  PERMISSION_APPEARANCE,
+  PERMISSION_GROUP_LABELS,
+} from '../theme/permissionAppearance';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Card} from './Card';
@@ -18,14 +21,16 @@ interface PermissionPromptProps {
 
 type PromptState = Exclude<PermissionState, 'granted'>;
 
-const INSTRUCTIONS: Record<PromptState, string> = {
-  notAsked: '',
-  denied: '',
-  blocked: 'Allow access in Settings.',
-  restricted:
-    'Screen Time or a work profile limits access on this phone. That is not a hardware fault.',
-  approximate: 'Turn on precise location in Settings.',
-};
+function getInstruction(label: string, state: PromptState): string {
+  return {
+    notAsked: '',
+    denied: '',
+    blocked: `Allow ${label} in Settings.`,
+    restricted:
+      'Screen Time or a work profile limits access on this phone. That is not a hardware fault.',
+    approximate: 'Turn on precise location in Settings.',
+  }[state];
+}
 
 function getTitle(label: string, state: PromptState): string {
   return {
@@ -47,7 +52,8 @@ export function PermissionPrompt({
 }: PermissionPromptProps): React.JSX.Element | null {
   const {run} = useRetryableAction();
   const {state} = permission;
-  const {icon, label} = PERMISSION_APPEARANCE[permission.name];
+  const {icon} = PERMISSION_APPEARANCE[permission.name];
+  const label = PERMISSION_GROUP_LABELS[permission.group];
   const isHidden = state === 'checking' || state === 'granted';
   useAnnouncement(isHidden ? null : getTitle(label, state));
   if (isHidden) {
@@ -64,7 +70,7 @@ export function PermissionPrompt({
         tone={isFirstRequest ? 'accent' : 'warn'}
       />
       <AppText color="secondaryText">
-        {`${reason} ${INSTRUCTIONS[state]}`.trim()}
+        {`${reason} ${getInstruction(label, state)}`.trim()}
       </AppText>
       {state === 'denied' && (
         <Button label="Ask again" onPress={requestPermission} />
@@ -73,7 +79,7 @@ export function PermissionPrompt({
         // App Review refuses "Allow" on a button that precedes the system dialog.
         <Button
           label="Continue"
-          accessibilityLabel={`Continue to the ${permission.name} permission`}
+          accessibilityLabel={`Continue to the ${label.toLowerCase()} permission`}
           onPress={requestPermission}
         />
       ) : (

@@ -6,7 +6,10 @@ import {
   useState,
 } from 'react';
 import {createTaskQueue} from '../../services/createTaskQueue';
-import type {PermissionName} from '../../services/device/permissions';
+import type {
+  PermissionGroup,
+  PermissionName,
+} from '../../services/device/permissions';
 import {
   createPermissionFlow,
   type PermissionState,
@@ -17,6 +20,7 @@ import {useIsScreenActive} from './useIsScreenActive';
 
 export interface Permission {
   name: PermissionName;
+  group: PermissionGroup;
   state: PermissionState | 'checking';
   /** True for approximate location too. */
   isGranted: boolean;
@@ -68,6 +72,7 @@ export function usePermission(name: PermissionName): Permission {
   return useMemo(
     () => ({
       name,
+      group: permissions.getPermissionGroup(name),
       state,
       isGranted: state === 'granted' || state === 'approximate',
       request: () => enqueueUpdate(flow.request),
@@ -76,6 +81,6 @@ export function usePermission(name: PermissionName): Permission {
           .openSettings()
           .catch(error => console.warn('Opening Settings failed', error)),
     }),
-    [enqueueUpdate, flow, name, state],
+    [enqueueUpdate, flow, name, permissions, state],
   );
 }

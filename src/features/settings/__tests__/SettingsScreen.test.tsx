@@ -73,6 +73,17 @@ describe('permissions', () => {
     expect(screen.getByRole('button', {name})).toBeOnTheScreen();
   });
 
+  it.each([
+    ['current', 'Nearby devices, Connectivity test, Allowed'],
+    ['11', 'Location for Bluetooth, Connectivity test, Allowed'],
+  ])(
+    'names the Bluetooth permission on Android %s',
+    async (androidVersion, name) => {
+      await openSettings({phone: 'pixel', androidVersion});
+      expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+    },
+  );
+
   it('shows the change after a return from the system settings', async () => {
     const app = await openSettings({cameraPermission: 'blocked'});
     await press(/^Camera.*Open Settings/);

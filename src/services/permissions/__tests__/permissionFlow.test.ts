@@ -79,3 +79,26 @@ describe('on Android', () => {
     expect(await flow.readState()).toBe('notAsked');
   });
 });
+
+it('applies a location refusal to Bluetooth on Android 11', async () => {
+  const values = new Map();
+  const dependencies = {
+    platform: 'android',
+    permissions: createFakePermissions(
+      createScenarioStore({
+        phone: 'pixel',
+        androidVersion: '11',
+        locationPermission: 'notAsked',
+        permissionDialog: 'refuse',
+      }),
+    ),
+    preferences: {
+      getPreference: async key => values.get(key) ?? null,
+      setPreference: async (key, value) => void values.set(key, value),
+    },
+  };
+  await createPermissionFlow('location', dependencies).request();
+  expect(
+    await createPermissionFlow('bluetooth', dependencies).readState(),
+  ).toBe('denied');
+});

@@ -14,6 +14,10 @@ import {RadioDiagram} from './RadioDiagram';
 import {RadioRows} from './RadioRows';
 import {useConnectivityTest} from './useConnectivityTest';
 
+const SCAN_REASON = 'The test counts nearby devices and keeps no names.';
+const LOCATION_REASON =
+  'Android 11 and earlier ask for Location before any Bluetooth scan. The test only counts nearby devices.';
+
 export function ConnectivityStep(): React.JSX.Element {
   const {deviceInfo} = useServices();
   const permission = usePermission('bluetooth');
@@ -42,7 +46,9 @@ export function ConnectivityStep(): React.JSX.Element {
       {needsPermission ? (
         <PermissionPrompt
           permission={permission}
-          reason="The test counts nearby devices and keeps no names."
+          reason={
+            permission.group === 'location' ? LOCATION_REASON : SCAN_REASON
+          }
         />
       ) : (
         <RadioDiagram grades={test.grades} />

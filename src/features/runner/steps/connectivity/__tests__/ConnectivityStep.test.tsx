@@ -122,3 +122,38 @@ describe('with Location off', () => {
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
   });
 });
+
+describe('the permission prompt', () => {
+  it.each([
+    ['Bluetooth', {bluetoothPermission: 'blocked'}],
+    ['Nearby devices', {phone: 'pixel', bluetoothPermission: 'denied'}],
+    ['Location', {...ANDROID_11, locationPermission: 'denied'}],
+  ])('names %s as the permission to allow', async (label, scenario) => {
+    await checkRadios({...scenario, permissionDialog: 'refuse'}, 0);
+    if (scenario.phone) {
+      await press(`Continue to the ${label.toLowerCase()} permission`);
+      await press('Ask again');
+    }
+
+    expect(screen.getByText(`${label} access is off`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(new RegExp(`Allow ${label} in Settings`)),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains the location dialog on Android 11', async () => {
+    await checkRadios({...ANDROID_11, locationPermission: 'notAsked'}, 0);
+
+    expect(
+      screen.getByText(/ask for Location before any Bluetooth scan/),
+    ).toBeOnTheScreen();
+  });
+
+  it('scans on Android 11 once location is allowed', async () => {
+    await checkRadios({...ANDROID_11, locationPermission: 'notAsked'}, 0);
+    await press('Continue to the location permission');
+    await advanceTime(2500);
+
+    expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
+  });
+});
