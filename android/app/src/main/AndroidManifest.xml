@@ -51,7 +51,7 @@
         tools:targetApi="s">
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode|mcc|mnc"
+            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode|mcc|mnc|locale|layoutDirection|fontScale"
             android:exported="true"
             android:launchMode="singleTask"
             android:screenOrientation="portrait"

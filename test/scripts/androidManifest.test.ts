@@ -1,0 +1,14 @@
+import {readFileSync} from 'node:fs';
+
+const manifest = readFileSync(
+  'android/app/src/main/AndroidManifest.xml',
+  'utf8',
+);
+
+it.each(['locale', 'layoutDirection', 'fontScale', 'uiMode', 'mcc', 'mnc'])(
+  'keeps the activity, and so a Quick Check, when %s changes',
+  configChange => {
+    const [, configChanges] = manifest.match(/android:configChanges="(.+?)"/);
+    expect(configChanges.split('|')).toContain(configChange);
+  },
+);
