@@ -12,3 +12,9 @@ it.each(['locale', 'layoutDirection', 'fontScale', 'uiMode', 'mcc', 'mnc'])(
     expect(configChanges.split('|')).toContain(configChange);
   },
 );
+
+it('keeps the portrait lock on large displays', () => {
+  expect(manifest).toMatch(
+    /"android\.window\.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY"\s+android:value="true"/,
+  );
+});
