@@ -51,7 +51,7 @@ function getLibraryPermissions(name: PermissionName): Permission[] {
   }[name];
 }
 
-async function toStatus(
+async function combineStatuses(
   name: PermissionName,
   statuses: Partial<Record<Permission, LibraryStatus>>,
 ): Promise<PermissionStatus> {
@@ -73,7 +73,10 @@ async function toStatus(
 async function checkPermission(
   name: PermissionName,
 ): Promise<PermissionStatus> {
-  return toStatus(name, await checkMultiple(getLibraryPermissions(name)));
+  return combineStatuses(
+    name,
+    await checkMultiple(getLibraryPermissions(name)),
+  );
 }
 
 export function createPermissionsAdapter(): Permissions {
@@ -82,7 +85,7 @@ export function createPermissionsAdapter(): Permissions {
     checkPermission,
     async requestPermission(name) {
       const statuses = await requestMultiple(getLibraryPermissions(name));
-      const status = await toStatus(name, statuses);
+      const status = await combineStatuses(name, statuses);
       // On iOS the request reports `unavailable` when Bluetooth is switched
       // off, whereas the check reads the authorization alone.
       return status === 'unavailable' ? checkPermission(name) : status;

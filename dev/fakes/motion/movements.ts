@@ -18,16 +18,16 @@ function easeInAndOut(elapsedMs: number, startMs: number, durationMs: number) {
   );
 }
 
-function oscillate(elapsedMs: number, frequencyHz: number) {
+function sampleSineWave(elapsedMs: number, frequencyHz: number) {
   return Math.sin((2 * Math.PI * frequencyHz * elapsedMs) / 1000);
 }
 
 export const holdStill: Movement = () => ({x: 0, y: 0, z: 0});
 
 export const shake: Movement = elapsedMs => ({
-  x: 12 * oscillate(elapsedMs, 1.7),
-  y: 12 * oscillate(elapsedMs, 2.3),
-  z: 8 * oscillate(elapsedMs, 1.3),
+  x: 12 * sampleSineWave(elapsedMs, 1.7),
+  y: 12 * sampleSineWave(elapsedMs, 2.3),
+  z: 8 * sampleSineWave(elapsedMs, 1.3),
 });
 
 /** Rests, then rotates about x, y and z in turn by `anglesDeg`. */
@@ -47,8 +47,8 @@ export function createFlatTurn(angleDeg: number, wobbleDeg = 1.5): Movement {
   return elapsedMs => {
     const wobble = wobbleDeg * easeInAndOut(elapsedMs, 400, 3000);
     return {
-      x: wobble * oscillate(elapsedMs, 0.7),
-      y: wobble * oscillate(elapsedMs, 0.45),
+      x: wobble * sampleSineWave(elapsedMs, 0.7),
+      y: wobble * sampleSineWave(elapsedMs, 0.45),
       z: angleDeg * easeIn(elapsedMs, 400, 3000),
     };
   };

@@ -26,7 +26,7 @@ export function SubscriptionSection(): React.JSX.Element {
   const {run, isRunning: isRestoring} = useAsyncAction();
   const [noticeKey, setNoticeKey] = useState<StoreNoticeKey | null>(null);
 
-  function restorePurchases(): void {
+  function restoreSubscription(): void {
     void run(async () => {
       setNoticeKey(null);
       setNoticeKey((await restore()).status);
@@ -66,7 +66,7 @@ export function SubscriptionSection(): React.JSX.Element {
               <ActivityIndicator aria-hidden color={colors.accent} />
             ) : undefined
           }
-          onPress={restorePurchases}
+          onPress={restoreSubscription}
         />
       </RowGroup>
       {noticeKey && <StoreNotice noticeKey={noticeKey} />}

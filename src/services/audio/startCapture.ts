@@ -50,29 +50,30 @@ export function startCapture(
 
   const hasEnded = () => state === 'ended';
 
-  function cancel(): void {
+  function cancelCapture(): void {
     state = 'ended';
     clearTimeout(timeout);
     void recording?.stop();
     recording = null;
   }
 
-  function end(problem: CaptureProblem | null): void {
+  function endCapture(problem: CaptureProblem | null): void {
     if (!hasEnded()) {
-      cancel();
+      cancelCapture();
       onEnd(problem);
     }
   }
 
   function endWithError(error: unknown): void {
     console.warn('Audio capture failed', error);
-    end('unavailable');
+    endCapture('unavailable');
   }
 
   function restartTimeout(): void {
     clearTimeout(timeout);
     timeout = setTimeout(
-      () => end(state === 'recording' ? 'missingSamples' : 'unavailable'),
+      () =>
+        endCapture(state === 'recording' ? 'missingSamples' : 'unavailable'),
       AUDIO_CAPTURE.chunkTimeoutMs,
     );
   }
@@ -98,12 +99,12 @@ export function startCapture(
     if (recordedSeconds >= durationSeconds && !clock.isBehind()) {
       // Android reports no route change, and the volume can be lowered meanwhile.
       state = 'verifying';
-      end(await findSetupProblem(recording, deviceControls));
+      endCapture(await findSetupProblem(recording, deviceControls));
     } else if (
       recordedSeconds >=
       durationSeconds + AUDIO_CAPTURE.catchUpSeconds
     ) {
-      end('missingSamples');
+      endCapture('missingSamples');
     }
   }
 
@@ -111,16 +112,16 @@ export function startCapture(
     recording = await audio.startRecording({
       onSamples: (samples, sampleRateHz) =>
         void receiveChunk(samples, sampleRateHz).catch(endWithError),
-      onInterruption: () => end('interrupted'),
+      onInterruption: () => endCapture('interrupted'),
       onError: endWithError,
     });
     if (hasEnded()) {
-      cancel();
+      cancelCapture();
       return;
     }
     const problem = await findSetupProblem(recording, deviceControls);
     if (problem) {
-      end(problem);
+      endCapture(problem);
     } else if (!hasEnded()) {
       state = 'recording';
     }
@@ -128,5 +129,5 @@ export function startCapture(
 
   restartTimeout();
   openRecording().catch(endWithError);
-  return cancel;
+  return cancelCapture;
 }

@@ -79,28 +79,28 @@ export const batteryPages = capturePages(
     .map(({text, isAndroid, percentSign, hasOptionalRow, ...expected}) => {
       const {capacityPercent, cycleCount} = expected;
       const suffix = isAndroid ? ` ${text.ofOriginal}` : '';
-      const include = (index: number, ...optionalRows: PageRow[]) =>
+      const selectOptionalRows = (index: number, ...optionalRows: PageRow[]) =>
         hasOptionalRow[index] ? optionalRows : [];
       const rows: PageRow[] = [
         ...(expected.hasUnknownPartNotice ? text.notice : []),
-        ...include(0, ['Battery level', '57%']),
+        ...selectOptionalRows(0, ['Battery level', '57%']),
         [
           isAndroid ? text.health : text.capacity,
           capacityPercent === null
             ? '—'
             : `${capacityPercent}${percentSign}${suffix}`,
         ],
-        ...include(1, ['Charge Limit', '85%']),
-        ...include(
+        ...selectOptionalRows(1, ['Charge Limit', '85%']),
+        ...selectOptionalRows(
           2,
           'The battery is designed to retain',
           '80% of original capacity at',
           '1000',
         ),
         ...(cycleCount === null
-          ? include(3, [text.cycles, '—'])
+          ? selectOptionalRows(3, [text.cycles, '—'])
           : [[text.cycles, String(cycleCount)] as PageRow]),
-        ...include(4, ['First Use', '2023']),
+        ...selectOptionalRows(4, ['First Use', '2023']),
       ];
       return {rows, expected};
     }),

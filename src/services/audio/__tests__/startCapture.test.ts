@@ -20,8 +20,8 @@ function startSweepCapture(scenario = {}) {
     onSamples: jest.fn(),
     onEnd: jest.fn(),
   };
-  const cancel = startCapture({audio, deviceControls}, request);
-  return {audio, scenarioStore, cancel, ...request};
+  const cancelCapture = startCapture({audio, deviceControls}, request);
+  return {audio, scenarioStore, cancelCapture, ...request};
 }
 
 describe('startCapture', () => {
@@ -74,9 +74,9 @@ describe('startCapture', () => {
   });
 
   it('releases a recording that opens after the cancellation', async () => {
-    const {audio, cancel, onEnd} = startSweepCapture();
+    const {audio, cancelCapture, onEnd} = startSweepCapture();
 
-    cancel();
+    cancelCapture();
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(audio.getOpenHandleCount()).toBe(0);

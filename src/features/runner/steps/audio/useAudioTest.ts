@@ -53,26 +53,26 @@ function startTask(
   services: CaptureServices,
   setState: Dispatch<SetStateAction<AudioTestState>>,
 ): () => void {
-  const update = (changes: Partial<AudioTestState>) =>
+  const updateState = (changes: Partial<AudioTestState>) =>
     setState(state => ({...state, ...changes}));
-  const onProblem = (status: CaptureProblem) => update({status});
+  const onProblem = (status: CaptureProblem) => updateState({status});
 
   switch (task) {
     case 'microphone':
       return startMicrophoneMeasurement(services, {
         onProblem,
         onProgress: (recordedSeconds, liveMicrophone) =>
-          update({recordedSeconds, liveMicrophone}),
+          updateState({recordedSeconds, liveMicrophone}),
         onComplete: microphone =>
           microphone.result === 'pass'
             ? setState(createRunningState('speaker', {microphone}))
-            : update({status: 'idle', evidence: {microphone}}),
+            : updateState({status: 'idle', evidence: {microphone}}),
       });
     case 'speaker':
       return startSpeakerMeasurement(services, {
         onProblem,
         onProgress: (recordedSeconds, liveBandLevelsDb) =>
-          update({recordedSeconds, liveBandLevelsDb}),
+          updateState({recordedSeconds, liveBandLevelsDb}),
         onComplete: speaker =>
           setState(state => ({
             ...state,
@@ -83,8 +83,8 @@ function startTask(
     case 'playback':
       return startSweepPlayback(services, {
         onProblem,
-        onProgress: recordedSeconds => update({recordedSeconds}),
-        onComplete: () => update({status: 'idle'}),
+        onProgress: recordedSeconds => updateState({recordedSeconds}),
+        onComplete: () => updateState({status: 'idle'}),
       });
   }
 }

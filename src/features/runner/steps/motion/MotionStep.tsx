@@ -52,7 +52,7 @@ export function MotionStep(): React.JSX.Element {
       {...prompt}
       proposal={createMotionProposal(test.grades)}
       partialComponents={listMotionComponents(test.grades)}
-      onRetry={test.retry}>
+      onRetry={test.retryMeasurement}>
       <MotionGauges test={test} />
       <PillRow>
         {MOTION_KEYS.map(key => {

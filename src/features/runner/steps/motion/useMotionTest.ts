@@ -41,7 +41,7 @@ export interface MotionTest extends MotionStatus {
   rotationDeg: SharedValue<Vector>;
   readout: Observable<MotionReadout>;
   /** Measures the components that have not passed, or all if none is left. */
-  retry(): void;
+  retryMeasurement(): void;
 }
 
 const TILT_SMOOTHING_FACTOR = 0.25;
@@ -141,7 +141,7 @@ export function useMotionTest(): MotionTest {
     });
   }, [deviceInfo, isMeasuring, motionSensors, retryCount, rotationDeg, tiltG]);
 
-  function retry(): void {
+  function retryMeasurement(): void {
     const hasNothingToRetest = MOTION_KEYS.every(key =>
       ['responsive', 'missing'].includes(status.grades[key]?.reason ?? ''),
     );
@@ -152,5 +152,5 @@ export function useMotionTest(): MotionTest {
     setRetryCount(count => count + 1);
   }
 
-  return {...status, tiltG, rotationDeg, readout, retry};
+  return {...status, tiltG, rotationDeg, readout, retryMeasurement};
 }
