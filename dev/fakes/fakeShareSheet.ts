@@ -1,7 +1,4 @@
-import type {
-  ShareOutcome,
-  ShareSheet,
-} from '../../src/services/device/shareSheet';
+import type {ShareSheet} from '../../src/services/device/shareSheet';
 import type {ScenarioStore} from '../scenario/scenario';
 import type {FakeFileSystem} from './fakeFileSystem';
 
@@ -11,16 +8,14 @@ export interface ShareRequest {
   file?: {name: string; content: string};
 }
 
-export type PresentShareRequest = (
-  request: ShareRequest,
-) => Promise<ShareOutcome>;
+export type PresentShareRequest = (request: ShareRequest) => Promise<unknown>;
 
 export interface FakeShareSheet extends ShareSheet {
   /** Returns every sheet that was opened, oldest first. */
   getRequests(): ShareRequest[];
 }
 
-/** Without `presentRequest`, the scenario decides what the user does. */
+/** Without `presentRequest`, the sheet closes at once. */
 export function createFakeShareSheet(
   scenarioStore: ScenarioStore,
   fileSystem: FakeFileSystem,
@@ -28,13 +23,13 @@ export function createFakeShareSheet(
 ): FakeShareSheet {
   const requests: ShareRequest[] = [];
 
-  async function openSheet(request: ShareRequest): Promise<ShareOutcome> {
+  async function openSheet(request: ShareRequest): Promise<void> {
     const {shareOutcome} = scenarioStore.getScenario();
     if (shareOutcome === 'fails') {
       throw new Error('No activity found to handle the intent');
     }
     requests.push(request);
-    return presentRequest?.(request) ?? {status: shareOutcome};
+    await presentRequest?.(request);
   }
 
   return {

@@ -1,11 +1,10 @@
 import Share from 'react-native-share';
 import type {ShareOptions} from 'react-native-share';
-import type {ShareOutcome, ShareSheet} from '../services/device/shareSheet';
+import type {ShareSheet} from '../services/device/shareSheet';
 import {convertPathToUri} from './fileUri';
 
-async function openSheet(options: ShareOptions): Promise<ShareOutcome> {
-  const {success} = await Share.open({...options, failOnCancel: false});
-  return {status: success ? 'shared' : 'cancelled'};
+async function openSheet(options: ShareOptions): Promise<void> {
+  await Share.open({...options, failOnCancel: false});
 }
 
 export function createShareSheetAdapter(): ShareSheet {

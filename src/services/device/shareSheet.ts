@@ -13,8 +13,8 @@ export interface SharedText {
 /** `shared` means that a target was chosen, not that it delivered the content. */
 export type ShareOutcome = {status: 'shared'} | {status: 'cancelled'};
 
-/** The system share sheet. */
+/** The system share sheet. Dismissing it resolves like sharing does. */
 export interface ShareSheet {
-  sharePdf(pdf: SharedPdf): Promise<ShareOutcome>;
-  shareText(text: SharedText): Promise<ShareOutcome>;
+  sharePdf(pdf: SharedPdf): Promise<void>;
+  shareText(text: SharedText): Promise<void>;
 }
