@@ -8,7 +8,7 @@ export interface ShareRequest {
   file?: {name: string; content: string};
 }
 
-export type PresentShareRequest = (request: ShareRequest) => Promise<unknown>;
+export type PresentShareRequest = (request: ShareRequest) => Promise<void>;
 
 export interface FakeShareSheet extends ShareSheet {
   /** Returns every sheet that was opened, oldest first. */

@@ -1,4 +1,3 @@
-import type {ShareOutcome} from '../../src/services/device/shareSheet';
 import type {ShareRequest} from '../fakes/fakeShareSheet';
 import './shareDialog.css';
 
@@ -27,7 +26,7 @@ export async function presentShareDialog({
   subject,
   message,
   file,
-}: ShareRequest): Promise<ShareOutcome> {
+}: ShareRequest): Promise<void> {
   const dialog = createElement('dialog', {
     className: 'share-dialog',
     ariaLabel: 'Share sheet',
@@ -45,5 +44,4 @@ export async function presentShareDialog({
   dialog.showModal();
   await new Promise(resolve => dialog.addEventListener('close', resolve));
   dialog.remove();
-  return {status: 'shared'};
 }

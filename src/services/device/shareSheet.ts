@@ -10,9 +10,6 @@ export interface SharedText {
   message: string;
 }
 
-/** `shared` means that a target was chosen, not that it delivered the content. */
-export type ShareOutcome = {status: 'shared'} | {status: 'cancelled'};
-
 /** The system share sheet. Dismissing it resolves like sharing does. */
 export interface ShareSheet {
   sharePdf(pdf: SharedPdf): Promise<void>;
