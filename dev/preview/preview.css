@@ -30,6 +30,11 @@ body,
   overflow: hidden;
 }
 
+/* A tap on a phone sets no text caret outside a field. */
+body {
+  user-select: none;
+}
+
 /* A phone draws no outline around a focused field. */
 input,
 textarea {
