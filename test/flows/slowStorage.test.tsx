@@ -74,3 +74,14 @@ it('shows a spinner for a report only when its read is slow', async () => {
   await advanceTime(200);
   expect(hasText('Opening the report')).toBe(true);
 });
+
+it('shows a report as saved without waiting for the keychain', async () => {
+  const {services} = await resumeAtVerdict();
+  jest
+    .spyOn(services.secureStorage, 'setItem')
+    .mockReturnValue(new Promise(() => {}));
+
+  await press('Save report');
+
+  expect(hasText('Report saved')).toBe(true);
+});

@@ -120,8 +120,8 @@ export function createInspectionSession(
         : buildRecordUpdate(savedRecord, record)),
       ...freeSave.buildUsageStatements(id),
     ]);
-    await freeSave.confirmUsage(id);
     publishRecord(savedRecord);
+    await freeSave.confirmUsage(id);
   }
 
   return {
