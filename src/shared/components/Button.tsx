@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import React, {useContext} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {fixedColors, radius, sizes, spacing} from '../../config/designTokens';
 import type {ThemeColors, Tone} from '../../config/designTokens';
 import {MIN_DOUBLE_TAP_INTERVAL_MS} from '../../config/interaction';
@@ -46,19 +47,21 @@ export function Button({
   const {color, ...surfaceColors} = isDisabled
     ? getButtonColors(colors, variant === 'text' ? 'text' : 'tinted', 'neutral')
     : getButtonColors(colors, variant, tone);
+  // Stable, so that a new `onPress` alone does not render the animated pressable again.
+  const handlePress = useLatestCallback(async () => {
+    // A write that ends before a second tap can start needs no guard of its own.
+    const timer = setTimeout(restartGuard, MIN_DOUBLE_TAP_INTERVAL_MS);
+    await onPress();
+    clearTimeout(timer);
+    restartGuard();
+  });
   return (
     <SpringPressable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={async () => {
-        // A write that ends before a second tap can start needs no guard of its own.
-        const timer = setTimeout(restartGuard, MIN_DOUBLE_TAP_INTERVAL_MS);
-        await onPress();
-        clearTimeout(timer);
-        restartGuard();
-      }}
+      onPress={handlePress}
       style={[
         styles.button,
         variant === 'text' && styles.textButton,

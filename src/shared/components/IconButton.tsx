@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import React from 'react';
 import {StyleSheet} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {radius, sizes} from '../../config/designTokens';
 import type {ThemeColors} from '../../config/designTokens';
 import {useTheme} from '../providers/ThemeProvider';
@@ -24,11 +25,12 @@ export function IconButton({
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const isOutline = variant === 'outline';
+  const handlePress = useLatestCallback(() => onPress());
   return (
     <SpringPressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, isOutline && styles.outline]}>
       <Icon color={isOutline ? colors.text : colors.accent} size={22} />
     </SpringPressable>

@@ -20,8 +20,6 @@ export function SegmentedProgressBar({
   results,
   currentIndex,
 }: SegmentedProgressBarProps): React.JSX.Element {
-  const {colors} = useTheme();
-  const themedStyles = useThemedStyles(createStyles);
   const answeredCount = results.filter(result => result !== 'pending').length;
   return (
     <View
@@ -32,21 +30,31 @@ export function SegmentedProgressBar({
       aria-valuemax={results.length}
       aria-valuenow={answeredCount}
       style={styles.bar}>
-      {results.map((result, index) => {
-        const isEmpty = result === 'pending' || index === currentIndex;
-        return (
-          <View
-            key={index}
-            style={[
-              styles.segment,
-              isEmpty ? themedStyles.empty : styles[result],
-            ]}>
-            {index === currentIndex && (
-              <CurrentSegmentFill color={colors.accent} />
-            )}
-          </View>
-        );
-      })}
+      {results.map((result, index) => (
+        <Segment
+          key={index}
+          result={result}
+          isCurrent={index === currentIndex}
+        />
+      ))}
+    </View>
+  );
+}
+
+function Segment({
+  result,
+  isCurrent,
+}: {
+  result: CheckResult;
+  isCurrent: boolean;
+}): React.JSX.Element {
+  const {colors} = useTheme();
+  const themedStyles = useThemedStyles(createStyles);
+  const isEmpty = result === 'pending' || isCurrent;
+  return (
+    <View
+      style={[styles.segment, isEmpty ? themedStyles.empty : styles[result]]}>
+      {isCurrent && <CurrentSegmentFill color={colors.accent} />}
     </View>
   );
 }
