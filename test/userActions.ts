@@ -26,6 +26,14 @@ export async function press(
   await advanceTime(0);
 }
 
+/** Puts a finger on a button without lifting it. */
+export async function pressButtonIn(name: string | RegExp): Promise<void> {
+  await screen.findByRole('button', {name});
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  fireEvent(screen.getByRole('button', {name}), 'pressIn');
+  await advanceTime(0);
+}
+
 /** Presses a button twice before React can render its busy state. */
 export async function pressTwice(name: string): Promise<void> {
   const button = await screen.findByRole('button', {name});

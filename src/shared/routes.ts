@@ -1,5 +1,9 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {CheckKey, ChecklistKey} from '../domain/inspection/types';
+import type {
+  CheckKey,
+  ChecklistKey,
+  InspectionRecord,
+} from '../domain/inspection/types';
 
 export type InspectionPage = 'setup' | CheckKey | 'verdict';
 
@@ -10,7 +14,8 @@ export type RouteParams = {
   Inspection: {initialPage: InspectionPage; isQuick?: boolean};
   Checklist: undefined;
   ChecklistItem: {itemKey: ChecklistKey};
-  Report: {inspectionId: string};
+  /** `initialRecord` is null unless Home has already loaded it. */
+  Report: {inspectionId: string; initialRecord: InspectionRecord | null};
   Paywall: undefined;
   Settings: undefined;
   Legal: {document: 'terms' | 'privacy' | 'licences'};

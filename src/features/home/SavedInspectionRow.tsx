@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import React, {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -17,6 +16,7 @@ import {ResultPill} from '../../shared/components/ResultPill';
 import {ROW_GROUP_PADDING} from '../../shared/components/RowGroup';
 import {RESULT_APPEARANCE} from '../../shared/theme/resultAppearance';
 import {useThemedStyles} from '../../shared/theme/useThemedStyles';
+import {useOpenReport} from './useOpenReport';
 
 interface SavedInspectionRowProps {
   summary: InspectionSummary;
@@ -32,7 +32,7 @@ export const SavedInspectionRow = memo(function SavedInspectionRowContent({
   isFirst,
   isLast,
 }: SavedInspectionRowProps): React.JSX.Element {
-  const navigation = useNavigation();
+  const {prefetchReport, openReport} = useOpenReport(summary);
   const styles = useThemedStyles(createStyles);
   const verdictKey = getVerdictKey(summary.verdict);
   const result = VERDICT_RESULTS[verdictKey];
@@ -54,9 +54,8 @@ export const SavedInspectionRow = memo(function SavedInspectionRowContent({
           <ResultPill result={result} label={VERDICT_LABELS[verdictKey]} />
         }
         trailingLabel={VERDICT_LABELS[verdictKey]}
-        onPress={() =>
-          navigation.navigate('Report', {inspectionId: summary.id})
-        }
+        onPressIn={prefetchReport}
+        onPress={openReport}
       />
     </View>
   );

@@ -13,7 +13,8 @@ export function ReportScreen({
   navigation,
   route,
 }: ScreenProps<'Report'>): React.JSX.Element | null {
-  const {state, retry} = useSavedRecord(route.params.inspectionId);
+  const {inspectionId, initialRecord} = route.params;
+  const {state, retry} = useSavedRecord(inspectionId, initialRecord);
   const [isLoadSlow, setIsLoadSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsLoadSlow(true), PROGRESS_DELAY_MS);

@@ -6,13 +6,20 @@ export type SavedRecordState =
   | {status: 'loading' | 'missing' | 'failed'}
   | {status: 'loaded'; record: InspectionRecord};
 
-/** Loads the inspection `inspectionId`, and again after each change to it. */
-export function useSavedRecord(inspectionId: string): {
+/** Loads the inspection `inspectionId` unless `initialRecord` is given, and after each change. */
+export function useSavedRecord(
+  inspectionId: string,
+  initialRecord: InspectionRecord | null,
+): {
   state: SavedRecordState;
   retry: () => void;
 } {
   const store = useInspectionStore();
-  const [state, setState] = useState<SavedRecordState>({status: 'loading'});
+  const [state, setState] = useState<SavedRecordState>(
+    initialRecord
+      ? {status: 'loaded', record: initialRecord}
+      : {status: 'loading'},
+  );
   const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
@@ -31,9 +38,11 @@ export function useSavedRecord(inspectionId: string): {
         () => setState({status: 'failed'}),
       );
     }
-    loadRecord();
+    if (!initialRecord || attemptIndex > 0) {
+      loadRecord();
+    }
     return store.subscribe(loadRecord);
-  }, [store, inspectionId, attemptIndex]);
+  }, [store, inspectionId, initialRecord, attemptIndex]);
 
   return {
     state,

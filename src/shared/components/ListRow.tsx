@@ -22,6 +22,8 @@ interface ListRowProps {
   /** What `trailing` shows, for the screen-reader label of a pressable row. */
   trailingLabel?: string;
   onPress?: () => void;
+  /** Prepares what `onPress` opens. A scroll that starts on the row calls it too. */
+  onPressIn?: () => void;
 }
 
 export function ListRow({
@@ -33,6 +35,7 @@ export function ListRow({
   trailing,
   trailingLabel,
   onPress,
+  onPressIn,
 }: ListRowProps): React.JSX.Element {
   const {colors} = useTheme();
   const {fontScale} = useWindowDimensions();
@@ -68,6 +71,7 @@ export function ListRow({
       role="button"
       aria-label={[title, caption, trailingLabel].filter(Boolean).join(', ')}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={styles.row}>
       {content}
     </SpringPressable>

@@ -13,7 +13,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface SpringPressableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
+  'style' | 'children' | 'onPressOut'
 > {
   role: Role;
   'aria-label': string;
@@ -24,6 +24,7 @@ interface SpringPressableProps extends Omit<
 /** The base of every control. It shrinks and dims while pressed. */
 export function SpringPressable({
   style,
+  onPressIn,
   ...pressableProps
 }: SpringPressableProps): React.JSX.Element {
   const pressProgress = useSharedValue(0);
@@ -34,7 +35,10 @@ export function SpringPressable({
   return (
     <AnimatedPressable
       {...pressableProps}
-      onPressIn={() => pressProgress.set(withSpring(1, motion.spring))}
+      onPressIn={event => {
+        pressProgress.set(withSpring(1, motion.spring));
+        onPressIn?.(event);
+      }}
       onPressOut={() => pressProgress.set(withSpring(0, motion.spring))}
       style={[style, animatedStyle]}
     />

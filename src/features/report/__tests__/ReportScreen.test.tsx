@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {buildSampleRecord} from '../../../../dev/fakes/sampleRecords';
 import {seedRecords} from '../../../../dev/fakes/seedSavedData';
 import {renderApp} from '../../../../test/renderApp';
-import {advanceTime, press, typeText} from '../../../../test/userActions';
+import {
+  advanceTime,
+  press,
+  pressButtonIn,
+  typeText,
+} from '../../../../test/userActions';
 import {buildRecordDelete} from '../../../services/inspections/recordStatements';
 
 const REPORT_ROW = /^iPhone 13 Pro/;
@@ -179,5 +184,46 @@ describe('deleting', () => {
       .mockRejectedValueOnce(new Error('disk I/O error'));
     await press('Delete report');
     expect(screen.getByText(/^The report was not deleted/)).toBeOnTheScreen();
+  });
+});
+
+describe('a report whose row was touched', () => {
+  it('opens without another read', async () => {
+    const app = await launchWithReport();
+    await pressButtonIn(REPORT_ROW);
+    const query = jest.spyOn(app.services.database, 'query');
+
+    await press(REPORT_ROW);
+
+    expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
+    expect(query).not.toHaveBeenCalled();
+  });
+
+  it('opens although the early read failed', async () => {
+    const app = await launchWithReport();
+    jest
+      .spyOn(app.services.database, 'query')
+      .mockRejectedValueOnce(new Error('disk I/O error'));
+    await pressButtonIn(REPORT_ROW);
+
+    await press(REPORT_ROW);
+
+    expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
+  });
+
+  it('shows a later change when a screen reader opens it again', async () => {
+    await launchWithReport();
+    await pressButtonIn(REPORT_ROW);
+    await press(REPORT_ROW);
+    await openMenuItem('Rename');
+    await typeText('Title', 'Spare phone');
+    await press('Save');
+    await press('Back');
+
+    await press(/^Spare phone/);
+
+    expect(
+      screen.getByRole('heading', {name: 'Spare phone'}),
+    ).toBeOnTheScreen();
   });
 });
