@@ -1,10 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {MEASURED_STEPS} from '../../src/features/runner/steps/measuredSteps';
 import {getScreenName, getTopScreen, hasText} from '../driver/controls';
 import {buildPermissionScenario, getOpenHandles} from '../driver/deviceState';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
-import {advanceTime, openVerdict, press, startInspection} from '../userActions';
+import {
+  advanceTime,
+  openVerdict,
+  press,
+  pressButtonIn,
+  startInspection,
+} from '../userActions';
 
 function queryHiddenText(text) {
   return screen.queryByText(text, {includeHiddenElements: true});
@@ -70,6 +77,59 @@ describe('an upcoming page', () => {
 
     expect(getScreenName()).toBe('Verdict');
     expect(hasText('Buy')).toBe(true);
+  });
+});
+
+describe('a check whose overview row is touched', () => {
+  it('is rendered, and hidden, before the finger lifts', async () => {
+    await renderApp();
+    await startInspection();
+    await press('All checks');
+
+    await pressButtonIn(/^Battery/);
+
+    expect(queryHiddenText('How worn is the battery?')).not.toBeNull();
+    expect(getScreenName()).toBe('imei');
+  });
+
+  it('opens with its stored answer', async () => {
+    await resumeInspection({checks: {haptics: 'pending', findMy: 'warn'}});
+    await press('All checks');
+    await pressButtonIn(/^Find My,/);
+
+    await press(/^Find My,/);
+
+    expect(screen.getByText(/^Earlier answer/)).toHaveTextContent(/Warn/);
+  });
+});
+
+describe('an upcoming page that throws while it renders', () => {
+  const HapticsStep = MEASURED_STEPS.haptics;
+
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    MEASURED_STEPS.haptics = () => {
+      throw new Error('render failed');
+    };
+  });
+
+  afterEach(() => {
+    MEASURED_STEPS.haptics = HapticsStep;
+    jest.mocked(console.error).mockRestore();
+  });
+
+  it('leaves the current check on screen', async () => {
+    await openCheckBefore('haptics');
+
+    expect(hasText('How worn is the battery?')).toBe(true);
+  });
+
+  it('shows the error screen once it opens', async () => {
+    await openCheckBefore('haptics');
+
+    await press('Skip');
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
 });
 

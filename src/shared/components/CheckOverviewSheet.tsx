@@ -29,6 +29,7 @@ interface CheckOverviewSheetProps {
   record: InspectionRecord;
   currentKey: CheckKey;
   onSelectCheck: (key: CheckKey) => void;
+  onCheckPressIn: (key: CheckKey) => void;
   onFinish: () => Promise<void>;
   onLeave: () => void;
   onClose: () => void;
@@ -38,6 +39,7 @@ export function CheckOverviewSheet({
   record,
   currentKey,
   onSelectCheck,
+  onCheckPressIn,
   onFinish,
   onLeave,
   onClose,
@@ -63,6 +65,7 @@ export function CheckOverviewSheet({
       icon: getCheckIcon(key),
       title,
       onPress: () => onSelectCheck(key),
+      onPressIn: () => onCheckPressIn(key),
     };
     if (result !== 'pending') {
       return (

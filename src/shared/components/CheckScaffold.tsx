@@ -8,10 +8,10 @@ import {
   getSectionChecks,
   getStepNumber,
 } from '../../domain/inspection/progress';
-import {BackInterceptor} from './BackInterceptor';
-import {useAnnouncement} from '../hooks/useAnnouncement';
 import type {CheckFlow} from '../hooks/useCheckFlow';
 import {useCheckNavigation} from '../hooks/useCheckNavigation';
+import {Announcement} from './Announcement';
+import {BackInterceptor} from './BackInterceptor';
 import {CheckOverviewSheet} from './CheckOverviewSheet';
 import {IconButton} from './IconButton';
 import {LeaveQuickCheckSheet} from './LeaveQuickCheckSheet';
@@ -27,6 +27,8 @@ interface CheckScaffoldProps {
   /** Replaces the move to the previous check, for a check that has several pages. */
   onBack?: () => void;
   isPinnedToEnd?: boolean;
+  /** See `Screen`. */
+  contentKey?: string;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -37,18 +39,19 @@ export function CheckScaffold({
   subtitleSuffix,
   onBack,
   isPinnedToEnd,
+  contentKey,
   footer,
   children,
 }: CheckScaffoldProps): React.JSX.Element {
   const {checkKey, record, retryWrite} = flow;
-  const {openCheck, openVerdict, openHome} = useCheckNavigation();
+  const {openCheck, prerenderCheck, openVerdict, openHome} =
+    useCheckNavigation();
   const [openSheet, setOpenSheet] = useState<'overview' | 'leave' | null>(null);
   const sectionChecks = getSectionChecks(checkKey);
   const stepNumber = getStepNumber(checkKey);
   const isIdentity = isIdentityKind(checkKey);
   const position = `${isIdentity ? 'Check' : 'Test'} ${stepNumber} of ${sectionChecks.length}`;
   const {title} = getCheck(checkKey);
-  useAnnouncement(`${title}. ${position}`);
 
   function closeSheetThen(action: () => void): void {
     setOpenSheet(null);
@@ -84,6 +87,7 @@ export function CheckScaffold({
 
   return (
     <Screen
+      contentKey={contentKey}
       isPinnedToEnd={isPinnedToEnd || retryWrite !== null}
       header={
         <>
@@ -110,6 +114,7 @@ export function CheckScaffold({
         </>
       }
       footer={footer}>
+      <Announcement message={`${title}. ${position}`} />
       <BackInterceptor onBack={goBack} />
       {children}
       {retryWrite && (
@@ -123,6 +128,7 @@ export function CheckScaffold({
           record={record}
           currentKey={checkKey}
           onSelectCheck={key => closeSheetThen(() => openCheck(key))}
+          onCheckPressIn={prerenderCheck}
           onFinish={finishInspection}
           onLeave={leaveInspection}
           onClose={() => setOpenSheet(null)}

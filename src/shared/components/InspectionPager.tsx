@@ -3,9 +3,11 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {getNextPendingCheckKey} from '../../domain/inspection/progress';
 import type {InspectionRecord} from '../../domain/inspection/types';
-import {OpenPageContext} from '../hooks/useCheckNavigation';
+import {PagerContext} from '../hooks/useCheckNavigation';
 import {useActiveInspection} from '../providers/ActiveInspectionProvider';
 import type {InspectionPage} from '../routes';
+import {BackInterceptorScope} from './BackInterceptor';
+import {PrerenderErrorBoundary} from './PrerenderErrorBoundary';
 
 interface InspectionPagerProps {
   initialPage: InspectionPage;
@@ -14,6 +16,8 @@ interface InspectionPagerProps {
 
 interface PagerState {
   currentPage: InspectionPage;
+  /** Set by `prerenderPage`, until the next page change. */
+  requestedPage?: InspectionPage;
   /** Part of each page's key, so that every visit starts with new state. */
   exitCounts: Partial<Record<InspectionPage, number>>;
 }
@@ -60,10 +64,11 @@ export function InspectionPager({
   renderPage,
 }: InspectionPagerProps): React.JSX.Element {
   const {record} = useActiveInspection();
-  const [{currentPage, exitCounts}, setPagerState] = useState<PagerState>({
-    currentPage: initialPage,
-    exitCounts: {},
-  });
+  const [{currentPage, requestedPage, exitCounts}, setPagerState] =
+    useState<PagerState>({
+      currentPage: initialPage,
+      exitCounts: {},
+    });
 
   function openPage(
     sourcePage: InspectionPage,
@@ -72,18 +77,28 @@ export function InspectionPager({
     setPagerState(state => changePage(state, sourcePage, targetPage));
   }
 
+  function prerenderPage(page: InspectionPage): void {
+    setPagerState(state => ({...state, requestedPage: page}));
+  }
+
+  const renderedPages = new Set([
+    currentPage,
+    ...getUpcomingPages(currentPage, record),
+    requestedPage ?? currentPage,
+  ]);
   return (
-    <>
-      {[currentPage, ...getUpcomingPages(currentPage, record)].map(page => (
+    <BackInterceptorScope>
+      {[...renderedPages].map(page => (
         <PageSlot
           key={`${page}-${exitCounts[page] ?? 0}`}
           page={page}
           isCurrent={page === currentPage}
-          onOpenPage={openPage}>
+          onOpenPage={openPage}
+          onPrerenderPage={prerenderPage}>
           {renderPage(page)}
         </PageSlot>
       ))}
-    </>
+    </BackInterceptorScope>
   );
 }
 
@@ -91,6 +106,7 @@ interface PageSlotProps {
   page: InspectionPage;
   isCurrent: boolean;
   onOpenPage: (sourcePage: InspectionPage, targetPage: InspectionPage) => void;
+  onPrerenderPage: (page: InspectionPage) => void;
   children: ReactNode;
 }
 
@@ -98,19 +114,26 @@ function PageSlot({
   page,
   isCurrent,
   onOpenPage,
+  onPrerenderPage,
   children,
 }: PageSlotProps): React.JSX.Element {
   return (
-    <OpenPageContext value={targetPage => onOpenPage(page, targetPage)}>
+    <PagerContext
+      value={{
+        openPage: targetPage => onOpenPage(page, targetPage),
+        prerenderPage: onPrerenderPage,
+      }}>
       <Activity mode={isCurrent ? 'visible' : 'hidden'}>
         <View
           testID={`page-${page}`}
           aria-hidden={!isCurrent}
           style={styles.page}>
-          {children}
+          <PrerenderErrorBoundary isShown={isCurrent}>
+            {children}
+          </PrerenderErrorBoundary>
         </View>
       </Activity>
-    </OpenPageContext>
+    </PagerContext>
   );
 }
 
