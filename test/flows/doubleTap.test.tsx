@@ -90,6 +90,25 @@ describe('a second tap on the control that replaced the first', () => {
     expect(getScreenName()).toBe('haptics');
   });
 
+  it('does not leave a report after its second sheet closed', async () => {
+    await renderApp({scenario: {savedData: 'few'}});
+    await press(/^Pixel 8, blue/);
+    await press('Rename or delete');
+    await press('Delete');
+
+    await doubleTap('Cancel', 'Back');
+
+    expect(getScreenName()).toBe('Report');
+  });
+
+  it('does not open the verdict after a failed lock', async () => {
+    await openCheck('activationLock');
+
+    await doubleTap('No', 'See verdict');
+
+    expect(hasText('What to do')).toBe(true);
+  });
+
   it('does not pass the audio test after Start', async () => {
     await openCheck('audio');
 

@@ -39,25 +39,43 @@ export function WalkAwayPage({
   consequence,
   onChangeAnswer,
 }: WalkAwayPageProps): React.JSX.Element {
+  return (
+    <CheckScaffold
+      flow={flow}
+      onBack={onChangeAnswer}
+      footer={<WalkAwayActions flow={flow} onChangeAnswer={onChangeAnswer} />}>
+      <WalkAwayContent flow={flow} consequence={consequence} />
+    </CheckScaffold>
+  );
+}
+
+export function WalkAwayActions({
+  flow,
+  onChangeAnswer,
+}: Omit<WalkAwayPageProps, 'consequence'>): React.JSX.Element {
+  return (
+    <>
+      <Button label="See verdict" onPress={flow.finishInspection} />
+      <TextActions
+        actions={[
+          {label: 'Change my answer', onPress: onChangeAnswer},
+          {label: 'Keep testing', onPress: flow.continueToNextCheck},
+        ]}
+      />
+    </>
+  );
+}
+
+export function WalkAwayContent({
+  flow,
+  consequence,
+}: Omit<WalkAwayPageProps, 'onChangeAnswer'>): React.JSX.Element {
   const {haptics} = useServices();
   const {mode} = flow.record.inspection;
   useEffect(() => haptics.playFeedback(), [haptics]);
   useAnnouncement(`${TITLE}. ${consequence}`);
   return (
-    <CheckScaffold
-      flow={flow}
-      onBack={onChangeAnswer}
-      footer={
-        <>
-          <Button label="See verdict" onPress={flow.finishInspection} />
-          <TextActions
-            actions={[
-              {label: 'Change my answer', onPress: onChangeAnswer},
-              {label: 'Keep testing', onPress: flow.continueToNextCheck},
-            ]}
-          />
-        </>
-      }>
+    <>
       <Entrance isOpaque>
         <VerdictCard
           verdict={{
@@ -76,6 +94,6 @@ export function WalkAwayPage({
         <SectionLabel>What to do</SectionLabel>
         <InstructionList instructions={ADVICE[mode]} />
       </DeferredContent>
-    </CheckScaffold>
+    </>
   );
 }

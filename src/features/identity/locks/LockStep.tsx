@@ -18,7 +18,7 @@ import {WrappingRow} from '../../../shared/components/WrappingRow';
 import {ExampleComparison} from '../illustrations/ExampleComparison';
 import {TextActions} from '../TextActions';
 import {useIdentityFlow} from '../useIdentityFlow';
-import {WalkAwayPage} from '../WalkAwayPage';
+import {WalkAwayActions, WalkAwayContent} from '../WalkAwayPage';
 import {getLockGuide} from './getLockGuide';
 
 /** U+2011 is a non-breaking hyphen. */
@@ -37,13 +37,20 @@ export function LockStep({kind}: {kind: LockKind}): React.JSX.Element {
     );
   }
 
+  function showQuestion(): void {
+    setIsWalkAwayShown(false);
+  }
+
   if (isWalkAwayShown) {
+    // The same root element as the question, so that the header stays mounted.
     return (
-      <WalkAwayPage
+      <CheckScaffold
         flow={flow}
-        consequence={guide.consequence}
-        onChangeAnswer={() => setIsWalkAwayShown(false)}
-      />
+        contentKey="walkAway"
+        onBack={showQuestion}
+        footer={<WalkAwayActions flow={flow} onChangeAnswer={showQuestion} />}>
+        <WalkAwayContent flow={flow} consequence={guide.consequence} />
+      </CheckScaffold>
     );
   }
   return (
