@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {TextLine} from '../src/domain/ocr/types';
 import type {RenderedApp} from './renderApp';
-import {advanceTime, press, typeText} from './userActions';
+import {advanceTime, pressControl, typeText} from './userActions';
 
 export const LABEL_IMEI_FIELD = 'On the tray or box';
 export const SETTINGS_IMEI_FIELD = /^Settings › /;
@@ -26,7 +26,7 @@ export async function chooseScreenshot(
   {lines}: {lines: readonly TextLine[]},
 ): Promise<void> {
   services.imagePicker.selectPage(lines);
-  await press('Choose a screenshot');
+  await pressControl('Choose a screenshot');
   await advanceTime(100);
 }
 
@@ -35,9 +35,9 @@ export async function photographPage(
   {lines}: {lines: TextLine[]},
 ): Promise<void> {
   services.camera.showSubject({lines});
-  await press('Take a photo of the page');
+  await pressControl('Take a photo of the page');
   await advanceTime(SCAN_DURATION_MS);
-  await press('Take photo');
+  await pressControl('Take photo');
   await advanceTime(200);
 }
 
@@ -46,11 +46,11 @@ export async function expectStoredResult(
   title: string,
   resultLabel: string,
 ): Promise<void> {
-  await press('All checks');
+  await pressControl('All checks');
   expect(
     screen.getByRole('button', {
       name: new RegExp(`^${title},.*${resultLabel}`),
     }),
   ).toBeOnTheScreen();
-  await press('Close');
+  await pressControl('Close');
 }

@@ -4,7 +4,7 @@ import {buildInspection} from './builders/buildInspection';
 import type {InspectionOptions} from './builders/buildInspection';
 import {renderApp} from './renderApp';
 import type {RenderedApp} from './renderApp';
-import {press} from './userActions';
+import {pressControl} from './userActions';
 
 /** Launches the app with a stored draft and resumes it at its first pending check. */
 export async function resumeInspection(
@@ -15,6 +15,6 @@ export async function resumeInspection(
     scenario,
     prepare: services => seedRecords([buildInspection(options)], services),
   });
-  await press(/^Continue “/);
+  await pressControl(/^Continue “/);
   return app;
 }

@@ -16,7 +16,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 }
 
 /** Finds a control, waits out the double-tap guard and presses it. The topmost match wins. */
-export async function press(
+export async function pressControl(
   name: string | RegExp,
   role = 'button',
 ): Promise<void> {
@@ -35,7 +35,7 @@ export async function pressButtonIn(name: string | RegExp): Promise<void> {
 }
 
 /** Presses a button twice before React can render its busy state. */
-export async function pressTwice(name: string): Promise<void> {
+export async function pressButtonTwice(name: string): Promise<void> {
   const button = await screen.findByRole('button', {name});
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   act(() => {
@@ -72,13 +72,13 @@ export async function startInspection({
   title,
   price,
 }: SetupChoices = {}): Promise<void> {
-  await press(isQuick ? /^Quick Check/ : 'New Inspection');
+  await pressControl(isQuick ? /^Quick Check/ : 'New Inspection');
   if (mode) {
-    await press(mode, 'radio');
+    await pressControl(mode, 'radio');
   }
   if (phone !== 'This phone') {
-    await press('Another phone', 'radio');
-    await press(phone, 'radio');
+    await pressControl('Another phone', 'radio');
+    await pressControl(phone, 'radio');
   }
   if (title !== undefined) {
     await typeText('Title', title);
@@ -86,17 +86,17 @@ export async function startInspection({
   if (price !== undefined) {
     await typeText(/^Asking price/, price);
   }
-  await press('Start checks');
+  await pressControl('Start checks');
 }
 
 /** Opens a check through the overview sheet of the current one. */
 export async function openCheck(key: CheckKey): Promise<void> {
-  await press('All checks');
-  await press(new RegExp(`^${getCheck(key).title},`));
+  await pressControl('All checks');
+  await pressControl(new RegExp(`^${getCheck(key).title},`));
 }
 
 /** Opens the verdict through the overview sheet, with the answers so far. */
 export async function openVerdict(): Promise<void> {
-  await press('All checks');
-  await press('See verdict');
+  await pressControl('All checks');
+  await pressControl('See verdict');
 }

@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../renderApp';
-import {openCheck, press, startInspection} from '../userActions';
+import {openCheck, pressControl, startInspection} from '../userActions';
 
 beforeEach(async () => {
   await renderApp();
   await startInspection();
   await openCheck('activationLock');
-  await press('No');
+  await pressControl('No');
 });
 
 it('shows "Walk away now" at once when the answer is No', () => {
@@ -14,7 +14,7 @@ it('shows "Walk away now" at once when the answer is No', () => {
 });
 
 it('gives the red verdict with "Walk away now"', async () => {
-  await press('See verdict');
+  await pressControl('See verdict');
   expect(await screen.findByText('Walk Away')).toBeOnTheScreen();
   expect(screen.getByText(/Walk away now/)).toBeOnTheScreen();
 });

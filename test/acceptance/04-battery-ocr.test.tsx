@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {layoutSettingsPage} from '../../dev/samples/layoutSettingsPage';
 import {chooseScreenshot, getFieldText} from '../identityActions';
 import {resumeInspection} from '../resumeInspection';
-import {press} from '../userActions';
+import {pressControl} from '../userActions';
 
 const BATTERY_PAGE = layoutSettingsPage('Battery Health', [
   {rows: [['Maximum Capacity', '76%']]},
@@ -21,6 +21,6 @@ it('fills the capacity field with 76', () => {
 });
 
 it('turns an otherwise passing inspection yellow once confirmed', async () => {
-  await press('Confirm');
+  await pressControl('Confirm');
   expect(await screen.findByText('Negotiate')).toBeOnTheScreen();
 });

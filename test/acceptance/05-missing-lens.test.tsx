@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../resumeInspection';
-import {press} from '../userActions';
+import {pressControl} from '../userActions';
 
 /** One more warning or failure beside the GPS warning would give Negotiate. */
 const DRAFT = {
@@ -15,10 +15,10 @@ it.each(['iphone', 'budgetAndroid'])(
     expect(await screen.findByText('Result: Unsupported')).toBeOnTheScreen();
     expect(screen.getByText('Test 6 of 15')).toBeOnTheScreen();
 
-    await press('Continue');
+    await pressControl('Continue');
     expect(await screen.findByRole('heading', {name: 'Buy'})).toBeOnTheScreen();
 
-    await press(/^All 21 checks/);
+    await pressControl(/^All 21 checks/);
     expect(
       screen.getByLabelText(/^Telephoto camera, Unsupported/),
     ).toBeOnTheScreen();

@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../resumeInspection';
-import {advanceTime, press} from '../userActions';
+import {advanceTime, pressControl} from '../userActions';
 
 async function testMicrophoneInLoudRoom() {
   const app = await resumeInspection(
     {target: 'thisPhone', checks: {audio: 'pending'}},
     {room: 'loud'},
   );
-  await press('Start');
+  await pressControl('Start');
   await advanceTime(3000);
   return app;
 }
@@ -27,7 +27,7 @@ describe('6. Noisy microphone test', () => {
     const app = await testMicrophoneInLoudRoom();
 
     await app.updateScenario({room: 'quiet'});
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(14_500);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();

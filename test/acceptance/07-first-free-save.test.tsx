@@ -1,19 +1,19 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../renderApp';
-import {openVerdict, press, startInspection} from '../userActions';
+import {openVerdict, pressControl, startInspection} from '../userActions';
 
 async function saveFirstReport() {
   const app = await renderApp();
   await startInspection({title: 'Station meet'});
   await openVerdict();
-  await press('Save report');
+  await pressControl('Save report');
   return app;
 }
 
 it("lists a free user's first saved report on Home", async () => {
   await saveFirstReport();
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(
     await screen.findByRole('button', {name: /^Station meet/}),

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {press} from '../userActions';
+import {pressControl} from '../userActions';
 import {openSecondVerdict} from '../verdictActions';
 
 async function openPaywall(scenario) {
   const app = await openSecondVerdict(scenario);
-  await press('Save report');
+  await pressControl('Save report');
   return app;
 }
 
@@ -23,7 +23,7 @@ function readDisk({disk}) {
 it('opens the Paywall on a second save and stores nothing', async () => {
   const app = await openSecondVerdict();
   const expectedContent = readDisk(app);
-  await press('Save report');
+  await pressControl('Save report');
   expect(await screen.findByText('Keep every report')).toBeOnTheScreen();
   expect(readDisk(app)).toEqual(expectedContent);
 });
@@ -32,22 +32,22 @@ it.each(['cancelled', 'pending', 'refused'])(
   'stores nothing when the purchase is %s',
   async store => {
     const app = await openPaywall({store});
-    await press('Start 7-day free trial');
+    await pressControl('Start 7-day free trial');
     expect(await listStoredTitles(app)).toEqual(['First phone']);
   },
 );
 
 it('returns to the verdict and completes the save after a purchase', async () => {
   const app = await openPaywall();
-  await press('Start 7-day free trial');
+  await pressControl('Start 7-day free trial');
   expect(await screen.findByRole('button', {name: 'Done'})).toBeOnTheScreen();
   expect(await listStoredTitles(app)).toContain('Second phone');
 });
 
 it('completes the save when the payment ends after the Paywall closed', async () => {
   const app = await openPaywall({store: 'sheetOpen'});
-  await press('Start 7-day free trial');
-  await press('Close');
+  await pressControl('Start 7-day free trial');
+  await pressControl('Close');
   await app.updateScenario({store: 'trial'});
   expect(await screen.findByRole('button', {name: 'Done'})).toBeOnTheScreen();
   expect(await listStoredTitles(app)).toContain('Second phone');
@@ -55,8 +55,8 @@ it('completes the save when the payment ends after the Paywall closed', async ()
 
 it('completes the save when a pending purchase is approved later', async () => {
   const app = await openPaywall({store: 'pending'});
-  await press('Start 7-day free trial');
-  await press('Close');
+  await pressControl('Start 7-day free trial');
+  await pressControl('Close');
   await app.updateScenario({subscription: 'annualTrial'});
   expect(await screen.findByRole('button', {name: 'Done'})).toBeOnTheScreen();
   expect(await listStoredTitles(app)).toContain('Second phone');

@@ -1,14 +1,14 @@
 import {splitHtmlPages} from '../../dev/fakes/fakePdfRenderer';
 import {WATERMARK_TEXT} from '../../src/config/report';
 import {renderApp} from '../renderApp';
-import {openVerdict, press, startInspection} from '../userActions';
+import {openVerdict, pressControl, startInspection} from '../userActions';
 
 it("watermarks every page of a free user's PDF", async () => {
   const {services} = await renderApp();
   await startInspection();
   await openVerdict();
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   const [{file}] = services.shareSheet.getRequests();
   const pages = splitHtmlPages(file.content);

@@ -1,11 +1,11 @@
 import {waitFor} from '@testing-library/react-native';
 import {WATERMARK_TEXT} from '../../src/config/report';
-import {press} from '../userActions';
+import {pressControl} from '../userActions';
 import {openSecondVerdict} from '../verdictActions';
 
 async function exportPdf({services: {shareSheet}}) {
   const requestCount = shareSheet.getRequests().length;
-  await press('Export PDF');
+  await pressControl('Export PDF');
   await waitFor(() =>
     expect(shareSheet.getRequests()).toHaveLength(requestCount + 1),
   );
@@ -33,8 +33,8 @@ it('hands the share sheet the PDF and a subject for mail', async () => {
 it('removes the watermark once a purchase has saved the report', async () => {
   const app = await openSecondVerdict();
   expect((await exportPdf(app)).file.content).toContain(WATERMARK_TEXT);
-  await press('Save report');
-  await press('Start 7-day free trial');
+  await pressControl('Save report');
+  await pressControl('Start 7-day free trial');
   expect((await exportPdf(app)).file.content).not.toContain(WATERMARK_TEXT);
 });
 

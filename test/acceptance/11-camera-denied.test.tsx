@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {expectStoredResult, typeImeis} from '../identityActions';
 import {renderApp} from '../renderApp';
-import {press, startInspection} from '../userActions';
+import {pressControl, startInspection} from '../userActions';
 
 describe.each(['iphonePro', 'pixel'])('on %s', phone => {
   let app;
@@ -15,18 +15,18 @@ describe.each(['iphonePro', 'pixel'])('on %s', phone => {
       },
     });
     await startInspection();
-    await press('Continue to the camera permission');
+    await pressControl('Continue to the camera permission');
   });
 
   it('offers "Open Settings" after the permission is denied', async () => {
-    await press('Open Settings');
+    await pressControl('Open Settings');
     expect(app.services.permissions.getOpenSettingsCount()).toBe(1);
   });
 
   it('accepts typed IMEIs', async () => {
     expect(screen.getByText('Open Settings')).toBeOnTheScreen();
     await typeImeis('490154203237518', '490154203237518');
-    await press('Confirm');
+    await pressControl('Confirm');
     await expectStoredResult('IMEI match', 'Pass');
   });
 });

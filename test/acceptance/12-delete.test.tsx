@@ -2,21 +2,21 @@ import {screen} from '@testing-library/react-native';
 import {buildSampleRecord} from '../../dev/fakes/sampleRecords';
 import {seedRecords} from '../../dev/fakes/seedSavedData';
 import {renderApp} from '../renderApp';
-import {openVerdict, press, startInspection} from '../userActions';
+import {openVerdict, pressControl, startInspection} from '../userActions';
 
 async function openSavedReport() {
   const app = await renderApp({
     prepare: services =>
       seedRecords([buildSampleRecord('negotiate')], services),
   });
-  await press(/^iPhone 13 Pro/);
+  await pressControl(/^iPhone 13 Pro/);
   return app;
 }
 
 async function deleteReport() {
-  await press('Rename or delete');
-  await press('Delete');
-  await press('Delete report');
+  await pressControl('Rename or delete');
+  await pressControl('Delete');
+  await pressControl('Delete report');
 }
 
 it('removes a deleted inspection from Home', async () => {
@@ -29,7 +29,7 @@ it('removes a deleted inspection from Home', async () => {
 
 it('removes the PDF of a deleted inspection and its shared copy', async () => {
   const {services} = await openSavedReport();
-  await press('Export PDF');
+  await pressControl('Export PDF');
   expect(services.fileSystem.listFiles()).toHaveLength(2);
 
   await deleteReport();
@@ -44,7 +44,7 @@ it('does not return the free save when the free report is deleted', async () => 
   await startInspection({isQuick: true});
   await openVerdict();
 
-  await press('Save report');
+  await pressControl('Save report');
 
   expect(await screen.findByText('Keep every report')).toBeOnTheScreen();
 });

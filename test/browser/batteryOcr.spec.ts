@@ -1,6 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {buildInspection} from '../builders/buildInspection';
-import {press, seedDraft} from './pageActions';
+import {pressControl, seedDraft} from './pageActions';
 
 const BATTERY_PAGE_HTML = `
   <body style="margin: 0; padding: 20px; font: 17px sans-serif; background: #f2f2f7">
@@ -25,14 +25,14 @@ test('an uploaded PNG that reads "Maximum Capacity 76%" leads to Negotiate', asy
     page,
     buildInspection({target: 'thisPhone', checks: {battery: 'pending'}}),
   );
-  await press(page, /^Continue/);
-  await press(page, 'Choose a screenshot');
+  await pressControl(page, /^Continue/);
+  await pressControl(page, 'Choose a screenshot');
   await page
     .getByLabel('Upload an image')
     .setInputFiles({name: 'battery.png', mimeType: 'image/png', buffer});
 
   await expect(page.getByLabel('Maximum capacity')).toHaveValue('76');
-  await press(page, 'Confirm');
+  await pressControl(page, 'Confirm');
   await expect(
     page.getByRole('heading', {name: 'Negotiate', exact: true}),
   ).toBeVisible();

@@ -2,7 +2,7 @@ import {expect, test} from '@playwright/test';
 import {
   findAccessibilityViolations,
   openApp,
-  press,
+  pressControl,
   startInspection,
 } from './pageActions';
 
@@ -23,7 +23,7 @@ async function expectScreen(page, text) {
 async function passTests(page, firstStep, lastStep) {
   for (let step = firstStep; step <= lastStep; step += 1) {
     await expectScreen(page, `Test ${step} of 15`);
-    await press(page, 'Pass');
+    await pressControl(page, 'Pass');
   }
 }
 
@@ -40,29 +40,29 @@ test('a whole inspection survives a reload and ends in a saved report and a PDF'
   await expectScreen(page, 'Check 1 of 6');
   await page.getByLabel('On the tray or box', {exact: true}).fill(IMEI);
   await page.getByLabel('Settings › General › About', {exact: true}).fill(IMEI);
-  await press(page, 'Confirm');
+  await pressControl(page, 'Confirm');
   for (const step of [2, 3, 4]) {
     await expectScreen(page, `Check ${step} of 6`);
-    await press(page, 'Yes');
+    await pressControl(page, 'Yes');
   }
   await expectScreen(page, 'Check 5 of 6');
-  await press(page, 'No repairs listed');
+  await pressControl(page, 'No repairs listed');
   await expectScreen(page, 'Check 6 of 6');
   await page.getByLabel('Maximum capacity', {exact: true}).fill('76');
-  await press(page, 'Confirm and start the tests');
+  await pressControl(page, 'Confirm and start the tests');
   await passTests(page, 1, 8);
 
   await expect(page.getByText('Test 9 of 15', {exact: true})).toBeVisible();
   await page.reload();
-  await press(page, /^Continue “Station meeting”/);
+  await pressControl(page, /^Continue “Station meeting”/);
   await passTests(page, 9, 15);
 
   await expectScreen(page, '$399');
-  await press(page, 'Save report');
-  await press(page, 'Done');
-  await press(page, /^Station meeting, .*Negotiate$/);
+  await pressControl(page, 'Save report');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Station meeting, .*Negotiate$/);
   await expectScreen(page, '$399');
-  await press(page, 'Export PDF');
+  await pressControl(page, 'Export PDF');
   await expect(page.getByRole('link', {name: 'Download PDF'})).toBeVisible();
   expect(pageErrors).toEqual([]);
 });
@@ -76,7 +76,7 @@ for (const [entry, text] of [
     page,
   }) => {
     await openApp(page);
-    await press(page, entry);
+    await pressControl(page, entry);
     await expectScreen(page, text);
   });
 }

@@ -39,7 +39,7 @@ export async function updateScenario(
 }
 
 /** Presses a control by its whole name, or by a pattern. The topmost match wins. */
-export async function press(
+export async function pressControl(
   page: Page,
   name: string | RegExp,
   role: 'button' | 'radio' = 'button',
@@ -52,13 +52,13 @@ export async function startInspection(
   page: Page,
   {isQuick, mode, phone = 'iPhone', title, price}: SetupChoices = {},
 ): Promise<void> {
-  await press(page, isQuick ? /^Quick Check/ : 'New Inspection');
+  await pressControl(page, isQuick ? /^Quick Check/ : 'New Inspection');
   if (mode) {
-    await press(page, mode, 'radio');
+    await pressControl(page, mode, 'radio');
   }
   if (phone !== 'This phone') {
-    await press(page, 'Another phone', 'radio');
-    await press(page, phone, 'radio');
+    await pressControl(page, 'Another phone', 'radio');
+    await pressControl(page, phone, 'radio');
   }
   if (title !== undefined) {
     await page.getByLabel('Title', {exact: true}).fill(title);
@@ -66,18 +66,18 @@ export async function startInspection(
   if (price !== undefined) {
     await page.getByLabel('Asking price').fill(price);
   }
-  await press(page, 'Start checks');
+  await pressControl(page, 'Start checks');
   await page.getByText('Check 1 of 6', {exact: true}).waitFor();
 }
 
 export async function openCheck(page: Page, key: CheckKey): Promise<void> {
-  await press(page, 'All checks');
-  await press(page, new RegExp(`^${getCheck(key).title},`));
+  await pressControl(page, 'All checks');
+  await pressControl(page, new RegExp(`^${getCheck(key).title},`));
 }
 
 export async function openVerdict(page: Page): Promise<void> {
-  await press(page, 'All checks');
-  await press(page, 'See verdict');
+  await pressControl(page, 'All checks');
+  await pressControl(page, 'See verdict');
 }
 
 /** Returns one line for each serious or critical accessibility violation on the page. */

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {openApp, press} from './pageActions';
+import {openApp, pressControl} from './pageActions';
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
 const STANDARD_VIEWPORT = {width: 390, height: 844};
@@ -8,7 +8,7 @@ const SMALL_VIEWPORT = {width: 320, height: 568};
 async function openPaywall(page, viewport, scenario = {}) {
   await page.setViewportSize(viewport);
   await openApp(page, scenario);
-  await press(page, 'Upgrade');
+  await pressControl(page, 'Upgrade');
 }
 
 test('at 200% text the plans are next to the purchase button', async ({
@@ -23,7 +23,7 @@ test('at 200% text the outcome of Restore scrolls into view', async ({
   page,
 }) => {
   await openPaywall(page, STANDARD_VIEWPORT, {textScale: '2'});
-  await press(page, 'Restore');
+  await pressControl(page, 'Restore');
   await expect(page.getByText('Nothing to restore')).toBeInViewport();
 });
 

@@ -8,7 +8,7 @@ import {
   buildWorstCaseRecord,
   HOSTILE_TITLE,
 } from '../builders/buildWorstCaseRecord';
-import {openApp, press} from './pageActions';
+import {openApp, pressControl} from './pageActions';
 
 const LONG_NOTES = 'Scratch on the frame near the buttons. '
   .repeat(130)
@@ -56,14 +56,14 @@ test('a title with markup reaches the downloaded PDF as text', async ({
   page,
 }) => {
   await openApp(page, {savedData: 'few'});
-  await press(page, /^iPhone 13 Pro/);
-  await press(page, 'Rename or delete');
-  await press(page, /^Rename(,|$)/);
+  await pressControl(page, /^iPhone 13 Pro/);
+  await pressControl(page, 'Rename or delete');
+  await pressControl(page, /^Rename(,|$)/);
   await page.getByLabel('Title', {exact: true}).fill(HOSTILE_TITLE);
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await page.getByText(HOSTILE_TITLE).last().waitFor();
 
-  await press(page, 'Export PDF');
+  await pressControl(page, 'Export PDF');
   const download = page.waitForEvent('download', {timeout: 60_000});
   await page.getByRole('link', {name: 'Download PDF'}).click();
 
@@ -77,9 +77,9 @@ test('a failed export shows its error without scrolling the report', async ({
   page,
 }) => {
   await openApp(page, {savedData: 'few', pdfRendering: 'fails'});
-  await press(page, /^iPhone 13 Pro/);
+  await pressControl(page, /^iPhone 13 Pro/);
 
-  await press(page, 'Export PDF');
+  await pressControl(page, 'Export PDF');
 
   await expect(
     page.getByRole('button', {name: 'Retry export'}),

@@ -5,7 +5,7 @@ import {
   parseBatteryPage,
   parsePartsPage,
 } from '../../src/domain/ocr';
-import {openApp, press} from './pageActions';
+import {openApp, pressControl} from './pageActions';
 
 function parseAll(lines) {
   return [extractImeis(lines), parseBatteryPage(lines), parsePartsPage(lines)];
@@ -20,7 +20,7 @@ test('real OCR reads the sample images as they were drawn', async ({page}) => {
       const {imagePicker, textRecognizer} = window.preview.services;
       return textRecognizer.recognizeText((await imagePicker.pickImage()).uri);
     });
-    await press(page, title);
+    await pressControl(page, title);
 
     expect.soft(parseAll(await recognition), title).toEqual(parseAll(lines));
   }

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {press, updateScenario} from './pageActions';
+import {pressControl, updateScenario} from './pageActions';
 
 test.use({viewport: {width: 1280, height: 900}});
 
@@ -9,7 +9,7 @@ test('an option chosen in the panel applies to the app in the phone frame', asyn
   await page.goto('/');
   await page.getByLabel('Region').selectOption('de-DE');
   const phone = page.frameLocator('iframe');
-  await press(phone, 'New Inspection');
+  await pressControl(phone, 'New Inspection');
   await expect(phone.getByText('€', {exact: true})).toBeVisible();
 });
 

@@ -1,12 +1,12 @@
 import {expect, test} from '@playwright/test';
-import {openApp, press} from './pageActions';
+import {openApp, pressControl} from './pageActions';
 
 test('the price error scrolls into view above the footer', async ({page}) => {
   await page.setViewportSize({width: 320, height: 568});
   await openApp(page);
-  await press(page, 'New Inspection');
+  await pressControl(page, 'New Inspection');
   await page.getByLabel('Asking price').fill('250000');
-  await press(page, 'Start checks');
+  await pressControl(page, 'Start checks');
   await expect(page.getByText(/^The most you can enter/)).toBeInViewport({
     ratio: 0.9,
   });

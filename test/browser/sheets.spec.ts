@@ -1,12 +1,12 @@
 import {expect, test} from '@playwright/test';
 import {buildInspection} from '../builders/buildInspection';
-import {openApp, press, seedDraft} from './pageActions';
+import {openApp, pressControl, seedDraft} from './pageActions';
 
 test('the overview opens at the current check', async ({page}) => {
   await seedDraft(page, buildInspection({checks: {audio: 'pending'}}));
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
 
-  await press(page, 'All checks');
+  await pressControl(page, 'All checks');
 
   await expect(page.getByRole('button', {name: /, Now$/})).toBeInViewport({
     ratio: 1,
@@ -15,10 +15,10 @@ test('the overview opens at the current check', async ({page}) => {
 
 test('the rename sheet focuses its field', async ({page}) => {
   await openApp(page, {savedData: 'few'});
-  await press(page, /^Pixel 8, blue/);
-  await press(page, 'Rename or delete');
+  await pressControl(page, /^Pixel 8, blue/);
+  await pressControl(page, 'Rename or delete');
 
-  await press(page, 'Rename');
+  await pressControl(page, 'Rename');
 
   await expect(page.getByLabel('Title', {exact: true})).toBeFocused();
 });

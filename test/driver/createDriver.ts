@@ -23,7 +23,7 @@ export interface Driver {
   metrics: RunMetrics;
   waitUntil(condition: () => unknown): Promise<void>;
   waitForUser(condition: () => unknown): Promise<void>;
-  tap(matcher: LabelMatcher): Promise<void>;
+  tapControl(matcher: LabelMatcher): Promise<void>;
 }
 
 function isIgnoringTouches(element: ReactTestInstance | null): boolean {
@@ -74,7 +74,7 @@ export function createDriver(): Driver {
     metrics.userActionMs += await pollCondition(condition, String(condition));
   }
 
-  async function tap(matcher) {
+  async function tapControl(matcher) {
     await waitUntil(() => findControl(matcher), `control "${matcher}"`);
     metrics.guardWaitMs += await pollCondition(
       () => !isIgnoringTouches(findControl(matcher)),
@@ -85,5 +85,5 @@ export function createDriver(): Driver {
     await advanceTime(0);
   }
 
-  return {metrics, waitUntil, waitForUser, tap};
+  return {metrics, waitUntil, waitForUser, tapControl};
 }

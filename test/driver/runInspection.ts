@@ -17,9 +17,9 @@ function hasHealthyProposal(): boolean {
   return hasText(/^Result: (Pass|Unsupported)$/);
 }
 
-async function acceptProposal({waitUntil, tap}: Driver): Promise<void> {
+async function acceptProposal({waitUntil, tapControl}: Driver): Promise<void> {
   await waitUntil(hasHealthyProposal);
-  await tap(hasText('Result: Pass') ? 'Pass' : 'Continue');
+  await tapControl(hasText('Result: Pass') ? 'Pass' : 'Continue');
 }
 
 /** For a step that ends as soon as the simulated user has done what it asks. */
@@ -28,12 +28,12 @@ async function followPrompt(driver: Driver): Promise<void> {
   await acceptProposal(driver);
 }
 
-async function chooseScreenshot({tap}: Driver, services, {lines}) {
+async function chooseScreenshot({tapControl}: Driver, services, {lines}) {
   services.imagePicker.selectPage(lines);
-  await tap('Choose a screenshot');
+  await tapControl('Choose a screenshot');
 }
 
-const answerYes: PerformCheck = ({tap}) => tap('Yes');
+const answerYes: PerformCheck = ({tapControl}) => tapControl('Yes');
 
 const testLens: PerformCheck = async driver => {
   await driver.waitUntil(
@@ -42,30 +42,30 @@ const testLens: PerformCheck = async driver => {
   if (!findControl('Take photo')) {
     return acceptProposal(driver);
   }
-  await driver.tap('Take photo');
+  await driver.tapControl('Take photo');
   await driver.waitUntil(() => hasText('Is it sharp and clean?'));
-  await driver.tap('Pass');
+  await driver.tapControl('Pass');
 };
 
 const CHECK_ACTIONS: Record<CheckKey, PerformCheck> = {
   async imei(driver, services) {
     await driver.waitUntil(() => listTextInputs()[0].props.value !== '');
     await chooseScreenshot(driver, services, SAMPLE_IMAGES.aboutPage);
-    await driver.tap('Confirm');
+    await driver.tapControl('Confirm');
   },
   activationLock: answerYes,
   findMy: answerYes,
   carrierLock: answerYes,
-  parts: ({tap}) => tap('No repairs listed'),
+  parts: ({tapControl}) => tapControl('No repairs listed'),
   async battery(driver, services) {
     await chooseScreenshot(driver, services, SAMPLE_IMAGES.healthyBattery);
-    await driver.tap('Confirm and start the tests');
+    await driver.tapControl('Confirm and start the tests');
   },
-  async deadPixels({tap}) {
+  async deadPixels({tapControl}) {
     for (const {name} of SLIDES) {
-      await tap(new RegExp(`^${name} slide`));
+      await tapControl(new RegExp(`^${name} slide`));
     }
-    await tap('Pass');
+    await tapControl('Pass');
   },
   async multitouch(driver) {
     completeGrid();
@@ -75,9 +75,9 @@ const CHECK_ACTIONS: Record<CheckKey, PerformCheck> = {
   wideCamera: testLens,
   ultrawideCamera: testLens,
   telephotoCamera: testLens,
-  async flashlight({waitUntil, tap}, {camera}) {
+  async flashlight({waitUntil, tapControl}, {camera}) {
     await waitUntil(() => camera.getActiveView()?.isTorchOn);
-    await tap('Pass');
+    await tapControl('Pass');
   },
   async motionSensors(driver) {
     await driver.waitUntil(() => hasText(/^Now tilt/));
@@ -91,14 +91,14 @@ const CHECK_ACTIONS: Record<CheckKey, PerformCheck> = {
     }
     await acceptProposal(driver);
   },
-  async haptics({waitUntil, tap}, {haptics}) {
+  async haptics({waitUntil, tapControl}, {haptics}) {
     const startIndex = haptics.calls.length;
     await waitUntil(() => haptics.calls.includes('buzz', startIndex));
-    await tap('Pass');
+    await tapControl('Pass');
   },
   biometrics: followPrompt,
   async audio(driver) {
-    await driver.tap('Start');
+    await driver.tapControl('Start');
     await acceptProposal(driver);
   },
   connectivity: followPrompt,
@@ -114,15 +114,15 @@ export async function runInspection(
   replacedActions: Partial<Record<CheckKey, PerformCheck>> = {},
 ): Promise<RunMetrics> {
   const driver = createDriver();
-  await driver.tap('New Inspection');
-  await driver.tap('Start checks');
+  await driver.tapControl('New Inspection');
+  await driver.tapControl('Start checks');
   if (findControl('Discard and start')) {
-    await driver.tap('Discard and start');
+    await driver.tapControl('Discard and start');
   }
   for (const {key} of CHECKS) {
     await driver.waitUntil(() => getScreenName() === key);
     if (findControl(PERMISSION_BUTTON)) {
-      await driver.tap(PERMISSION_BUTTON);
+      await driver.tapControl(PERMISSION_BUTTON);
     }
     await (replacedActions[key] ?? CHECK_ACTIONS[key])(driver, services);
   }

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {HARDWARE_TESTS} from '../../src/domain/inspection/checks';
 import {renderApp} from '../renderApp';
-import {press, startInspection, typeText} from '../userActions';
+import {pressControl, startInspection, typeText} from '../userActions';
 
 const IMEI = '490154203237518';
 
@@ -11,18 +11,18 @@ async function answerIdentityChecks({
 } = {}) {
   await typeText('On the tray or box', IMEI);
   await typeText('Settings › General › About', IMEI);
-  await press('Confirm');
-  await press(activationLock);
-  await press('Yes');
-  await press('Yes');
-  await press('No repairs listed');
+  await pressControl('Confirm');
+  await pressControl(activationLock);
+  await pressControl('Yes');
+  await pressControl('Yes');
+  await pressControl('No repairs listed');
   await typeText('Maximum capacity', capacity);
-  await press('Confirm and start the tests');
+  await pressControl('Confirm and start the tests');
 }
 
 async function pressRepeatedly(name, pressCount) {
   for (let index = 0; index < pressCount; index += 1) {
-    await press(name);
+    await pressControl(name);
   }
 }
 

@@ -22,7 +22,7 @@ const openCheck = (key, target = 'anotherPhone') =>
 async function tapInOrder(labels) {
   const driver = createDriver();
   for (const label of labels) {
-    await driver.tap(label);
+    await driver.tapControl(label);
   }
 }
 

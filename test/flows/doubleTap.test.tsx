@@ -3,13 +3,18 @@ import {findControl, getScreenName, hasText} from '../driver/controls';
 import {createDriver} from '../driver/createDriver';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
-import {advanceTime, press, pressTwice, startInspection} from '../userActions';
+import {
+  advanceTime,
+  pressControl,
+  pressButtonTwice,
+  startInspection,
+} from '../userActions';
 
 const SECOND_TAP_DELAY_MS = 200;
 
 /** The second tap hits `secondLabel`, which the first has moved under the finger. */
 async function doubleTap(firstLabel, secondLabel) {
-  await createDriver().tap(firstLabel);
+  await createDriver().tapControl(firstLabel);
   await advanceTime(SECOND_TAP_DELAY_MS);
   fireEvent.press(findControl(secondLabel));
   await advanceTime(0);
@@ -28,7 +33,7 @@ describe('two presses of one control', () => {
     async label => {
       const app = await renderApp();
 
-      await pressTwice(label);
+      await pressButtonTwice(label);
       await app.pressAndroidBack();
 
       expect(getScreenName()).toBe('Home');
@@ -41,19 +46,19 @@ describe('two presses of one control', () => {
     await startInspection();
     const executeBatch = jest.spyOn(app.services.database, 'executeBatch');
 
-    await pressTwice('Discard and start');
+    await pressButtonTwice('Discard and start');
 
     expect(executeBatch).toHaveBeenCalledTimes(1);
   });
 
   it('delete one report from the delete sheet', async () => {
     const {services} = await renderApp({scenario: {savedData: 'few'}});
-    await press(/^Pixel 8, blue/);
-    await press('Rename or delete');
-    await press('Delete');
+    await pressControl(/^Pixel 8, blue/);
+    await pressControl('Rename or delete');
+    await pressControl('Delete');
     const executeBatch = jest.spyOn(services.database, 'executeBatch');
 
-    await pressTwice('Delete report');
+    await pressButtonTwice('Delete report');
 
     expect(executeBatch).toHaveBeenCalledTimes(1);
     expect(getScreenName()).toBe('Home');
@@ -83,7 +88,7 @@ describe('a tap during a slow write', () => {
 describe('a second tap on the control that replaced the first', () => {
   it('does not answer the check behind a sheet that closed', async () => {
     await openCheck('haptics');
-    await press('All checks');
+    await pressControl('All checks');
 
     await doubleTap(/^Haptics,/, 'Pass');
 
@@ -92,9 +97,9 @@ describe('a second tap on the control that replaced the first', () => {
 
   it('does not leave a report after its second sheet closed', async () => {
     await renderApp({scenario: {savedData: 'few'}});
-    await press(/^Pixel 8, blue/);
-    await press('Rename or delete');
-    await press('Delete');
+    await pressControl(/^Pixel 8, blue/);
+    await pressControl('Rename or delete');
+    await pressControl('Delete');
 
     await doubleTap('Cancel', 'Back');
 
@@ -128,7 +133,7 @@ describe('a second tap on the control that replaced the first', () => {
 
   it('does not leave the verdict after Save', async () => {
     await openCheck('haptics');
-    await press('Pass');
+    await pressControl('Pass');
 
     await doubleTap('Save report', 'Done');
 

@@ -2,20 +2,20 @@ import {screen} from '@testing-library/react-native';
 import {HOSTILE_TITLE} from '../builders/buildWorstCaseRecord';
 import {muteWarnings} from '../muteWarnings';
 import {renderApp} from '../renderApp';
-import {press, pressTwice, typeText} from '../userActions';
+import {pressControl, pressButtonTwice, typeText} from '../userActions';
 
 muteWarnings();
 
 async function openSavedReport(scenario) {
   const app = await renderApp({scenario: {savedData: 'few', ...scenario}});
-  await press(/^iPhone 13 Pro/);
+  await pressControl(/^iPhone 13 Pro/);
   return {...app, getRequests: app.services.shareSheet.getRequests};
 }
 
 it('shares the PDF with a subject, a summary and a readable name', async () => {
   const {getRequests} = await openSavedReport();
 
-  await press('Share');
+  await pressControl('Share');
 
   expect(getRequests()).toMatchObject([
     {
@@ -29,7 +29,7 @@ it('shares the PDF with a subject, a summary and a readable name', async () => {
 it('opens one share sheet on a double tap', async () => {
   const {getRequests} = await openSavedReport();
 
-  await pressTwice('Export PDF');
+  await pressButtonTwice('Export PDF');
 
   expect(getRequests()).toHaveLength(1);
 });
@@ -37,7 +37,7 @@ it('opens one share sheet on a double tap', async () => {
 it('shows no error when the share sheet is cancelled', async () => {
   const {getRequests} = await openSavedReport({shareOutcome: 'cancelled'});
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(getRequests()).toHaveLength(1);
   expect(screen.queryByText('Retry export')).toBeNull();
@@ -46,7 +46,7 @@ it('shows no error when the share sheet is cancelled', async () => {
 it('explains a share sheet that does not open', async () => {
   await openSavedReport({shareOutcome: 'fails'});
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   expect(screen.getByText(/share sheet couldn’t be opened/)).toBeOnTheScreen();
 });
@@ -54,24 +54,24 @@ it('explains a share sheet that does not open', async () => {
 it('explains a full disk, and exports on a retry', async () => {
   const app = await openSavedReport();
   await app.updateScenario({diskSpace: 'full'});
-  await press('Export PDF');
+  await pressControl('Export PDF');
   expect(screen.getByText(/isn’t enough space/)).toBeOnTheScreen();
 
   await app.updateScenario({diskSpace: 'available'});
-  await press('Retry export');
+  await pressControl('Retry export');
 
   expect(app.getRequests()).toHaveLength(1);
 });
 
 it('keeps a title with markup as text on screen, in the PDF and in its name', async () => {
   const {getRequests} = await openSavedReport();
-  await press('Export PDF');
-  await press('Rename or delete');
-  await press('Rename');
+  await pressControl('Export PDF');
+  await pressControl('Rename or delete');
+  await pressControl('Rename');
   await typeText('Title', HOSTILE_TITLE);
-  await press('Save');
+  await pressControl('Save');
 
-  await press('Export PDF');
+  await pressControl('Export PDF');
 
   const {file} = getRequests().at(-1);
   expect(screen.getAllByText(HOSTILE_TITLE)).not.toHaveLength(0);

@@ -20,7 +20,7 @@ async function openRunningCheck(key) {
     UNFINISHED_SCENARIO,
   );
   if (key === 'audio') {
-    await createDriver().tap('Start');
+    await createDriver().tapControl('Start');
   }
   await advanceTime(500);
   return app;
@@ -45,7 +45,7 @@ describe.each(CHECKS.map(({key}) => key))('%s on This phone', key => {
     const draft = await readDraft(app.services.database);
 
     const {services} = await app.relaunch();
-    await createDriver().tap(/^Continue “/);
+    await createDriver().tapControl(/^Continue “/);
 
     expect(getScreenName()).toBe(key);
     expect(await readDraft(services.database)).toEqual(draft);

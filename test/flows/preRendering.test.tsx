@@ -8,7 +8,7 @@ import {resumeInspection} from '../resumeInspection';
 import {
   advanceTime,
   openVerdict,
-  press,
+  pressControl,
   pressButtonIn,
   startInspection,
 } from '../userActions';
@@ -30,7 +30,7 @@ async function openCheckBefore(nextKey, scenario) {
 describe('an upcoming page', () => {
   it('is rendered, and hidden, before the first check starts', async () => {
     await renderApp();
-    await press('New Inspection');
+    await pressControl('New Inspection');
 
     expect(queryHiddenText('Do the IMEIs match?')).not.toBeNull();
     expect(screen.queryByText('Do the IMEIs match?')).toBeNull();
@@ -63,7 +63,7 @@ describe('an upcoming page', () => {
     await openCheckBefore('haptics');
     announce.mockClear();
 
-    await press('Skip');
+    await pressControl('Skip');
 
     expect(announce.mock.calls).toEqual([['Haptics. Test 12 of 15']]);
   });
@@ -73,7 +73,7 @@ describe('an upcoming page', () => {
     await advanceTime(1000);
     expect(queryHiddenText('Incomplete')).not.toBeNull();
 
-    await press('Yes');
+    await pressControl('Yes');
 
     expect(getScreenName()).toBe('Verdict');
     expect(hasText('Buy')).toBe(true);
@@ -84,7 +84,7 @@ describe('a check whose overview row is touched', () => {
   it('is rendered, and hidden, before the finger lifts', async () => {
     await renderApp();
     await startInspection();
-    await press('All checks');
+    await pressControl('All checks');
 
     await pressButtonIn(/^Battery/);
 
@@ -94,10 +94,10 @@ describe('a check whose overview row is touched', () => {
 
   it('opens with its stored answer', async () => {
     await resumeInspection({checks: {haptics: 'pending', findMy: 'warn'}});
-    await press('All checks');
+    await pressControl('All checks');
     await pressButtonIn(/^Find My,/);
 
-    await press(/^Find My,/);
+    await pressControl(/^Find My,/);
 
     expect(screen.getByText(/^Earlier answer/)).toHaveTextContent(/Warn/);
   });
@@ -127,7 +127,7 @@ describe('an upcoming page that throws while it renders', () => {
   it('shows the error screen once it opens', async () => {
     await openCheckBefore('haptics');
 
-    await press('Skip');
+    await pressControl('Skip');
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   });
@@ -138,10 +138,10 @@ it('does not resume the sound test when the user leaves it and returns', async (
     {target: 'thisPhone', checks: {audio: 'pending'}},
     buildPermissionScenario('granted'),
   );
-  await press('Start');
-  await press('Back');
+  await pressControl('Start');
+  await pressControl('Back');
 
-  await press('Skip');
+  await pressControl('Skip');
 
   expect(hasText('This test is loud')).toBe(true);
   expect(services.audio.getOpenHandleCount()).toBe(0);

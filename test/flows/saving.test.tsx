@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {muteWarnings} from '../muteWarnings';
-import {advanceTime, press, pressTwice} from '../userActions';
+import {advanceTime, pressControl, pressButtonTwice} from '../userActions';
 import {openQuickCheckVerdict} from '../verdictActions';
 
 muteWarnings();
@@ -8,8 +8,8 @@ muteWarnings();
 it('saves one report on a double tap', async () => {
   await openQuickCheckVerdict();
 
-  await pressTwice('Save report');
-  await press('Done');
+  await pressButtonTwice('Save report');
+  await pressControl('Done');
 
   expect(
     await screen.findAllByRole('button', {name: /^Station meet/}),
@@ -24,11 +24,11 @@ it.each([
   async (fault, recovery) => {
     const app = await openQuickCheckVerdict();
     await app.updateScenario(fault);
-    await press('Save report');
+    await pressControl('Save report');
     expect(screen.getByText('The report was not saved')).toBeOnTheScreen();
 
     await app.updateScenario(recovery);
-    await press('Retry saving');
+    await pressControl('Retry saving');
 
     expect(screen.getByText('Report saved')).toBeOnTheScreen();
   },
@@ -36,10 +36,10 @@ it.each([
 
 it('shows the failure of a save that waited for a purchase', async () => {
   const app = await openQuickCheckVerdict({savedData: 'few'});
-  await press('Save report');
+  await pressControl('Save report');
   await app.updateScenario({diskSpace: 'full'});
 
-  await press(/^Start .*free trial/);
+  await pressControl(/^Start .*free trial/);
   await advanceTime(3000);
 
   expect(await screen.findByText('The report was not saved')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ it('shows that a slow save is in progress', async () => {
     .spyOn(services.database, 'executeBatch')
     .mockReturnValue(new Promise(() => {}));
 
-  await press('Save report');
+  await pressControl('Save report');
   await advanceTime(200);
 
   expect(screen.getByRole('button', {name: 'Save report'})).toBeBusy();

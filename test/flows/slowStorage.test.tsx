@@ -2,7 +2,7 @@ import {getOpenSheet, getScreenName, hasText} from '../driver/controls';
 import {getOpenHandles} from '../driver/deviceState';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
-import {advanceTime, openVerdict, press} from '../userActions';
+import {advanceTime, openVerdict, pressControl} from '../userActions';
 import {resumeAtVerdict} from '../verdictActions';
 
 const DELAY_MS = 3000;
@@ -21,7 +21,7 @@ describe('a write that ends after the user has moved on', () => {
     delayDatabaseCalls(services);
     await openVerdict();
     await advanceTime(DELAY_MS / 2);
-    await press(/^Battery/);
+    await pressControl(/^Battery/);
 
     await advanceTime(DELAY_MS);
 
@@ -30,10 +30,10 @@ describe('a write that ends after the user has moved on', () => {
 
   it('does not open the verdict from a checklist item', async () => {
     const app = await resumeAtVerdict();
-    await press(/^Before you pay/);
-    await press('Start the checks');
+    await pressControl(/^Before you pay/);
+    await pressControl('Start the checks');
     delayDatabaseCalls(app.services);
-    await press('No');
+    await pressControl('No');
     await app.pressAndroidBack();
 
     await advanceTime(DELAY_MS);
@@ -43,9 +43,9 @@ describe('a write that ends after the user has moved on', () => {
 
   it('does not keep the screen awake on Home', async () => {
     const app = await renderApp();
-    await press('New Inspection');
+    await pressControl('New Inspection');
     delayDatabaseCalls(app.services);
-    await press('Start checks');
+    await pressControl('Start checks');
     await app.pressAndroidBack();
 
     await advanceTime(DELAY_MS);
@@ -68,7 +68,7 @@ it('shows a spinner for a report only when its read is slow', async () => {
   const {services} = await renderApp({scenario: {savedData: 'few'}});
   delayDatabaseCalls(services, 'query');
 
-  await press(/^Pixel 8, blue/);
+  await pressControl(/^Pixel 8, blue/);
   expect(hasText('Opening the report')).toBe(false);
 
   await advanceTime(200);
@@ -81,7 +81,7 @@ it('shows a report as saved without waiting for the keychain', async () => {
     .spyOn(services.secureStorage, 'setItem')
     .mockReturnValue(new Promise(() => {}));
 
-  await press('Save report');
+  await pressControl('Save report');
 
   expect(hasText('Report saved')).toBe(true);
 });

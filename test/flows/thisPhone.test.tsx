@@ -21,24 +21,24 @@ it.each(phoneOptions.phone.values)(
     await runInspection(services);
 
     expect(hasText('Buy')).toBe(true);
-    await createDriver().tap('Save report');
+    await createDriver().tapControl('Save report');
     expect(getOpenHandles(services)).toEqual({});
   },
 );
 
-async function typeImei({tap}) {
+async function typeImei({tapControl}) {
   await typeImeis(IMEI, IMEI);
-  await tap('Confirm');
+  await tapControl('Confirm');
 }
 
-async function skipRefusedTest({tap}) {
+async function skipRefusedTest({tapControl}) {
   expect(hasText(/ access is off$/)).toBe(true);
-  await tap('Skip');
+  await tapControl('Skip');
 }
 
-async function acceptUnverifiedRadios({waitUntil, tap}) {
+async function acceptUnverifiedRadios({waitUntil, tapControl}) {
   await waitUntil(() => hasText('Result: Not verified'));
-  await tap('Continue');
+  await tapControl('Continue');
 }
 
 it.each(['iphonePro', 'pixel'])(

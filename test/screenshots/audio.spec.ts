@@ -1,5 +1,5 @@
 import {test} from '@playwright/test';
-import {press, seedDraft} from '../browser/pageActions';
+import {pressControl, seedDraft} from '../browser/pageActions';
 import {buildInspection} from '../builders/buildInspection';
 import {captureScreen} from './captureScreen';
 
@@ -13,7 +13,7 @@ async function openStep(page, scenario = {}) {
     checks: {audio: 'pending', connectivity: 'pending'},
   });
   await seedDraft(page, record, scenario);
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
   await page.getByText('Test 14 of 15', {exact: true}).waitFor();
 }
 
@@ -26,7 +26,7 @@ async function advanceClock(page, durationMs) {
 
 async function runStep(page, scenario, durationMs) {
   await openStep(page, scenario);
-  await press(page, 'Start');
+  await pressControl(page, 'Start');
   await advanceClock(page, durationMs);
 }
 
@@ -63,14 +63,14 @@ for (const [name, scenario, durationMs] of [
 test('a finding', async ({page}) => {
   await runStep(page, {speaker: 'muffled'}, STEP_MS);
   await captureScreen(page, 'audio-finding');
-  await press(page, 'No');
+  await pressControl(page, 'No');
   await captureScreen(page, 'audio-finding-confirmed');
 });
 
 test('a dead microphone', async ({page}) => {
   await runStep(page, {microphone: 'dead'}, MICROPHONE_MS);
   await captureScreen(page, 'audio-dead-microphone');
-  await press(page, 'Check the speaker by ear');
+  await pressControl(page, 'Check the speaker by ear');
   await advanceClock(page, 10_500);
   await captureScreen(page, 'audio-by-ear');
 });
@@ -99,7 +99,7 @@ for (const [name, chunkCount] of [
   test(`the live ${name}`, async ({page}) => {
     await openStep(page);
     await holdRecording(page, chunkCount);
-    await press(page, 'Start');
+    await pressControl(page, 'Start');
     await advanceClock(page, 100 * chunkCount);
     await captureScreen(page, `audio-live-${name}`);
   });

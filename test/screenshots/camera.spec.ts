@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {buildInspection} from '../builders/buildInspection';
-import {press, seedDraft} from '../browser/pageActions';
+import {pressControl, seedDraft} from '../browser/pageActions';
 import {captureScreen} from './captureScreen';
 
 async function openStep(page, key, scenario = {}) {
@@ -9,7 +9,7 @@ async function openStep(page, key, scenario = {}) {
     checks: {[key]: 'pending'},
   });
   await seedDraft(page, record, scenario);
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
 }
 
 const STATES = [
@@ -47,18 +47,18 @@ for (const [name, key, scenario, expectedText] of STATES) {
 
 test('camera photo', async ({page}) => {
   await openStep(page, 'wideCamera');
-  await press(page, /Tap to focus/);
+  await pressControl(page, /Tap to focus/);
   await captureScreen(page, 'camera-wide-live');
-  await press(page, 'Take photo');
+  await pressControl(page, 'Take photo');
   await page.getByText('Tap to zoom in').waitFor();
   await captureScreen(page, 'camera-photo');
-  await press(page, /^Test photo/);
+  await pressControl(page, /^Test photo/);
   await captureScreen(page, 'camera-photo-magnified');
 });
 
 test('camera photo failure', async ({page}) => {
   await openStep(page, 'wideCamera', {camera: 'photoFails'});
-  await press(page, 'Take photo');
+  await pressControl(page, 'Take photo');
   await page.getByText('The photo was not taken').waitFor();
   await captureScreen(page, 'camera-photo-failed');
 });
@@ -67,6 +67,6 @@ test('camera flashlight', async ({page}) => {
   await openStep(page, 'flashlight');
   await page.getByText('Turn it off').waitFor();
   await captureScreen(page, 'camera-flashlight-on');
-  await press(page, 'Turn it off');
+  await pressControl(page, 'Turn it off');
   await captureScreen(page, 'camera-flashlight-off');
 });

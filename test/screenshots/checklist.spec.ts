@@ -2,7 +2,7 @@ import {test} from '@playwright/test';
 import {CHECKLIST_ITEMS} from '../../src/domain/checklist/checklistItems';
 import {
   openApp,
-  press,
+  pressControl,
   seedDraft,
   updateScenario,
 } from '../browser/pageActions';
@@ -11,8 +11,8 @@ import {captureScreen} from './captureScreen';
 
 async function openChecklist(page, options) {
   await seedDraft(page, buildInspection({status: 'completed', ...options}));
-  await press(page, /^Continue/);
-  await press(page, /^Before you/);
+  await pressControl(page, /^Continue/);
+  await pressControl(page, /^Before you/);
 }
 
 for (const [mode, phoneFamily] of [
@@ -22,10 +22,10 @@ for (const [mode, phoneFamily] of [
   test(`checklist in ${mode} mode`, async ({page}) => {
     await openChecklist(page, {mode, phoneFamily});
     await captureScreen(page, `checklist-${mode}-0-list`);
-    await press(page, 'Start the checks');
+    await pressControl(page, 'Start the checks');
     for (const [index, {key}] of CHECKLIST_ITEMS.entries()) {
       await captureScreen(page, `checklist-${mode}-${index + 1}-${key}`);
-      await press(page, key === 'voiceCall' ? 'No' : 'Yes');
+      await pressControl(page, key === 'voiceCall' ? 'No' : 'Yes');
     }
     await captureScreen(page, `checklist-${mode}-9-answered`);
   });
@@ -42,15 +42,15 @@ test('checklist on this phone', async ({page}) => {
       storageGb: 128,
     },
   });
-  await press(page, /^Model and storage/);
+  await pressControl(page, /^Model and storage/);
   await captureScreen(page, 'checklist-this-phone-listing');
-  await press(page, 'Back');
-  await press(page, /^Cable charging/);
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Cable charging/);
   await captureScreen(page, 'checklist-this-phone-unplugged');
   await updateScenario(page, {cable: 'charging'});
   await captureScreen(page, 'checklist-this-phone-charging');
-  await press(page, 'Back');
-  await press(page, /^Erase and activate/);
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Erase and activate/);
   await captureScreen(page, 'checklist-this-phone-erase');
 });
 
@@ -59,20 +59,20 @@ test('checklist of a saved report', async ({page}) => {
     page,
     buildInspection({status: 'completed', checks: {imei: 'skipped'}}),
   );
-  await press(page, /^Continue/);
-  await press(page, 'Save report');
-  await press(page, /^Before you/);
+  await pressControl(page, /^Continue/);
+  await pressControl(page, 'Save report');
+  await pressControl(page, /^Before you/);
   await captureScreen(page, 'checklist-saved');
-  await press(page, /^IMEI blacklist/);
+  await pressControl(page, /^IMEI blacklist/);
   await captureScreen(page, 'checklist-saved-without-imei');
 });
 
 test('prepare the meeting', async ({page}) => {
   await openApp(page);
-  await press(page, /^Prepare the meeting/);
+  await pressControl(page, /^Prepare the meeting/);
   await captureScreen(page, 'checklist-meeting');
   await updateScenario(page, {shareOutcome: 'fails'});
-  await press(page, 'Send to the seller');
+  await pressControl(page, 'Send to the seller');
   await page.getByText(/^The share sheet couldn’t be opened/).waitFor();
   await captureScreen(page, 'checklist-meeting-share-failed');
 });

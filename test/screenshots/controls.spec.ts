@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {BUTTON_TIMEOUT_MS} from '../../src/config/controls';
-import {press, seedDraft} from '../browser/pageActions';
+import {pressControl, seedDraft} from '../browser/pageActions';
 import {buildInspection} from '../builders/buildInspection';
 import {captureScreen} from './captureScreen';
 
@@ -11,7 +11,7 @@ async function openStep(page, testKey, phoneFamily, scenario = {}) {
     checks: {[testKey]: 'pending'},
   });
   await seedDraft(page, record, scenario);
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
   await page.getByText(/^Test \d+ of 15/).waitFor();
 }
 
@@ -48,8 +48,8 @@ test('a dead power button on a Pixel', async ({page}) => {
 
 test('haptics', async ({page}) => {
   await openStep(page, 'haptics', 'iphone');
-  await press(page, 'Play Light');
+  await pressControl(page, 'Play Light');
   await captureScreen(page, 'haptics-light');
-  await press(page, 'Play Double');
+  await pressControl(page, 'Play Double');
   await captureScreen(page, 'haptics-double');
 });

@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {GRID_ROW_COUNT, RELEASE_TIMEOUT_MS} from '../../src/config/touchGrid';
-import {press, seedDraft} from '../browser/pageActions';
+import {pressControl, seedDraft} from '../browser/pageActions';
 import {paintGridRows} from '../browser/touchActions';
 import {buildInspection} from '../builders/buildInspection';
 import {captureScreen} from './captureScreen';
@@ -16,14 +16,14 @@ async function openStep(page, key) {
     window.setTimeout = (callback, delayMs) =>
       delayMs > maxDelayMs ? 0 : startTimer(callback, delayMs);
   }, RELEASE_TIMEOUT_MS);
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
 }
 
 test('dead pixels', async ({page}) => {
   await openStep(page, 'deadPixels');
   await captureScreen(page, 'dead-pixels-slide');
   for (const name of ['White', 'Black', 'Red', 'Green', 'Blue', 'Grey']) {
-    await press(page, new RegExp(`^${name} slide`));
+    await pressControl(page, new RegExp(`^${name} slide`));
   }
   await captureScreen(page, 'dead-pixels-question');
 });

@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {HARDWARE_TESTS} from '../../src/domain/inspection/checks';
-import {press, seedDraft, updateScenario} from '../browser/pageActions';
+import {pressControl, seedDraft, updateScenario} from '../browser/pageActions';
 import {buildInspection} from '../builders/buildInspection';
 import {captureScreen} from './captureScreen';
 
@@ -15,29 +15,29 @@ function buildDraftAt(stepIndex) {
 test('every guided step', async ({page}) => {
   test.slow();
   await seedDraft(page, buildDraftAt(0));
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
   for (const {key} of HARDWARE_TESTS) {
     await captureScreen(page, `guided-${key}`);
-    await press(page, 'Pass');
+    await pressControl(page, 'Pass');
   }
 });
 
 test("the runner's sheets and errors", async ({page}) => {
   await seedDraft(page, buildDraftAt(13));
   await captureScreen(page, 'home-draft');
-  await press(page, 'New Inspection');
-  await press(page, 'Start checks');
+  await pressControl(page, 'New Inspection');
+  await pressControl(page, 'Start checks');
   await captureScreen(page, 'setup-discard-draft');
-  await press(page, 'Keep it');
-  await press(page, 'Back');
-  await press(page, /^Continue “/);
-  await press(page, 'All checks');
+  await pressControl(page, 'Keep it');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Continue “/);
+  await pressControl(page, 'All checks');
   await captureScreen(page, 'runner-overview');
-  await press(page, 'Close');
-  await press(page, 'Fail');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Fail');
   await page.getByRole('checkbox', {name: 'Speaker'}).click();
   await captureScreen(page, 'runner-what-failed');
   await updateScenario(page, {diskSpace: 'full'});
-  await press(page, 'Record the fault');
+  await pressControl(page, 'Record the fault');
   await captureScreen(page, 'runner-write-failed');
 });

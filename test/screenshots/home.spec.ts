@@ -1,31 +1,31 @@
 import {test} from '@playwright/test';
-import {openApp, press, startInspection} from '../browser/pageActions';
+import {openApp, pressControl, startInspection} from '../browser/pageActions';
 import {captureScreen} from './captureScreen';
 
 test('empty Home and Setup', async ({page}) => {
   await openApp(page);
   await page.getByText('No inspections yet').waitFor();
   await captureScreen(page, 'home-empty');
-  await press(page, 'New Inspection');
+  await pressControl(page, 'New Inspection');
   await captureScreen(page, 'setup-this-phone');
-  await press(page, 'Another phone', 'radio');
+  await pressControl(page, 'Another phone', 'radio');
   await captureScreen(page, 'setup-another-phone');
   await page.getByLabel('Title', {exact: true}).fill('');
   await page.getByLabel('Asking price').fill('250000');
-  await press(page, 'Start checks');
+  await pressControl(page, 'Start checks');
   await captureScreen(page, 'setup-errors');
 });
 
 test('a used free save', async ({page}) => {
   await openApp(page, {savedData: 'few'});
   await captureScreen(page, 'home-saved');
-  await press(page, 'New Inspection');
+  await pressControl(page, 'New Inspection');
   await captureScreen(page, 'setup-free-save-used');
 });
 
 test('a blocked permission', async ({page}) => {
   await openApp(page, {cameraPermission: 'blocked'});
-  await press(page, /^Quick Check/);
+  await pressControl(page, /^Quick Check/);
   await captureScreen(page, 'setup-permission-blocked');
 });
 
@@ -70,7 +70,7 @@ test('the error boundary', async ({page}) => {
       throw new Error('getPhoneIdentity failed');
     };
   });
-  await press(page, 'New Inspection');
+  await pressControl(page, 'New Inspection');
   await page.getByText('Something went wrong').waitFor();
   await captureScreen(page, 'error-boundary');
 });
@@ -78,7 +78,7 @@ test('the error boundary', async ({page}) => {
 test('leaving a Quick Check', async ({page}) => {
   await openApp(page);
   await startInspection(page, {isQuick: true});
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
   await captureScreen(page, 'leave-quick-check');
 });
 

@@ -2,15 +2,15 @@ import {test} from '@playwright/test';
 import {
   openApp,
   openCheck,
-  press,
+  pressControl,
   startInspection,
   updateScenario,
 } from '../browser/pageActions';
 import {captureScreen} from './captureScreen';
 
 async function chooseSample(page, title) {
-  await press(page, 'Choose a screenshot');
-  await press(page, title);
+  await pressControl(page, 'Choose a screenshot');
+  await pressControl(page, title);
 }
 
 test('the IMEI check', async ({page}) => {
@@ -21,14 +21,14 @@ test('the IMEI check', async ({page}) => {
   await page.getByLabel('Second IMEI on the box').waitFor();
   await captureScreen(page, 'identity-imei-scanned');
   await page.getByLabel('Settings › General › About').fill('490154203267119');
-  await press(page, 'Compare');
+  await pressControl(page, 'Compare');
   await captureScreen(page, 'identity-imei-mismatch');
 });
 
 test('matching IMEIs', async ({page}) => {
   await openApp(page, {cameraScene: 'simTray'});
   await startInspection(page);
-  await press(page, 'No barcode? Read the digits');
+  await pressControl(page, 'No barcode? Read the digits');
   await page.getByText('Valid').waitFor();
   await chooseSample(page, 'About, two IMEIs');
   await page.getByText('The IMEIs match', {exact: true}).waitFor();
@@ -41,7 +41,7 @@ test('the IMEI check without the camera', async ({page}) => {
   await page.getByLabel('On the tray or box').fill('490154203237519');
   await captureScreen(page, 'identity-imei-denied');
   await page.getByLabel('On the tray or box').fill('');
-  await press(page, 'There is nothing to compare it with');
+  await pressControl(page, 'There is nothing to compare it with');
   await captureScreen(page, 'identity-imei-no-label');
 });
 
@@ -53,10 +53,10 @@ for (const [name, choices] of Object.entries({
   test(`the guides for ${name}`, async ({page}) => {
     await openApp(page);
     await startInspection(page, choices);
-    await press(page, 'Skip');
+    await pressControl(page, 'Skip');
     for (const kind of ['activation-lock', 'find-my', 'carrier-lock']) {
       await captureScreen(page, `identity-${kind}-${name}`);
-      await press(page, 'Yes');
+      await pressControl(page, 'Yes');
     }
     await captureScreen(page, `identity-parts-${name}`);
   });
@@ -66,7 +66,7 @@ test('"Walk away now"', async ({page}) => {
   await openApp(page);
   await startInspection(page);
   await openCheck(page, 'activationLock');
-  await press(page, 'No');
+  await pressControl(page, 'No');
   await captureScreen(page, 'identity-walk-away');
 });
 
@@ -80,7 +80,7 @@ test('parts that were read', async ({page}) => {
   await chooseSample(page, 'Unknown display');
   await page.getByText('Confirm parts').waitFor();
   await captureScreen(page, 'identity-parts-read');
-  await press(page, /^Display/);
+  await pressControl(page, /^Display/);
   await captureScreen(page, 'identity-parts-edit');
 });
 
@@ -89,15 +89,15 @@ test('the battery check', async ({page}) => {
   await startInspection(page);
   await openCheck(page, 'battery');
   await captureScreen(page, 'identity-battery-empty');
-  await press(page, 'Take a photo of the page');
+  await pressControl(page, 'Take a photo of the page');
   await captureScreen(page, 'identity-capture-camera');
-  await press(page, 'Take photo');
+  await pressControl(page, 'Take photo');
   await page.getByText('Below 80%').waitFor();
   await captureScreen(page, 'identity-battery-read');
-  await press(page, /^Your image/);
+  await pressControl(page, /^Your image/);
   await page.getByLabel('The image that was read').scrollIntoViewIfNeeded();
   await captureScreen(page, 'identity-battery-image');
-  await press(page, /^Battery warning/);
+  await pressControl(page, /^Battery warning/);
   await captureScreen(page, 'identity-battery-warning');
 });
 
@@ -105,13 +105,13 @@ test('photos of the default camera scene', async ({page}) => {
   await openApp(page);
   await startInspection(page);
   await openCheck(page, 'parts');
-  await press(page, 'Take a photo of the page');
-  await press(page, 'Take photo');
+  await pressControl(page, 'Take a photo of the page');
+  await pressControl(page, 'Take photo');
   await page.getByText('Only genuine parts listed').waitFor();
   await captureScreen(page, 'identity-parts-genuine');
-  await press(page, 'Confirm parts');
-  await press(page, 'Take a photo of the page');
-  await press(page, 'Take photo');
+  await pressControl(page, 'Confirm parts');
+  await pressControl(page, 'Take a photo of the page');
+  await pressControl(page, 'Take photo');
   await page.getByText('Healthy', {exact: true}).waitFor();
   await page.getByLabel('Maximum capacity', {exact: true}).fill('100');
   await page.getByText('How worn is the battery?').scrollIntoViewIfNeeded();
@@ -126,13 +126,13 @@ test('a capture that gives no reading', async ({page}) => {
   await page.getByText('We couldn’t read this').waitFor();
   await captureScreen(page, 'identity-capture-unreadable');
   await updateScenario(page, {textRecognition: 'hangs'});
-  await press(page, 'Retake');
-  await press(page, 'Blank');
+  await pressControl(page, 'Retake');
+  await pressControl(page, 'Blank');
   await captureScreen(page, 'identity-capture-reading');
   await page.getByText('Reading took too long').waitFor();
   await captureScreen(page, 'identity-capture-timeout');
-  await press(page, 'Enter it by hand');
+  await pressControl(page, 'Enter it by hand');
   await updateScenario(page, {imagePicker: 'fails'});
-  await press(page, 'Choose a screenshot');
+  await pressControl(page, 'Choose a screenshot');
   await captureScreen(page, 'identity-capture-failed');
 });

@@ -2,7 +2,7 @@ import {test} from '@playwright/test';
 import {
   openApp,
   openVerdict,
-  press,
+  pressControl,
   startInspection,
   updateScenario,
 } from '../browser/pageActions';
@@ -12,13 +12,13 @@ const TRIAL_BUTTON = 'Start 7-day free trial';
 
 async function openPaywall(page, scenario = {}) {
   await openApp(page, scenario);
-  await press(page, 'Upgrade');
+  await pressControl(page, 'Upgrade');
 }
 
 test('plans', async ({page}) => {
   await openPaywall(page);
   await captureScreen(page, 'paywall-trial');
-  await press(page, /^Weekly/, 'radio');
+  await pressControl(page, /^Weekly/, 'radio');
   await captureScreen(page, 'paywall-weekly');
   await openPaywall(page, {store: 'success', locale: 'en-IN'});
   await captureScreen(page, 'paywall-no-trial');
@@ -40,11 +40,11 @@ for (const store of ['offline', 'unavailable']) {
 
 test('purchase outcomes', async ({page}) => {
   await openPaywall(page);
-  await press(page, 'Restore');
+  await pressControl(page, 'Restore');
   await captureScreen(page, 'paywall-nothing-to-restore');
   for (const store of ['cancelled', 'refused', 'pending']) {
     await updateScenario(page, {store});
-    await press(page, TRIAL_BUTTON);
+    await pressControl(page, TRIAL_BUTTON);
     await captureScreen(page, `paywall-${store}`);
   }
 });
@@ -53,9 +53,9 @@ test("a blocked save on the seller's phone", async ({page}) => {
   await openApp(page, {savedData: 'few', store: 'sheetOpen'});
   await startInspection(page, {phone: 'This phone'});
   await openVerdict(page);
-  await press(page, 'Save report');
+  await pressControl(page, 'Save report');
   await captureScreen(page, 'paywall-sellers-phone');
-  await press(page, TRIAL_BUTTON);
+  await pressControl(page, TRIAL_BUTTON);
   await captureScreen(page, 'paywall-paying');
   await updateScenario(page, {store: 'trial'});
   await page.getByRole('button', {name: 'Done'}).waitFor();

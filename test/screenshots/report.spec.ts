@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {buildSampleRecord} from '../../dev/fakes/sampleRecords';
-import {press, seedDraft, updateScenario} from '../browser/pageActions';
+import {pressControl, seedDraft, updateScenario} from '../browser/pageActions';
 import {captureScreen} from './captureScreen';
 
 async function openHome(page, inspectionFields = {}) {
@@ -15,7 +15,7 @@ test('report while it loads', async ({page}) => {
   await page.evaluate(() => {
     window.preview.services.database.query = () => new Promise(() => {});
   });
-  await press(page, /^iPhone 13 Pro/);
+  await pressControl(page, /^iPhone 13 Pro/);
   await captureScreen(page, 'report-loading');
 });
 
@@ -25,7 +25,7 @@ test('report that cannot be read', async ({page}) => {
     window.preview.services.database.query = () =>
       Promise.reject(new Error('disk I/O error'));
   });
-  await press(page, /^iPhone 13 Pro/);
+  await pressControl(page, /^iPhone 13 Pro/);
   await captureScreen(page, 'report-read-failed');
 });
 
@@ -34,15 +34,15 @@ test('export and write failures with long text', async ({page}) => {
     title: `iPhone 13 Pro ${'W'.repeat(46)}`,
     notes: 'Scratch on the frame near the buttons. '.repeat(120),
   });
-  await press(page, /^iPhone 13 Pro/);
+  await pressControl(page, /^iPhone 13 Pro/);
   await updateScenario(page, {pdfRendering: 'fails', diskSpace: 'full'});
-  await press(page, 'Export PDF');
+  await pressControl(page, 'Export PDF');
   await page.getByRole('button', {name: 'Retry export'}).waitFor();
   await captureScreen(page, 'report-export-failed');
   await updateScenario(page, {pdfRendering: 'hangs'});
-  await press(page, 'Share');
+  await pressControl(page, 'Share');
   await captureScreen(page, 'report-exporting');
-  await press(page, 'Edit notes');
-  await press(page, 'Save');
+  await pressControl(page, 'Edit notes');
+  await pressControl(page, 'Save');
   await captureScreen(page, 'report-notes-failed');
 });

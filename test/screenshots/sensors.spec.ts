@@ -1,5 +1,5 @@
 import {test} from '@playwright/test';
-import {press, seedDraft} from '../browser/pageActions';
+import {pressControl, seedDraft} from '../browser/pageActions';
 import {buildInspection} from '../builders/buildInspection';
 import {captureScreen} from './captureScreen';
 
@@ -77,7 +77,7 @@ async function seedStep(page, testKey, scenario = {}) {
 }
 
 async function resumeStep(page) {
-  await press(page, /^Continue “/);
+  await pressControl(page, /^Continue “/);
   await page.getByText(/^Test \d+ of 15/).waitFor();
 }
 
@@ -128,8 +128,8 @@ for (const [name, scenario] of [
     await resumeStep(page);
     await page.getByText('access needed').waitFor();
     await captureScreen(page, `connectivity-${name}-not-asked`);
-    await press(page, /^Continue to the .+ permission$/);
-    await press(page, 'Ask again');
+    await pressControl(page, /^Continue to the .+ permission$/);
+    await pressControl(page, 'Ask again');
     await page.getByText(/Allow .+ in Settings/).waitFor();
     await captureScreen(page, `connectivity-${name}-blocked`);
   });

@@ -2,14 +2,14 @@ import {test} from '@playwright/test';
 import {
   openApp,
   openCheck,
-  press,
+  pressControl,
   startInspection,
 } from '../browser/pageActions';
 import {captureScreen} from './captureScreen';
 
 async function openSettings(page, scenario = {}) {
   await openApp(page, scenario);
-  await press(page, 'Settings');
+  await pressControl(page, 'Settings');
 }
 
 test('a subscriber', async ({page}) => {
@@ -20,7 +20,7 @@ test('a subscriber', async ({page}) => {
     bluetoothPermission: 'notAsked',
   });
   await captureScreen(page, 'settings-premium');
-  await press(page, /^Restore purchases/);
+  await pressControl(page, /^Restore purchases/);
   await captureScreen(page, 'settings-restored');
 });
 
@@ -32,12 +32,12 @@ test('permissions on android-11', async ({page}) => {
 test('theme and deletion', async ({page}) => {
   await openSettings(page, {savedData: 'few'});
   await captureScreen(page, 'settings-free');
-  await press(page, /^Theme/);
+  await pressControl(page, /^Theme/);
   await captureScreen(page, 'settings-theme');
-  await press(page, 'System', 'radio');
-  await press(page, /^Delete all data/);
+  await pressControl(page, 'System', 'radio');
+  await pressControl(page, /^Delete all data/);
   await captureScreen(page, 'settings-delete');
-  await press(page, 'Delete everything');
+  await pressControl(page, 'Delete everything');
   await page.getByText(/^OnceOver \d/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-deleted');
 });
@@ -45,13 +45,13 @@ test('theme and deletion', async ({page}) => {
 test('legal texts', async ({page}) => {
   await openSettings(page);
   for (const title of ['Privacy', 'Terms']) {
-    await press(page, new RegExp(`^${title}`));
+    await pressControl(page, new RegExp(`^${title}`));
     await captureScreen(page, `legal-${title.toLowerCase()}`);
-    await press(page, 'Back');
+    await pressControl(page, 'Back');
   }
-  await press(page, /^Licences/);
+  await pressControl(page, /^Licences/);
   await captureScreen(page, 'legal-licences');
-  await press(page, /^ISC/);
+  await pressControl(page, /^ISC/);
   await captureScreen(page, 'legal-licence-text');
 });
 
@@ -64,9 +64,9 @@ test('the permission prompt', async ({page}) => {
   await startInspection(page, {phone: 'This phone', isQuick: true});
   await openCheck(page, 'frontCamera');
   await captureScreen(page, 'permission-not-asked');
-  await press(page, 'Continue to the camera permission');
+  await pressControl(page, 'Continue to the camera permission');
   await captureScreen(page, 'permission-denied');
-  await press(page, 'Ask again');
+  await pressControl(page, 'Ask again');
   await captureScreen(page, 'permission-blocked');
 });
 

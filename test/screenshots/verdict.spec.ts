@@ -4,7 +4,7 @@ import {buildRecordDelete} from '../../src/services/inspections/recordStatements
 import {
   openApp,
   openVerdict,
-  press,
+  pressControl,
   seedDraft,
   startInspection,
   updateScenario,
@@ -47,7 +47,7 @@ async function resumeAtVerdict(page, options, scenario) {
     completedAt: '2027-01-10T14:08:40.000Z',
   };
   await seedDraft(page, buildInspection({...completion, ...options}), scenario);
-  await press(page, /^Continue/);
+  await pressControl(page, /^Continue/);
   await page.getByRole('button', {name: 'Save report'}).waitFor();
 }
 
@@ -71,16 +71,16 @@ test('verdict details, save and export', async ({page}) => {
   await resumeAtVerdict(page, {...VERDICTS.negotiate, target: 'thisPhone'});
   await scrollTo(page, 'What to say to the seller');
   await captureScreen(page, 'verdict-negotiation');
-  await press(page, /^All 21 checks/);
+  await pressControl(page, /^All 21 checks/);
   await captureScreen(page, 'verdict-breakdown');
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
   await updateScenario(page, {diskSpace: 'full'});
-  await press(page, 'Save report');
-  await press(page, 'Export PDF');
+  await pressControl(page, 'Save report');
+  await pressControl(page, 'Export PDF');
   await page.getByRole('button', {name: 'Retry export'}).waitFor();
   await captureScreen(page, 'verdict-write-failed');
   await updateScenario(page, {diskSpace: 'available'});
-  await press(page, 'Retry saving');
+  await pressControl(page, 'Retry saving');
   await captureScreen(page, 'verdict-saved');
 });
 
@@ -89,7 +89,7 @@ test('verdict of a Quick Check', async ({page}) => {
   await startInspection(page, {isQuick: true});
   await openVerdict(page);
   await page.getByRole('button', {name: 'Save report'}).waitFor();
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
   await captureScreen(page, 'verdict-leave-quick-check');
 });
 
@@ -98,7 +98,7 @@ test('saved report', async ({page}) => {
   record.inspection.notes = 'Agreed on $380 with the box and cable.';
   record.identityChecks[5].sourceImagePath = 'missing.jpg';
   await seedDraft(page, record);
-  await press(page, /^iPhone 13 Pro/);
+  await pressControl(page, /^iPhone 13 Pro/);
   await captureScreen(page, 'report-top');
   for (const section of [
     'Phone',
@@ -109,20 +109,20 @@ test('saved report', async ({page}) => {
     await scrollTo(page, section);
     await captureScreen(page, `report-${section.split(' ')[0].toLowerCase()}`);
   }
-  await press(page, 'Rename or delete');
+  await pressControl(page, 'Rename or delete');
   await captureScreen(page, 'report-menu');
-  await press(page, 'Rename');
+  await pressControl(page, 'Rename');
   await page.getByLabel('Title', {exact: true}).fill('');
-  await press(page, 'Save');
+  await pressControl(page, 'Save');
   await captureScreen(page, 'report-rename-error');
-  await press(page, 'Close');
+  await pressControl(page, 'Close');
   await captureScreen(page, 'report-discard-changes');
-  await press(page, 'Discard');
-  await press(page, 'Edit notes');
+  await pressControl(page, 'Discard');
+  await pressControl(page, 'Edit notes');
   await captureScreen(page, 'report-notes');
-  await press(page, 'Close');
-  await press(page, 'Rename or delete');
-  await press(page, 'Delete');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Rename or delete');
+  await pressControl(page, 'Delete');
   await captureScreen(page, 'report-delete');
 });
 
@@ -131,18 +131,18 @@ test('report with an image', async ({page}) => {
     page,
     buildInspection({target: 'thisPhone', checks: {battery: 'pending'}}),
   );
-  await press(page, /^Continue/);
-  await press(page, 'Choose a screenshot');
-  await press(page, 'Battery 76%');
+  await pressControl(page, /^Continue/);
+  await pressControl(page, 'Choose a screenshot');
+  await pressControl(page, 'Battery 76%');
   await page.getByText('Below 80%').first().waitFor();
-  await press(page, /^Confirm/);
-  await press(page, 'Save report');
-  await press(page, 'Done');
-  await press(page, /^iPhone 13 Pro/);
+  await pressControl(page, /^Confirm/);
+  await pressControl(page, 'Save report');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^iPhone 13 Pro/);
   await page.getByText('Hardware tests', {exact: true}).waitFor();
   await scrollTo(page, 'Images');
   await captureScreen(page, 'report-image');
-  await press(page, 'Enlarge the Battery page');
+  await pressControl(page, 'Enlarge the Battery page');
   await captureScreen(page, 'report-image-enlarged');
 });
 
@@ -154,6 +154,6 @@ test('missing report', async ({page}) => {
     statements => window.preview.services.database.executeBatch(statements),
     buildRecordDelete(record.inspection.id),
   );
-  await press(page, /^Pixel 8/);
+  await pressControl(page, /^Pixel 8/);
   await captureScreen(page, 'report-missing');
 });

@@ -39,7 +39,7 @@ export function ChecklistItemScreen({
   const {itemKey} = route.params;
   const record = useRunningRecord();
   const {applyActions} = useActiveInspection();
-  const {run, retry} = useRetryableAction();
+  const {runOperation, retry} = useRetryableAction();
   const reportExport = useReportExport();
   const {inspection, checklistAnswers} = record;
   const guide = getChecklistGuide(itemKey, inspection);
@@ -75,7 +75,7 @@ export function ChecklistItemScreen({
       navigation.goBack();
       return;
     }
-    await run(() =>
+    await runOperation(() =>
       applyActions(
         [{type: 'answerChecklistItem', answer: {key: itemKey, result}}],
         () => openNextScreen(result),

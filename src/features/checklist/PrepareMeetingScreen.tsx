@@ -64,10 +64,10 @@ export function PrepareMeetingScreen({
   navigation,
 }: ScreenProps<'PrepareMeeting'>): React.JSX.Element {
   const {shareSheet, deviceInfo} = useServices();
-  const {run, isRunning, retry} = useAsyncAction();
+  const {runOperation, isRunning, retry} = useAsyncAction();
 
   function sendMessage(): void {
-    void run(async () => {
+    void runOperation(async () => {
       await shareSheet.shareText(SELLER_MESSAGE);
     });
   }

@@ -29,7 +29,7 @@ const PURCHASE_NOTICE_KEYS: Record<
 
 export function useCheckout(): Checkout {
   const {purchase, restore} = useSubscription();
-  const {run, isRunning} = useAsyncAction();
+  const {runOperation, isRunning} = useAsyncAction();
   const [lastOperation, setLastOperation] = useState<Operation | null>(null);
   const [noticeKey, setNoticeKey] = useState<StoreNoticeKey | null>(null);
 
@@ -37,7 +37,7 @@ export function useCheckout(): Checkout {
     operation: Operation,
     callStore: () => Promise<StoreNoticeKey | null>,
   ): void {
-    void run(async () => {
+    void runOperation(async () => {
       setLastOperation(operation);
       setNoticeKey(null);
       setNoticeKey(await callStore());

@@ -38,7 +38,7 @@ export function EditTextSheet({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const {run, isRunning, retry} = useAsyncAction();
+  const {runOperation, isRunning, retry} = useAsyncAction();
   const inputRef = useRef<TextInput>(null);
 
   // Not `autoFocus`, which would start the keyboard ahead of the sheet's first frame.
@@ -62,7 +62,7 @@ export function EditTextSheet({
       setError(parsed.message);
       return;
     }
-    void run(async () => {
+    void runOperation(async () => {
       await saveText(parsed);
       onClose();
     });

@@ -122,7 +122,7 @@ function DeleteSheet({
   onCancel: () => void;
 }): React.JSX.Element {
   const {isPremium} = useSubscription();
-  const {run, isRunning, retry} = useAsyncAction(PROGRESS_DELAY_MS);
+  const {runOperation, isRunning, retry} = useAsyncAction(PROGRESS_DELAY_MS);
   const freeSaveWarning = isPremium
     ? ''
     : ' Deleting it does not give your free save back.';
@@ -134,7 +134,7 @@ function DeleteSheet({
       confirmLabel="Delete report"
       isBusy={isRunning}
       error={retry && 'The report was not deleted. Try again.'}
-      onConfirm={() => run(deleteReport)}
+      onConfirm={() => runOperation(deleteReport)}
       onCancel={onCancel}
     />
   );

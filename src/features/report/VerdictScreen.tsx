@@ -33,7 +33,7 @@ export function VerdictScreen(): React.JSX.Element {
     !isSaved && (saveAction.retry !== null || hasDeferredSaveFailed);
 
   function saveReport(): Promise<void> {
-    return saveAction.run(async () => {
+    return saveAction.runOperation(async () => {
       const outcome = await saveInspection();
       if (outcome.status === 'blocked') {
         navigation.navigate('Paywall');

@@ -10,13 +10,13 @@ import {useInspectionStore} from '../../shared/providers/StorageProvider';
 
 export function DeleteDataRow(): React.JSX.Element {
   const {deleteAllData} = useInspectionStore();
-  const {run, isRunning, retry} = useAsyncAction();
+  const {runOperation, isRunning, retry} = useAsyncAction();
   const [stage, setStage] = useState<'idle' | 'confirming' | 'deleted'>('idle');
   const isDeleted = stage === 'deleted';
   useAnnouncement(isDeleted ? 'All data deleted' : null);
 
   function confirmDeletion(): void {
-    void run(async () => {
+    void runOperation(async () => {
       await deleteAllData();
       setStage('deleted');
     });

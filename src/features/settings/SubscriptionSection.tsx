@@ -23,11 +23,11 @@ export function SubscriptionSection(): React.JSX.Element {
   const {billing, locale} = useServices();
   const {isPremium, entitlement, restore} = useSubscription();
   const {isFreeSaveUsed} = useFreeSave();
-  const {run, isRunning: isRestoring} = useAsyncAction();
+  const {runOperation, isRunning: isRestoring} = useAsyncAction();
   const [noticeKey, setNoticeKey] = useState<StoreNoticeKey | null>(null);
 
   function restoreSubscription(): void {
-    void run(async () => {
+    void runOperation(async () => {
       setNoticeKey(null);
       setNoticeKey((await restore()).status);
     });

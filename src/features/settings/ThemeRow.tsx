@@ -23,11 +23,11 @@ const THEME_TEXT: Record<ThemePreference, {title: string; caption: string}> = {
 
 export function ThemeRow(): React.JSX.Element {
   const {preference, setPreference} = useThemePreference();
-  const {run, retry} = useRetryableAction();
+  const {runOperation, retry} = useRetryableAction();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectTheme(option: ThemePreference): void {
-    void run(async () => {
+    void runOperation(async () => {
       await setPreference(option);
       setIsSheetVisible(false);
     });

@@ -56,7 +56,7 @@ export function SetupScreen({
 
   function startChecks(setup: Omit<InspectionSetup, 'isQuick'>): Promise<void> {
     setIsConfirmingDiscard(false);
-    return startAction.run(async () => {
+    return startAction.runOperation(async () => {
       await startInspection({...setup, isQuick});
       // The user can go back to Home during the write.
       if (navigation.isFocused()) {

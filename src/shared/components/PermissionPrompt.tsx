@@ -50,7 +50,7 @@ export function PermissionPrompt({
   permission,
   reason,
 }: PermissionPromptProps): React.JSX.Element | null {
-  const {run} = useRetryableAction();
+  const {runOperation} = useRetryableAction();
   const {state} = permission;
   const {icon} = PERMISSION_APPEARANCE[permission.name];
   const label = PERMISSION_GROUP_LABELS[permission.group];
@@ -61,7 +61,7 @@ export function PermissionPrompt({
   }
 
   const isFirstRequest = state === 'notAsked';
-  const requestPermission = () => void run(permission.request);
+  const requestPermission = () => void runOperation(permission.request);
   return (
     <Card>
       <CardTitle

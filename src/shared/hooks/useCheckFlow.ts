@@ -32,7 +32,7 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
   const record = useRunningRecord();
   const {applyActions} = useActiveInspection();
   const {openCheck, openVerdict} = useCheckNavigation();
-  const {run, retry} = useRetryableAction();
+  const {runOperation, retry} = useRetryableAction();
 
   async function storeActions(
     actions: InspectionAction[],
@@ -66,13 +66,13 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
     action: InspectionAction,
     onStored?: () => void,
   ): Promise<void> {
-    return run(() =>
+    return runOperation(() =>
       onStored ? applyActions([action], onStored) : storeAndContinue([action]),
     );
   }
 
   function continueToNextCheck(): Promise<void> {
-    return run(() => storeAndContinue([]));
+    return runOperation(() => storeAndContinue([]));
   }
 
   return {
@@ -84,7 +84,7 @@ export function useCheckFlow(checkKey: CheckKey): CheckFlow {
         ? submitAnswer(action)
         : continueToNextCheck(),
     continueToNextCheck,
-    finishInspection: () => run(() => storeAndFinish([])),
+    finishInspection: () => runOperation(() => storeAndFinish([])),
     retryWrite: retry,
   };
 }

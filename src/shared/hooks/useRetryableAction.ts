@@ -4,7 +4,7 @@ type Operation = () => Promise<void>;
 
 export interface RetryableAction {
   /** Runs `operation`, unless another one is still running. Never rejects. */
-  run(operation: Operation): Promise<void>;
+  runOperation(operation: Operation): Promise<void>;
   /** Runs the failed operation again; null unless the last operation failed. */
   retry: (() => void) | null;
 }
@@ -24,7 +24,7 @@ export function useRetryableAction(
     onRunningChange?.(isRunning);
   }
 
-  async function run(operation: Operation): Promise<void> {
+  async function runOperation(operation: Operation): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -38,5 +38,8 @@ export function useRetryableAction(
     setIsRunning(false);
   }
 
-  return {run, retry: failure && (() => void run(failure.operation))};
+  return {
+    runOperation,
+    retry: failure && (() => void runOperation(failure.operation)),
+  };
 }

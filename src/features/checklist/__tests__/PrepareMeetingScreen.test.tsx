@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
-import {press} from '../../../../test/userActions';
+import {pressControl} from '../../../../test/userActions';
 
 const SHARE_ERROR = /^The share sheet couldn’t be opened/;
 
 async function sendMessage(scenario) {
   const app = await renderApp({scenario});
-  await press(/^Prepare the meeting/);
-  await press('Send to the seller');
+  await pressControl(/^Prepare the meeting/);
+  await pressControl('Send to the seller');
   return app;
 }
 

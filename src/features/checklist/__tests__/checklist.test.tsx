@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, press} from '../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../test/userActions';
 import {resumeAtVerdict} from '../../../../test/verdictActions';
 
 const THIS_PIXEL = {
@@ -15,8 +15,8 @@ const THIS_PIXEL = {
 
 async function openItem(title, options) {
   const app = await resumeAtVerdict(options);
-  await press(/^Before you/);
-  await press(new RegExp(`^${title},`));
+  await pressControl(/^Before you/);
+  await pressControl(new RegExp(`^${title},`));
   return app;
 }
 
@@ -27,7 +27,7 @@ function queryButton(name) {
 describe('answering', () => {
   it('turns an all-pass inspection to Walk Away on device management', async () => {
     await openItem('Company or finance lock');
-    await press('No');
+    await pressControl('No');
     expect(screen.getByRole('heading', {name: 'Walk Away'})).toBeOnTheScreen();
   });
 
@@ -35,8 +35,8 @@ describe('answering', () => {
     await openItem('IMEI blacklist', {
       checklistAnswers: [{key: 'imeiBlacklist', result: 'fail'}],
     });
-    await press('Yes');
-    await press('Back');
+    await pressControl('Yes');
+    await pressControl('Back');
     expect(screen.getByRole('heading', {name: 'Buy'})).toBeOnTheScreen();
   });
 
@@ -44,8 +44,8 @@ describe('answering', () => {
     await openItem('IMEI blacklist', {
       checklistAnswers: [{key: 'imeiBlacklist', result: 'fail'}],
     });
-    await press('Skip');
-    await press('Back');
+    await pressControl('Skip');
+    await pressControl('Back');
     expect(screen.getByRole('heading', {name: 'Walk Away'})).toBeOnTheScreen();
   });
 
@@ -53,46 +53,46 @@ describe('answering', () => {
     await openItem('Model and storage', {
       checklistAnswers: [{key: 'deviceManagement', result: 'pass'}],
     });
-    await press('Skip');
+    await pressControl('Skip');
     expect(screen.getByText('Check 3 of 8')).toBeOnTheScreen();
   });
 
   it('records Warn for less storage than advertised', async () => {
     await openItem('Model and storage');
-    await press('Less storage than advertised');
-    await press('Back');
+    await pressControl('Less storage than advertised');
+    await pressControl('Back');
     expect(queryButton(/^Model and storage, .*, Warn$/)).toBeOnTheScreen();
   });
 
   it('survives a relaunch', async () => {
     const app = await openItem('Phone call');
-    await press('Yes');
+    await pressControl('Yes');
     await app.relaunch();
-    await press(/^Continue/);
+    await pressControl(/^Continue/);
     expect(queryButton(/^Before you pay, 1 of 8 done/)).toBeOnTheScreen();
   });
 
   it('succeeds on Retry after a failed write', async () => {
     const app = await openItem('Phone call');
     await app.updateScenario({diskSpace: 'full'});
-    await press('Yes');
+    await pressControl('Yes');
     await app.updateScenario({diskSpace: 'available'});
-    await press('Retry saving');
+    await pressControl('Retry saving');
     expect(screen.getByText('Check 5 of 8')).toBeOnTheScreen();
   });
 
   it('is not offered for a saved report', async () => {
     await resumeAtVerdict();
-    await press('Save report');
-    await press(/^Before you pay/);
-    await press(/^Phone call,/);
+    await pressControl('Save report');
+    await pressControl(/^Before you pay/);
+    await pressControl(/^Phone call,/);
     expect(queryButton('Yes')).toBeNull();
   });
 
   it('is labelled Not verified when a saved report lacks it', async () => {
     await resumeAtVerdict();
-    await press('Save report');
-    await press(/^Before you pay/);
+    await pressControl('Save report');
+    await pressControl(/^Before you pay/);
     expect(queryButton(/^Phone call,.*Not verified$/)).toBeOnTheScreen();
   });
 });
@@ -172,7 +172,7 @@ describe('on this phone', () => {
       ...THIS_PIXEL,
       checklistAnswers,
     });
-    await press('Send the PDF');
+    await pressControl('Send the PDF');
     await advanceTime(1000);
     expect(app.services.shareSheet.getRequests()[0].file.content).toContain(
       'Charges by cable',

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {act, screen} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
 import {resumeInspection} from '../../../../test/resumeInspection';
-import {press, typeText} from '../../../../test/userActions';
+import {pressControl, typeText} from '../../../../test/userActions';
 import {SUMMARY_PAGE_SIZE} from '../../../config/storage';
 
 const SEARCH_LABEL = 'Search saved inspections';
@@ -70,7 +70,7 @@ describe('the saved list', () => {
       .spyOn(services.database, 'query')
       .mockRejectedValueOnce(new Error('disk I/O error'));
     await typeText(SEARCH_LABEL, 'GALAXY 120');
-    await press('Retry');
+    await pressControl('Retry');
     expect(getLoadedTitles()).toEqual(['Galaxy S23 (120)']);
   });
 });
@@ -80,7 +80,7 @@ describe('the unfinished inspection', () => {
     const app = await resumeInspection({
       checks: {motionSensors: 'pending', magnetometer: 'pending'},
     });
-    await press('Pass');
+    await pressControl('Pass');
     await app.relaunch();
     expect(
       screen.getByText('Next: Magnetometer · test 9 of 15'),
@@ -89,9 +89,9 @@ describe('the unfinished inspection', () => {
 
   it('resumes at the verdict when it is completed but not saved', async () => {
     const app = await resumeInspection({checks: {gps: 'pending'}});
-    await press('Pass');
+    await pressControl('Pass');
     await app.relaunch();
-    await press(/^Continue “/);
+    await pressControl(/^Continue “/);
     expect(screen.getByRole('button', {name: 'Save report'})).toBeOnTheScreen();
   });
 });

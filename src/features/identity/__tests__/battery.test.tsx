@@ -10,7 +10,7 @@ import {
 import {renderApp} from '../../../../test/renderApp';
 import {
   openCheck,
-  press,
+  pressControl,
   startInspection,
   typeText,
 } from '../../../../test/userActions';
@@ -31,7 +31,7 @@ it.each([
   ['79', 'Warn'],
 ])('stores a typed capacity of %s as %s', async (text, resultLabel) => {
   await typeText(CAPACITY_FIELD, text);
-  await press(CONFIRM_LABEL);
+  await pressControl(CONFIRM_LABEL);
   await expectStoredResult('Battery', resultLabel);
 });
 
@@ -43,9 +43,9 @@ it('refuses a capacity over 100', async () => {
 
 it('warns about a service notice at a high capacity', async () => {
   await typeText(CAPACITY_FIELD, '95');
-  await press(/^Battery warning/);
-  await press('Service or degraded', 'radio');
-  await press(CONFIRM_LABEL);
+  await pressControl(/^Battery warning/);
+  await pressControl('Service or degraded', 'radio');
+  await pressControl(CONFIRM_LABEL);
   await expectStoredResult('Battery', 'Warn');
 });
 
@@ -92,17 +92,17 @@ it('keeps a notice that a second image does not show', async () => {
 it('stores the corrected value, not the one that was read', async () => {
   await chooseScreenshot(app, SAMPLE_IMAGES.wornBattery);
   await typeText(CAPACITY_FIELD, '86');
-  await press(CONFIRM_LABEL);
+  await pressControl(CONFIRM_LABEL);
   await expectStoredResult('Battery', 'Pass');
 });
 
 it('shows the stored value and its image after a relaunch', async () => {
   await chooseScreenshot(app, SAMPLE_IMAGES.wornBattery);
-  await press(CONFIRM_LABEL);
+  await pressControl(CONFIRM_LABEL);
   await app.relaunch();
-  await press(/^Continue/);
+  await pressControl(/^Continue/);
   await openCheck('battery');
-  await press(/^Your image/);
+  await pressControl(/^Your image/);
   expect(getFieldText(CAPACITY_FIELD)).toBe('76');
   expect(screen.getByLabelText('The image that was read')).toBeOnTheScreen();
 });

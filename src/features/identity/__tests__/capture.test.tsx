@@ -10,7 +10,7 @@ import {renderApp} from '../../../../test/renderApp';
 import {
   advanceTime,
   openCheck,
-  press,
+  pressControl,
   startInspection,
   typeText,
 } from '../../../../test/userActions';
@@ -33,7 +33,7 @@ it('reads a retake after an unreadable image', async () => {
   await openBatteryStep();
   await chooseScreenshot(app, blank);
   app.services.imagePicker.selectPage(wornBattery.lines);
-  await press('Retake');
+  await pressControl('Retake');
   expect(getFieldText(CAPACITY_FIELD)).toBe('76');
 });
 
@@ -41,7 +41,7 @@ it('keeps typed text and no file after an unreadable image', async () => {
   await openBatteryStep();
   await typeText(CAPACITY_FIELD, '88');
   await chooseScreenshot(app, blank);
-  await press('Enter it by hand');
+  await pressControl('Enter it by hand');
   expect(getFieldText(CAPACITY_FIELD)).toBe('88');
   expect(app.services.fileSystem.listFiles()).toEqual([]);
 });
@@ -71,7 +71,7 @@ it('reads the same image on Retry after a timeout', async () => {
   await chooseScreenshot(app, wornBattery);
   await advanceTime(TEXT_RECOGNITION_TIMEOUT_MS);
   await app.updateScenario({textRecognition: 'healthy'});
-  await press('Retry');
+  await pressControl('Retry');
   expect(getFieldText(CAPACITY_FIELD)).toBe('76');
 });
 
@@ -80,7 +80,7 @@ it('drops the result and the file of a cancelled reading', async () => {
   app.services.textRecognizer.recognizeText = () =>
     new Promise(resolve => setTimeout(resolve, 2000, wornBattery.lines));
   await chooseScreenshot(app, wornBattery);
-  await press('Cancel');
+  await pressControl('Cancel');
   await advanceTime(2000);
   expect(getFieldText(CAPACITY_FIELD)).toBe('');
   expect(app.services.fileSystem.listFiles()).toEqual([]);
@@ -95,7 +95,7 @@ it('keeps the reading when the image cannot be stored', async () => {
 
 it('returns from the camera to the form on the Android back button', async () => {
   await openBatteryStep({phone: 'pixel'});
-  await press('Take a photo of the page');
+  await pressControl('Take a photo of the page');
   await app.pressAndroidBack();
   expect(screen.getByText('How worn is the battery?')).toBeOnTheScreen();
 });

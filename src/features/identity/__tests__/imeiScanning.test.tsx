@@ -11,7 +11,7 @@ import {
 import {renderApp} from '../../../../test/renderApp';
 import {
   advanceTime,
-  press,
+  pressControl,
   startInspection,
   typeText,
 } from '../../../../test/userActions';
@@ -53,7 +53,7 @@ it('scans only the next box after the field is cleared', async () => {
 it('reads the engraved digits of a SIM tray', async () => {
   await openImeiStep('simTray');
   await advanceTime(SCAN_DURATION_MS);
-  await press('No barcode? Read the digits');
+  await pressControl('No barcode? Read the digits');
   await advanceTime(200);
   expect(getFieldText(LABEL_IMEI_FIELD)).toBe(FORMATTED_IMEI);
 });
@@ -87,6 +87,6 @@ it('releases the camera in the background', async () => {
 
 it('releases the camera on the next check', async () => {
   const app = await openImeiStep('blank');
-  await press('Skip');
+  await pressControl('Skip');
   expect(app.services.camera.getOpenHandleCount()).toBe(0);
 });

@@ -9,7 +9,7 @@ import {
 import {renderApp} from '../../../../test/renderApp';
 import {
   openCheck,
-  press,
+  pressControl,
   startInspection,
   typeText,
 } from '../../../../test/userActions';
@@ -26,13 +26,13 @@ beforeEach(async () => {
 
 it('passes when the two IMEIs match in different notations', async () => {
   await typeImeis('49-015420-323751-8', `IMEI1: ${IMEI} / 01`);
-  await press('Confirm');
+  await pressControl('Confirm');
   await expectStoredResult('IMEI match', 'Pass');
 });
 
 it('passes on a match with the second Settings IMEI', async () => {
   await typeImeis(IMEI, OTHER_IMEI);
-  await press('Add a second IMEI');
+  await pressControl('Add a second IMEI');
   await typeText('Second IMEI in Settings', IMEI);
   expect(screen.getByText('The IMEIs match')).toBeOnTheScreen();
 });
@@ -47,14 +47,14 @@ it('reports too few digits only after the field loses focus', async () => {
 
 it('does not pass two identical invalid numbers', async () => {
   await typeImeis('490154203237519', '490154203237519');
-  await press('Compare');
+  await pressControl('Compare');
   expect(screen.getByText('Check 1 of 6')).toBeOnTheScreen();
 });
 
 describe('a mismatch', () => {
   beforeEach(async () => {
     await typeImeis(IMEI, OTHER_IMEI);
-    await press('Compare');
+    await pressControl('Compare');
   });
 
   it('names the differing digits', () => {
@@ -64,32 +64,32 @@ describe('a mismatch', () => {
   });
 
   it('clears only the label IMEI for a rescan', async () => {
-    await press('Scan again');
+    await pressControl('Scan again');
     expect(getFieldText(LABEL_IMEI_FIELD)).toBe('');
     expect(getFieldText(SETTINGS_IMEI_FIELD)).toBe(OTHER_IMEI);
   });
 
   it('is not stored before the user confirms it', async () => {
-    await press('All checks');
+    await pressControl('All checks');
     expect(
       screen.queryByRole('button', {name: /^IMEI match,.*Fail/}),
     ).toBeNull();
   });
 
   it('is stored as Fail with "Walk away now" once confirmed', async () => {
-    await press('They really differ');
+    await pressControl('They really differ');
     expect(screen.getByText('Walk away now')).toBeOnTheScreen();
     await expectStoredResult('IMEI match', 'Fail');
   });
 });
 
 it('is Not verified and keeps the Settings IMEI with nothing to compare', async () => {
-  await press('There is nothing to compare it with');
+  await pressControl('There is nothing to compare it with');
   await typeText(SETTINGS_IMEI_FIELD, IMEI);
-  await press('Confirm');
+  await pressControl('Confirm');
   await app.relaunch();
-  await press(/^Continue/);
-  await press('Back');
+  await pressControl(/^Continue/);
+  await pressControl('Back');
   expect(screen.getByText('Earlier answer: Not verified')).toBeOnTheScreen();
   expect(getFieldText(SETTINGS_IMEI_FIELD)).toBe('49 015420 323751 8');
 });
@@ -104,9 +104,9 @@ it('keeps unconfirmed text while another screen is open', async () => {
 it('keeps the numbers after a failed write and stores them on Retry', async () => {
   await typeImeis(IMEI, IMEI);
   await app.updateScenario({diskSpace: 'full'});
-  await press('Confirm');
+  await pressControl('Confirm');
   expect(getFieldText(SETTINGS_IMEI_FIELD)).toBe(IMEI);
   await app.updateScenario({diskSpace: 'available'});
-  await press('Retry saving');
+  await pressControl('Retry saving');
   await expectStoredResult('IMEI match', 'Pass');
 });

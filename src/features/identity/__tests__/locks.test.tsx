@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {expectStoredResult} from '../../../../test/identityActions';
 import {renderApp} from '../../../../test/renderApp';
-import {openCheck, press, startInspection} from '../../../../test/userActions';
+import {
+  openCheck,
+  pressControl,
+  startInspection,
+} from '../../../../test/userActions';
 
 async function openLock(kind, choices) {
   await renderApp();
@@ -15,35 +19,35 @@ it.each([
   ['Skip', 'Not verified'],
 ])('stores %s as %s', async (answer, resultLabel) => {
   await openLock('findMy');
-  await press(answer);
+  await pressControl(answer);
   await expectStoredResult('Find My', resultLabel);
 });
 
 it('returns to the question on "Change my answer"', async () => {
   await openLock('activationLock');
-  await press('No');
-  await press('Change my answer');
-  await press('Yes');
+  await pressControl('No');
+  await pressControl('Change my answer');
+  await pressControl('Yes');
   await expectStoredResult('Activation Lock', 'Pass');
 });
 
 it('keeps the Fail on "Keep testing"', async () => {
   await openLock('activationLock');
-  await press('No');
-  await press('Keep testing');
+  await pressControl('No');
+  await pressControl('Keep testing');
   expect(screen.getByText('Is Find My turned off?')).toBeOnTheScreen();
   await expectStoredResult('Activation Lock', 'Fail');
 });
 
 it('tells a buyer to walk away from a carrier lock', async () => {
   await openLock('carrierLock');
-  await press('No');
+  await pressControl('No');
   expect(screen.getByText('Walk away now')).toBeOnTheScreen();
 });
 
 it('moves an owner on after a carrier lock', async () => {
   await openLock('carrierLock', {mode: 'My phone'});
-  await press('No');
+  await pressControl('No');
   expect(screen.getByText('Has it been repaired?')).toBeOnTheScreen();
 });
 
@@ -59,7 +63,7 @@ it('follows the inspected phone, not the one that runs the app', async () => {
 
 it('shows the stored answer after Back', async () => {
   await openLock('activationLock');
-  await press('Unsure');
-  await press('Back');
+  await pressControl('Unsure');
+  await pressControl('Back');
   expect(screen.getByText('Earlier answer: Warn')).toBeOnTheScreen();
 });

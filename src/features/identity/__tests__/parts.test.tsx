@@ -5,7 +5,11 @@ import {
   expectStoredResult,
 } from '../../../../test/identityActions';
 import {renderApp} from '../../../../test/renderApp';
-import {openCheck, press, startInspection} from '../../../../test/userActions';
+import {
+  openCheck,
+  pressControl,
+  startInspection,
+} from '../../../../test/userActions';
 
 let app;
 
@@ -18,12 +22,12 @@ beforeEach(async () => {
 it('passes an About page without a parts section only after confirmation', async () => {
   await chooseScreenshot(app, SAMPLE_IMAGES.noRepairs);
   expect(screen.getByText('No parts history in this image')).toBeOnTheScreen();
-  await press('No repairs listed');
+  await pressControl('No repairs listed');
   await expectStoredResult('Parts', 'Pass');
 });
 
 it('stores "This phone can\'t show it" as Not verified', async () => {
-  await press('This phone can’t show it');
+  await pressControl('This phone can’t show it');
   await expectStoredResult('Parts', 'Not verified');
 });
 
@@ -34,11 +38,11 @@ it('offers no pass for an unreadable image', async () => {
 });
 
 it('warns about an unknown part that is added by hand', async () => {
-  await press('Add a listed part');
-  await press('Face ID', 'radio');
-  await press('Unknown part', 'radio');
-  await press('Save part');
-  await press('Confirm parts');
+  await pressControl('Add a listed part');
+  await pressControl('Face ID', 'radio');
+  await pressControl('Unknown part', 'radio');
+  await pressControl('Save part');
+  await pressControl('Confirm parts');
   await expectStoredResult('Parts', 'Warn');
 });
 
@@ -46,21 +50,21 @@ describe('after reading an unknown display', () => {
   beforeEach(() => chooseScreenshot(app, SAMPLE_IMAGES.unknownParts));
 
   it('warns once the parts are confirmed', async () => {
-    await press('Confirm parts');
+    await pressControl('Confirm parts');
     await expectStoredResult('Parts', 'Warn');
   });
 
   it('passes after the status is corrected', async () => {
-    await press(/^Display, Unknown part/);
-    await press('Genuine', 'radio');
-    await press('Save part');
-    await press('Confirm parts');
+    await pressControl(/^Display, Unknown part/);
+    await pressControl('Genuine', 'radio');
+    await pressControl('Save part');
+    await pressControl('Confirm parts');
     await expectStoredResult('Parts', 'Pass');
   });
 
   it('removes a misread part', async () => {
-    await press(/^Display, Unknown part/);
-    await press('Remove part');
+    await pressControl(/^Display, Unknown part/);
+    await pressControl('Remove part');
     expect(screen.queryByText('Display')).toBeNull();
   });
 

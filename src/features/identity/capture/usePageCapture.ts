@@ -27,13 +27,13 @@ export function usePageCapture<Reading>(
 ): PageCapture {
   const {imagePicker} = useServices();
   const recognition = useTextRecognition(reader);
-  const {run, isRunning} = useAsyncAction();
+  const {runOperation, isRunning} = useAsyncAction();
   const [status, setStatus] = useState<AcquisitionStatus>('idle');
   const [origin, setOrigin] = useState<ImageOrigin>('library');
 
   /** `acquireImage` resolves to null on cancel, which changes nothing. */
   function readImage(acquireImage: () => Promise<string | null>): void {
-    void run(async () => {
+    void runOperation(async () => {
       try {
         const imageUri = await acquireImage();
         if (imageUri) {

@@ -3,7 +3,7 @@ import {renderApp} from '../../../../test/renderApp';
 import {
   advanceTime,
   openVerdict,
-  press,
+  pressControl,
   startInspection,
 } from '../../../../test/userActions';
 
@@ -12,7 +12,7 @@ const SELLER_WARNING = 'Is this the seller’s phone?';
 
 async function openPaywall(scenario) {
   const app = await renderApp({scenario});
-  await press('Upgrade');
+  await pressControl('Upgrade');
   return app;
 }
 
@@ -47,8 +47,8 @@ describe('plans', () => {
 
   it('buys the selected plan', async () => {
     const app = await openPaywall();
-    await press(/^Weekly/, 'radio');
-    await press('Subscribe');
+    await pressControl(/^Weekly/, 'radio');
+    await pressControl('Subscribe');
     expect(app.scenarioStore.getScenario().subscription).toBe('weekly');
   });
 });
@@ -66,7 +66,7 @@ describe('loading', () => {
     const app = await openPaywall({store: 'slow'});
     await advanceTime(15_000);
     await app.updateScenario({store: 'trial'});
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByRole('button', {name: TRIAL_BUTTON})).toBeOnTheScreen();
   });
 
@@ -82,7 +82,7 @@ describe('loading', () => {
   it('closes for a subscriber when Retry reaches the store', async () => {
     const app = await openPaywall({network: 'offline', subscription: 'annual'});
     await app.updateScenario({network: 'online'});
-    await press('Retry');
+    await pressControl('Retry');
     await expectPremiumHome();
   });
 
@@ -91,7 +91,7 @@ describe('loading', () => {
     ['Privacy', 'What is never stored'],
   ])('opens %s while offline', async (link, expected) => {
     await openPaywall({network: 'offline'});
-    await press(link, 'link');
+    await pressControl(link, 'link');
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 });
@@ -99,7 +99,7 @@ describe('loading', () => {
 describe('purchase', () => {
   it('returns on success', async () => {
     await openPaywall();
-    await press(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
     await expectPremiumHome();
   });
 
@@ -113,7 +113,7 @@ describe('purchase', () => {
     async (store, expected) => {
       const app = await openPaywall();
       await app.updateScenario({store});
-      await press(TRIAL_BUTTON);
+      await pressControl(TRIAL_BUTTON);
       expect(screen.getByText(expected)).toBeOnTheScreen();
     },
   );
@@ -121,16 +121,16 @@ describe('purchase', () => {
   it('disables the purchase button while a purchase is pending', async () => {
     const app = await openPaywall();
     await app.updateScenario({store: 'pending'});
-    await press(TRIAL_BUTTON);
+    await pressControl(TRIAL_BUTTON);
     expect(screen.getByRole('button', {name: TRIAL_BUTTON})).toBeDisabled();
   });
 
   it('enables the purchase button when reopened after a pending purchase', async () => {
     const app = await openPaywall();
     await app.updateScenario({store: 'pending'});
-    await press(TRIAL_BUTTON);
-    await press('Close');
-    await press('Upgrade');
+    await pressControl(TRIAL_BUTTON);
+    await pressControl('Close');
+    await pressControl('Upgrade');
     expect(
       await screen.findByRole('button', {name: TRIAL_BUTTON}),
     ).toBeEnabled();
@@ -138,18 +138,18 @@ describe('purchase', () => {
 
   it('starts no second operation while the payment sheet is open', async () => {
     await openPaywall({store: 'sheetOpen'});
-    await press(TRIAL_BUTTON);
-    await press('Restore');
+    await pressControl(TRIAL_BUTTON);
+    await pressControl('Restore');
     expect(screen.getByRole('button', {name: TRIAL_BUTTON})).toBeBusy();
     expect(screen.queryByText('Nothing to restore')).toBeNull();
   });
 
   it('keeps the terms open when an approval arrives behind them', async () => {
     const app = await openPaywall();
-    await press('Terms', 'link');
+    await pressControl('Terms', 'link');
     await app.updateScenario({subscription: 'annual'});
     expect(screen.getByText('Payment and renewal')).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     await expectPremiumHome();
   });
 });
@@ -157,14 +157,14 @@ describe('purchase', () => {
 describe('restore', () => {
   it('says when there is nothing to restore', async () => {
     await openPaywall();
-    await press('Restore');
+    await pressControl('Restore');
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
 
   it('returns when the account has a subscription', async () => {
     const app = await openPaywall({store: 'offline', subscription: 'weekly'});
     await app.updateScenario({store: 'success'});
-    await press('Restore');
+    await pressControl('Restore');
     await expectPremiumHome();
   });
 });
@@ -179,7 +179,7 @@ it.each([
     await renderApp({scenario: {savedData: 'few'}});
     await startInspection({mode, phone, title: 'Second phone'});
     await openVerdict();
-    await press('Save report');
+    await pressControl('Save report');
     await screen.findByText('Keep every report');
     expect(screen.queryAllByText(SELLER_WARNING)).toHaveLength(expectedCount);
   },

@@ -4,7 +4,7 @@ import {seedRecords} from '../../../../dev/fakes/seedSavedData';
 import {renderApp} from '../../../../test/renderApp';
 import {
   advanceTime,
-  press,
+  pressControl,
   pressButtonIn,
   typeText,
 } from '../../../../test/userActions';
@@ -22,13 +22,13 @@ async function launchWithReport(record = buildSampleRecord('negotiate')) {
 
 async function openReport(record) {
   const app = await launchWithReport(record);
-  await press(REPORT_ROW);
+  await pressControl(REPORT_ROW);
   return app;
 }
 
 async function openMenuItem(name) {
-  await press('Rename or delete');
-  await press(name);
+  await pressControl('Rename or delete');
+  await pressControl(name);
 }
 
 describe('a saved report', () => {
@@ -81,7 +81,7 @@ describe('a saved report', () => {
     await app.services.database.executeBatch(
       buildRecordDelete('sample-negotiate'),
     );
-    await press(REPORT_ROW);
+    await pressControl(REPORT_ROW);
     expect(screen.getByText('This report is gone')).toBeOnTheScreen();
   });
 
@@ -90,14 +90,14 @@ describe('a saved report', () => {
     jest
       .spyOn(app.services.database, 'query')
       .mockRejectedValueOnce(new Error('disk I/O error'));
-    await press(REPORT_ROW);
-    await press('Retry');
+    await pressControl(REPORT_ROW);
+    await pressControl('Retry');
     expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
   });
 
   it('is shared with a summary', async () => {
     const app = await openReport();
-    await press('Share');
+    await pressControl('Share');
     await advanceTime(1000);
     expect(app.services.shareSheet.getRequests()[0].message).toContain(
       'Negotiate',
@@ -111,7 +111,7 @@ describe('renaming', () => {
     await openReport();
     await openMenuItem('Rename');
     await typeText('Title', title);
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
   });
 
@@ -119,7 +119,7 @@ describe('renaming', () => {
     await openReport();
     await openMenuItem('Rename');
     await typeText('Title', 'a'.repeat(61));
-    await press('Save');
+    await pressControl('Save');
     expect(
       screen.getByText('Shorten the title to 60 characters.'),
     ).toBeOnTheScreen();
@@ -129,22 +129,22 @@ describe('renaming', () => {
 describe('notes', () => {
   async function typeNotes(notes) {
     const app = await openReport();
-    await press(/^Add notes/);
+    await pressControl(/^Add notes/);
     await typeText('Notes', notes);
     return app;
   }
 
   it('survive a relaunch', async () => {
     const app = await typeNotes('With box');
-    await press('Save');
+    await pressControl('Save');
     await app.relaunch();
-    await press(REPORT_ROW);
+    await pressControl(REPORT_ROW);
     expect(screen.getByText('With box')).toBeOnTheScreen();
   });
 
   it('are refused above 5,000 characters', async () => {
     await typeNotes('a'.repeat(5001));
-    await press('Save');
+    await pressControl('Save');
     expect(
       screen.getByText('Shorten the notes to 5,000 characters.'),
     ).toBeOnTheScreen();
@@ -153,7 +153,7 @@ describe('notes', () => {
   it('stay in the field after a failed write', async () => {
     const app = await typeNotes('With box');
     await app.updateScenario({diskSpace: 'full'});
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Your change was not saved')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('With box')).toBeOnTheScreen();
   });
@@ -171,8 +171,8 @@ describe('deleting', () => {
   it('keeps the report on Cancel', async () => {
     await openReport();
     await openMenuItem('Delete');
-    await press('Cancel');
-    await press('Back');
+    await pressControl('Cancel');
+    await pressControl('Back');
     expect(screen.getByRole('button', {name: REPORT_ROW})).toBeOnTheScreen();
   });
 
@@ -182,7 +182,7 @@ describe('deleting', () => {
     jest
       .spyOn(app.services.database, 'executeBatch')
       .mockRejectedValueOnce(new Error('disk I/O error'));
-    await press('Delete report');
+    await pressControl('Delete report');
     expect(screen.getByText(/^The report was not deleted/)).toBeOnTheScreen();
   });
 });
@@ -193,7 +193,7 @@ describe('a report whose row was touched', () => {
     await pressButtonIn(REPORT_ROW);
     const query = jest.spyOn(app.services.database, 'query');
 
-    await press(REPORT_ROW);
+    await pressControl(REPORT_ROW);
 
     expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
     expect(query).not.toHaveBeenCalled();
@@ -206,7 +206,7 @@ describe('a report whose row was touched', () => {
       .mockRejectedValueOnce(new Error('disk I/O error'));
     await pressButtonIn(REPORT_ROW);
 
-    await press(REPORT_ROW);
+    await pressControl(REPORT_ROW);
 
     expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
   });
@@ -214,13 +214,13 @@ describe('a report whose row was touched', () => {
   it('shows a later change when a screen reader opens it again', async () => {
     await launchWithReport();
     await pressButtonIn(REPORT_ROW);
-    await press(REPORT_ROW);
+    await pressControl(REPORT_ROW);
     await openMenuItem('Rename');
     await typeText('Title', 'Spare phone');
-    await press('Save');
-    await press('Back');
+    await pressControl('Save');
+    await pressControl('Back');
 
-    await press(/^Spare phone/);
+    await pressControl(/^Spare phone/);
 
     expect(
       screen.getByRole('heading', {name: 'Spare phone'}),

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
-import {press} from '../../../../test/userActions';
+import {pressControl} from '../../../../test/userActions';
 import {
   openQuickCheckVerdict,
   resumeAtVerdict,
@@ -25,8 +25,8 @@ describe('the verdict', () => {
 
   it('becomes Buy once the listed check is repeated and passes', async () => {
     await resumeAtVerdict({checks: {activationLock: 'warn'}});
-    await press(/^Activation Lock, Answered Unsure/);
-    await press('Yes');
+    await pressControl(/^Activation Lock, Answered Unsure/);
+    await pressControl('Yes');
     expect(queryHeading('Buy')).toBeOnTheScreen();
   });
 
@@ -56,7 +56,7 @@ describe('the verdict', () => {
 
   it('expands a long Not verified list', async () => {
     await resumeAtVerdict({defaultResult: 'pending', checks: {imei: 'fail'}});
-    await press(/^20 checks not run/);
+    await pressControl(/^20 checks not run/);
     expect(
       screen.getByRole('button', {name: 'Connectivity, Not run'}),
     ).toBeOnTheScreen();
@@ -64,8 +64,8 @@ describe('the verdict', () => {
 
   it('opens a check from the breakdown', async () => {
     await resumeAtVerdict();
-    await press(/^All 21 checks/);
-    await press(/^Haptics, Pass/);
+    await pressControl(/^All 21 checks/);
+    await pressControl(/^Haptics, Pass/);
     expect(screen.getByText(/^Test 12 of 15/)).toBeOnTheScreen();
   });
 });
@@ -100,7 +100,7 @@ describe('Save report', () => {
 
   it('makes the findings read-only', async () => {
     await resumeAtVerdict({checks: {haptics: 'fail'}});
-    await press('Save report');
+    await pressControl('Save report');
     expect(screen.queryByRole('button', {name: /^Haptics/})).toBeNull();
   });
 });
@@ -108,13 +108,13 @@ describe('Save report', () => {
 describe('leaving', () => {
   it('keeps a full inspection as a draft without asking', async () => {
     await resumeAtVerdict();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByRole('button', {name: /^Continue/})).toBeOnTheScreen();
   });
 
   it('asks before Close discards a Quick Check', async () => {
     await openQuickCheckVerdict();
-    await press('Close');
+    await pressControl('Close');
     expect(screen.getByText('Leave this Quick Check?')).toBeOnTheScreen();
   });
 
@@ -126,15 +126,15 @@ describe('leaving', () => {
 
   it('opens Home after the confirmation', async () => {
     await openQuickCheckVerdict();
-    await press('Close');
-    await press('Leave and discard');
+    await pressControl('Close');
+    await pressControl('Leave and discard');
     expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
   });
 
   it('does not ask once the Quick Check is saved', async () => {
     await openQuickCheckVerdict();
-    await press('Save report');
-    await press('Close');
+    await pressControl('Save report');
+    await pressControl('Close');
     expect(
       screen.getByRole('button', {name: 'New Inspection'}),
     ).toBeOnTheScreen();

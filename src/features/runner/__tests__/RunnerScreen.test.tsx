@@ -1,6 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../test/resumeInspection';
-import {advanceTime, openCheck, press} from '../../../../test/userActions';
+import {
+  advanceTime,
+  openCheck,
+  pressControl,
+} from '../../../../test/userActions';
 
 function openStep(key, options = {}) {
   return resumeInspection({
@@ -10,7 +14,7 @@ function openStep(key, options = {}) {
 }
 
 async function findOverviewRow(name) {
-  await press('All checks');
+  await pressControl('All checks');
   return screen.getByRole('button', {name});
 }
 
@@ -26,13 +30,13 @@ describe('a guided step', () => {
     ['Skip', 'Not verified'],
   ])('records %s as %s', async (button, label) => {
     await openStep('flashlight');
-    await press(button);
+    await pressControl(button);
     expect(await findOverviewRow(`Flashlight, ${label}`)).toBeOnTheScreen();
   });
 
   it('records a missing lens as Unsupported', async () => {
     await openStep('telephotoCamera');
-    await press('It doesn’t have this lens');
+    await pressControl('It doesn’t have this lens');
     expect(
       await findOverviewRow('Telephoto camera, Unsupported'),
     ).toBeOnTheScreen();
@@ -48,7 +52,7 @@ describe('a guided step', () => {
 
   it('records a missing compass as Unsupported on another Android phone', async () => {
     await openStep('magnetometer', {phoneFamily: 'otherAndroid'});
-    await press('This model has no compass');
+    await pressControl('This model has no compass');
     expect(
       await findOverviewRow('Magnetometer, Unsupported'),
     ).toBeOnTheScreen();
@@ -56,7 +60,7 @@ describe('a guided step', () => {
 
   it('records the motion sensors as Not verified without a Panorama mode', async () => {
     await openStep('motionSensors', {phoneFamily: 'otherAndroid'});
-    await press('It rotates; no Panorama mode');
+    await pressControl('It rotates; no Panorama mode');
     expect(
       await findOverviewRow('Motion sensors, Not verified'),
     ).toBeOnTheScreen();
@@ -64,10 +68,10 @@ describe('a guided step', () => {
 
   it('counts each failed component towards the verdict', async () => {
     await resumeInspection({checks: {audio: 'pending'}});
-    await press('Fail');
-    await press('Microphone', 'checkbox');
-    await press('Speaker', 'checkbox');
-    await press('Record the fault');
+    await pressControl('Fail');
+    await pressControl('Microphone', 'checkbox');
+    await pressControl('Speaker', 'checkbox');
+    await pressControl('Record the fault');
     expect(await screen.findByText('Negotiate')).toBeOnTheScreen();
   });
 
@@ -81,29 +85,29 @@ describe('a guided step', () => {
 describe('the runner', () => {
   it('counts a Retry as another attempt', async () => {
     await openStep('gps');
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('Test 10 of 15 · Attempt 2')).toBeOnTheScreen();
   });
 
   it('keeps the attempt count for a later visit', async () => {
     await openStep('gps');
-    await press('Retry');
-    await press('Pass');
+    await pressControl('Retry');
+    await pressControl('Pass');
     await openCheck('gps');
     expect(screen.getByText('Test 10 of 15 · Attempt 3')).toBeOnTheScreen();
   });
 
   it('shows the earlier answer after Back', async () => {
     await openStep('gps');
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Earlier answer: Pass')).toBeOnTheScreen();
   });
 
   it('keeps an earlier Fail when the step is skipped on a later visit', async () => {
     await openStep('gps');
-    await press('Fail');
+    await pressControl('Fail');
     await openCheck('gps');
-    await press('Skip');
+    await pressControl('Skip');
     expect(await findOverviewRow('GPS, Fail')).toBeOnTheScreen();
   });
 
@@ -115,7 +119,7 @@ describe('the runner', () => {
 
   it('does not answer the next step with the second tap of a double tap', async () => {
     await openStep('buttons');
-    await press('Pass');
+    await pressControl('Pass');
     await advanceTime(150);
     fireEvent.press(screen.getByRole('button', {name: 'Pass'}));
     await advanceTime(0);
@@ -125,7 +129,7 @@ describe('the runner', () => {
   it('stores the last answer and the completion in one transaction', async () => {
     const {services} = await openStep('haptics');
     const executeBatch = jest.spyOn(services.database, 'executeBatch');
-    await press('Pass');
+    await pressControl('Pass');
     expect(screen.getByText('Save report')).toBeOnTheScreen();
     expect(executeBatch).toHaveBeenCalledTimes(1);
   });
@@ -133,16 +137,16 @@ describe('the runner', () => {
   it('stays on the step when its answer cannot be written', async () => {
     const app = await openStep('gps');
     await app.updateScenario({diskSpace: 'full'});
-    await press('Pass');
+    await pressControl('Pass');
     expect(screen.getByText('Your answer was not saved')).toBeOnTheScreen();
   });
 
   it('writes the same answer on Retry saving', async () => {
     const app = await openStep('gps');
     await app.updateScenario({diskSpace: 'full'});
-    await press('Fail');
+    await pressControl('Fail');
     await app.updateScenario({diskSpace: 'available'});
-    await press('Retry saving');
+    await pressControl('Retry saving');
     expect(await findOverviewRow('GPS, Fail')).toBeOnTheScreen();
   });
 
@@ -153,8 +157,8 @@ describe('the runner', () => {
 
   it('lets the screen sleep after Finish later', async () => {
     const {services} = await openStep('gps');
-    await press('All checks');
-    await press('Finish later');
+    await pressControl('All checks');
+    await pressControl('Finish later');
     expect(services.deviceControls.isKeepAwakeEnabled()).toBe(false);
   });
 });

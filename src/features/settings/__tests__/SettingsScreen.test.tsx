@@ -1,19 +1,19 @@
 import {screen} from '@testing-library/react-native';
 import {KEYCHAIN_DISK_PREFIX} from '../../../../dev/fakes/fakeSecureStorage';
 import {renderApp, TEST_START_TIME} from '../../../../test/renderApp';
-import {press} from '../../../../test/userActions';
+import {pressControl} from '../../../../test/userActions';
 import {darkColors} from '../../../config/designTokens';
 import {DAY_MS} from '../../../config/subscription';
 
 async function openSettings(scenario = {}) {
   const app = await renderApp({scenario});
-  await press('Settings');
+  await pressControl('Settings');
   return app;
 }
 
 async function deleteAllData() {
-  await press(/^Delete all data/);
-  await press('Delete everything');
+  await pressControl(/^Delete all data/);
+  await pressControl('Delete everything');
   await screen.findByText('Deleted');
 }
 
@@ -41,13 +41,13 @@ describe('subscription', () => {
     const app = await renderApp({scenario: {subscription: 'annual'}});
     jest.setSystemTime(TEST_START_TIME.getTime() + 8 * DAY_MS);
     await app.relaunch({network: 'offline'});
-    await press('Settings');
+    await pressControl('Settings');
     expect(screen.getByText('Premium is paused')).toBeOnTheScreen();
   });
 
   it('opens the management page of the store', async () => {
     const app = await openSettings({subscription: 'annual'});
-    await press(/^Manage subscription/);
+    await pressControl(/^Manage subscription/);
     expect(app.services.billing.getManagementPageCount()).toBe(1);
   });
 
@@ -57,7 +57,7 @@ describe('subscription', () => {
     [{network: 'offline'}, 'No connection'],
   ])('restores with %p and shows "%s"', async (scenario, expected) => {
     await openSettings(scenario);
-    await press(/^Restore purchases/);
+    await pressControl(/^Restore purchases/);
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 });
@@ -86,7 +86,7 @@ describe('permissions', () => {
 
   it('shows the change after a return from the system settings', async () => {
     const app = await openSettings({cameraPermission: 'blocked'});
-    await press(/^Camera.*Open Settings/);
+    await pressControl(/^Camera.*Open Settings/);
     await app.setAppState('background');
     await app.updateScenario({cameraPermission: 'granted'});
     await app.setAppState('active');
@@ -99,8 +99,8 @@ describe('permissions', () => {
 describe('theme', () => {
   it('keeps the choice after a relaunch', async () => {
     const app = await openSettings();
-    await press(/^Theme/);
-    await press('Dark', 'radio');
+    await pressControl(/^Theme/);
+    await pressControl('Dark', 'radio');
     await app.relaunch();
     expect(screen.getByText('OnceOver')).toHaveStyle({color: darkColors.text});
   });
@@ -108,8 +108,8 @@ describe('theme', () => {
   it('reports a choice that could not be stored', async () => {
     const app = await openSettings();
     await app.updateScenario({diskSpace: 'full'});
-    await press(/^Theme/);
-    await press('Dark', 'radio');
+    await pressControl(/^Theme/);
+    await pressControl('Dark', 'radio');
     expect(screen.getByText(/theme could not be saved/)).toBeOnTheScreen();
   });
 });
@@ -117,16 +117,16 @@ describe('theme', () => {
 describe('Delete all data', () => {
   it('deletes nothing until it is confirmed', async () => {
     await openSettings({savedData: 'few'});
-    await press(/^Delete all data/);
-    await press('Cancel');
-    await press('Back');
+    await pressControl(/^Delete all data/);
+    await pressControl('Cancel');
+    await pressControl('Back');
     expect(screen.getByText('Galaxy S23')).toBeOnTheScreen();
   });
 
   it('empties Home', async () => {
     await openSettings({savedData: 'few'});
     await deleteAllData();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
   });
 
@@ -134,7 +134,7 @@ describe('Delete all data', () => {
     const app = await openSettings({savedData: 'few'});
     await deleteAllData();
     await app.relaunch();
-    await press('Settings');
+    await pressControl('Settings');
     expect(screen.getByText('Free plan · free save used')).toBeOnTheScreen();
   });
 
@@ -148,8 +148,8 @@ describe('Delete all data', () => {
   it('shows a failure', async () => {
     const app = await openSettings({savedData: 'few'});
     app.disk.setWriteFault({writeIndex: 0, kind: 'error'});
-    await press(/^Delete all data/);
-    await press('Delete everything');
+    await pressControl(/^Delete all data/);
+    await pressControl('Delete everything');
     expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
   });
 });
@@ -163,7 +163,7 @@ it('returns the free save after a reinstall that keeps the keychain', async () =
     }
   }
   await app.relaunch({savedData: 'none'});
-  await press('Settings');
+  await pressControl('Settings');
   expect(screen.getByText('Free plan · 1 free save left')).toBeOnTheScreen();
 });
 
@@ -174,8 +174,8 @@ it('shows the version', async () => {
 
 it('shows the licence of the font', async () => {
   await openSettings({network: 'offline'});
-  await press(/^Licences/);
-  await press(/^SIL Open Font License/);
+  await pressControl(/^Licences/);
+  await pressControl(/^SIL Open Font License/);
   expect(screen.getByText('Inter')).toBeOnTheScreen();
   expect(screen.getByText(/PERMISSION & CONDITIONS/)).toBeOnTheScreen();
 });

@@ -1,17 +1,21 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
 import {resumeInspection} from '../../../../test/resumeInspection';
-import {press, startInspection, typeText} from '../../../../test/userActions';
+import {
+  pressControl,
+  startInspection,
+  typeText,
+} from '../../../../test/userActions';
 
 async function openSetup(scenario = {}, entry = 'New Inspection') {
   const app = await renderApp({scenario});
-  await press(entry);
+  await pressControl(entry);
   return app;
 }
 
 async function leaveToHome(buttonName = 'Finish later') {
-  await press('All checks');
-  await press(buttonName);
+  await pressControl('All checks');
+  await pressControl(buttonName);
 }
 
 async function createDraft() {
@@ -27,15 +31,15 @@ describe('the form', () => {
 
   it("does not title another phone with this phone's model", async () => {
     await openSetup();
-    await press('Another phone', 'radio');
-    await press('Samsung', 'radio');
+    await pressControl('Another phone', 'radio');
+    await pressControl('Samsung', 'radio');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Samsung Galaxy');
   });
 
   it('keeps a typed title when the phone changes', async () => {
     await openSetup();
     await typeText('Title', 'Station meeting');
-    await press('Another phone', 'radio');
+    await pressControl('Another phone', 'radio');
     expect(screen.getByLabelText('Title')).toHaveDisplayValue(
       'Station meeting',
     );
@@ -72,15 +76,15 @@ describe('with an unfinished inspection', () => {
   it('keeps it when the user declines to discard it', async () => {
     await createDraft();
     await startInspection();
-    await press('Keep it');
-    await press('Back');
+    await pressControl('Keep it');
+    await pressControl('Back');
     expect(screen.getByText('Continue “First phone”')).toBeOnTheScreen();
   });
 
   it('replaces it when the user confirms', async () => {
     await createDraft();
     await startInspection({title: 'Second phone'});
-    await press('Discard and start');
+    await pressControl('Discard and start');
     await leaveToHome();
     expect(screen.getByText('Continue “Second phone”')).toBeOnTheScreen();
   });
@@ -89,7 +93,7 @@ describe('with an unfinished inspection', () => {
     await createDraft();
     await startInspection({isQuick: true});
     await leaveToHome('Leave');
-    await press('Leave and discard');
+    await pressControl('Leave and discard');
     expect(screen.getByText('Continue “First phone”')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../test/resumeInspection';
-import {press} from '../../../../test/userActions';
+import {pressControl} from '../../../../test/userActions';
 
 async function openScanner() {
   const {services} = await resumeInspection(
@@ -23,13 +23,13 @@ describe('CameraFrame', () => {
 
   it('turns the torch on', async () => {
     const camera = await openScanner();
-    await press('Turn the light on');
+    await pressControl('Turn the light on');
     expect(camera.getActiveView().isTorchOn).toBe(true);
   });
 
   it('zooms relative to the wide lens', async () => {
     const camera = await openScanner();
-    await press('Zoom, 1 times');
+    await pressControl('Zoom, 1 times');
     expect(camera.getActiveView().zoom).toBe(4);
   });
 });

@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
-import {openCheck, press, startInspection} from '../../../../test/userActions';
+import {
+  openCheck,
+  pressControl,
+  startInspection,
+} from '../../../../test/userActions';
 
 const REQUEST_BUTTON = 'Continue to the camera permission';
 const RESTART_WARNING = /can restart the app/;
@@ -24,7 +28,7 @@ it('gives the reason before the system dialog', async () => {
 
 it('disappears when the request is allowed', async () => {
   await openCameraStep({cameraPermission: 'notAsked'});
-  await press(REQUEST_BUTTON);
+  await pressControl(REQUEST_BUTTON);
   expect(screen.queryByText(/^Camera access/)).toBeNull();
 });
 
@@ -33,9 +37,9 @@ it('offers only Open Settings after a refusal on iOS', async () => {
     cameraPermission: 'notAsked',
     permissionDialog: 'refuse',
   });
-  await press(REQUEST_BUTTON);
+  await pressControl(REQUEST_BUTTON);
   expect(queryButton('Ask again')).toBeNull();
-  await press('Open Settings');
+  await pressControl('Open Settings');
   expect(app.services.permissions.getOpenSettingsCount()).toBe(1);
 });
 
@@ -45,8 +49,8 @@ it('offers a second request on Android, and no third', async () => {
     cameraPermission: 'notAsked',
     permissionDialog: 'refuse',
   });
-  await press(REQUEST_BUTTON);
-  await press('Ask again');
+  await pressControl(REQUEST_BUTTON);
+  await pressControl('Ask again');
   expect(queryButton('Ask again')).toBeNull();
   expect(queryButton('Open Settings')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../../../test/renderApp';
-import {press} from '../../../../test/userActions';
+import {pressControl} from '../../../../test/userActions';
 
 async function causeRenderError() {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
@@ -8,7 +8,7 @@ async function causeRenderError() {
   jest.spyOn(services.deviceInfo, 'getPhoneIdentity').mockImplementation(() => {
     throw new Error('Simulated native module failure');
   });
-  await press('New Inspection');
+  await pressControl('New Inspection');
 }
 
 describe('RootErrorBoundary', () => {
@@ -19,7 +19,7 @@ describe('RootErrorBoundary', () => {
 
   it('returns to Home on Retry', async () => {
     await causeRenderError();
-    await press('Retry');
+    await pressControl('Retry');
     expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {muteWarnings} from '../../../../test/muteWarnings';
 import {renderApp} from '../../../../test/renderApp';
-import {advanceTime, press} from '../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../test/userActions';
 import {LAUNCH_CLEANUP_DELAY_MS} from '../../../config/storage';
 
 muteWarnings();
@@ -21,7 +21,7 @@ describe('StorageProvider', () => {
     const app = await renderApp({scenario: {databaseFile: 'unopenable'}});
     await app.updateScenario({databaseFile: 'healthy'});
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
   });

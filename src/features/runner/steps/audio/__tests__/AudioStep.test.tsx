@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {press} from '../../../../../../test/userActions';
+import {pressControl} from '../../../../../../test/userActions';
 
 const MICROPHONE_MS = 3000;
 const SPEAKER_MS = 11_500;
@@ -22,7 +22,7 @@ async function advanceRecordings(durationMs) {
 
 async function runAudioStep(scenario, durationMs = MICROPHONE_MS + SPEAKER_MS) {
   const app = await openAudioStep(scenario);
-  await press('Start');
+  await pressControl('Start');
   await advanceRecordings(durationMs);
   return app;
 }
@@ -31,7 +31,7 @@ describe('before the sound', () => {
   it('says that it is loud and waits for Start, even after Retry', async () => {
     const {services} = await openAudioStep();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('This test is loud')).toBeOnTheScreen();
     expect(services.audio.getOpenHandleCount()).toBe(0);
@@ -85,8 +85,8 @@ describe('measuring', () => {
 
   it('passes a healthy phone in a café and shows both levels in the verdict', async () => {
     await runAudioStep({room: 'cafe'});
-    await press('Pass');
-    await press(/^All 21 checks/);
+    await pressControl('Pass');
+    await pressControl(/^All 21 checks/);
 
     expect(screen.getByText(/Microphone: Pass, \+?\d+\sdB/)).toBeOnTheScreen();
     expect(screen.getByText(/Speaker: Pass, \+?\d+\sdB/)).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe('measuring', () => {
     await runAudioStep({speaker: 'distorted'});
     expect(screen.getByText('Did it sound clean?')).toBeOnTheScreen();
 
-    await press('No');
+    await pressControl('No');
 
     expect(screen.getByText('Result: Warn')).toBeOnTheScreen();
     expect(screen.getByText(/sound is distorted/)).toBeOnTheScreen();
@@ -134,9 +134,9 @@ describe('with a dead microphone', () => {
   it('lets the user judge the speaker by ear', async () => {
     await runAudioStep({microphone: 'dead'}, MICROPHONE_MS);
 
-    await press('Check the speaker by ear');
+    await pressControl('Check the speaker by ear');
     await advanceRecordings(10_000);
-    await press('Yes');
+    await pressControl('Yes');
 
     expect(screen.getByText('Speaker: Pass')).toBeOnTheScreen();
     expect(screen.getByText('Result: Fail')).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('stopping in mid-sweep', () => {
     expect(screen.getByText('The test was interrupted')).toBeOnTheScreen();
 
     await app.updateScenario({audioSession: 'healthy'});
-    await press('Retry');
+    await pressControl('Retry');
     await advanceRecordings(SPEAKER_MS);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
@@ -168,7 +168,7 @@ describe('stopping in mid-sweep', () => {
   it('holds one session after Retry', async () => {
     const {services} = await runAudioStep({}, MICROPHONE_MS + 2000);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(services.audio.getOpenHandleCount()).toBe(1);
   });
@@ -176,7 +176,7 @@ describe('stopping in mid-sweep', () => {
   it('releases the session when the user leaves', async () => {
     const {services} = await runAudioStep({}, MICROPHONE_MS + 2000);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(services.audio.getOpenHandleCount()).toBe(0);
   });

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {openSensorStep} from '../../sensors/__tests__/openSensorStep';
 
 async function promptForBiometrics(scenario) {
@@ -37,7 +37,7 @@ describe('BiometricsStep', () => {
 
   it('offers Open Settings when iOS refuses the sensor', async () => {
     const app = await promptForBiometrics({biometrics: 'unavailable'});
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(app.services.permissions.getOpenSettingsCount()).toBe(1);
   });
@@ -45,7 +45,7 @@ describe('BiometricsStep', () => {
   it('prompts again on Retry', async () => {
     const app = await promptForBiometrics({biometrics: 'cancelled'});
     await app.updateScenario({biometrics: 'matched'});
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(1000);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
@@ -68,7 +68,7 @@ describe('BiometricsStep', () => {
   it('times out when the prompt never calls back', async () => {
     const app = await promptForBiometrics({});
     app.services.biometrics.authenticate = () => new Promise(() => {});
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(45_000);
 
     expect(screen.getByText('Could not be confirmed')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {BUTTON_TIMEOUT_MS} from '../../../../../config/controls';
 
 async function openButtonsStep(scenario = {}, phoneFamily = 'iphone') {
@@ -40,7 +40,7 @@ describe('ButtonsStep', () => {
     await app.pressButtons('volumeDown', 'volumeUp', 'power');
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
 
-    await press('Pass');
+    await pressControl('Pass');
 
     expect(screen.getByText('Test 12 of 15')).toBeOnTheScreen();
   });
@@ -124,7 +124,7 @@ describe('ButtonsStep', () => {
 
   it('releases both listeners when the step is left', async () => {
     const app = await openButtonsStep();
-    await press('Skip');
+    await pressControl('Skip');
 
     expect(app.getSubscriptionCount()).toBe(0);
   });
@@ -132,7 +132,7 @@ describe('ButtonsStep', () => {
   it('clears the presses on Retry and adds no listener', async () => {
     const app = await openButtonsStep();
     await app.pressButtons('volumeDown');
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByLabelText('Volume down: waiting')).toBeOnTheScreen();
     expect(app.getSubscriptionCount()).toBe(2);

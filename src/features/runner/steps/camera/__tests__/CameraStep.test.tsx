@@ -3,7 +3,7 @@ import {resumeInspection} from '../../../../../../test/resumeInspection';
 import {
   advanceTime,
   openCheck,
-  press,
+  pressControl,
 } from '../../../../../../test/userActions';
 import {CAMERA_START_TIMEOUT_MS} from '../../../../../config/camera';
 
@@ -17,7 +17,7 @@ async function openStep(key, scenario = {}) {
 }
 
 async function takePhoto() {
-  await press('Take photo');
+  await pressControl('Take photo');
   await advanceTime(SETTLE_MS);
 }
 
@@ -56,7 +56,7 @@ describe('the preview', () => {
     fireEvent(preview, 'pressIn', {
       nativeEvent: {locationX: 40, locationY: 90},
     });
-    await press(/Tap to focus/);
+    await pressControl(/Tap to focus/);
     expect(camera.getFocusPoints()).toEqual([{x: 40, y: 90}]);
   });
 });
@@ -73,14 +73,14 @@ describe('the test photo', () => {
   it.each(['Pass', 'Retry'])('is deleted on %s', async action => {
     const {fileSystem} = await openStep('wideCamera');
     await takePhoto();
-    await press(action);
+    await pressControl(action);
     expect(listPhotos(fileSystem)).toEqual([]);
   });
 
   it('is deleted when it arrives after the step was left', async () => {
     const {fileSystem, pressAndroidBack} = await openStep('wideCamera');
     const writeFile = jest.spyOn(fileSystem, 'writeTemporaryFile');
-    await press('Take photo');
+    await pressControl('Take photo');
     await pressAndroidBack();
     await advanceTime(SETTLE_MS);
     expect(writeFile).toHaveBeenCalledTimes(1);
@@ -160,7 +160,7 @@ describe('a fault', () => {
   it('clears on Retry once the camera works', async () => {
     const app = await openStep('wideCamera', {camera: 'emptyList'});
     await app.updateScenario({camera: 'healthy'});
-    await press('Retry');
+    await pressControl('Retry');
     expect(await screen.findByText('Wide · Live')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {openSensorStep} from '../../sensors/__tests__/openSensorStep';
 
 const ANDROID_11 = {phone: 'pixel', androidVersion: '11'};
@@ -32,7 +32,7 @@ describe('ConnectivityStep', () => {
 
   it('leaves cellular Not verified at once when the user has no SIM', async () => {
     await checkRadios({cellular: 'noSim'}, 1000);
-    await press('This phone has no SIM');
+    await pressControl('This phone has no SIM');
 
     expect(screen.getByText('Result: Not verified')).toBeOnTheScreen();
     expect(screen.getByText(/^Wi-Fi and Bluetooth work/)).toBeOnTheScreen();
@@ -82,7 +82,7 @@ describe('ConnectivityStep', () => {
   it('keeps the Wi-Fi and cellular passes on Retry', async () => {
     const app = await checkRadios({bluetooth: 'scanError'}, 2500);
     await app.updateScenario({bluetooth: 'on', wifi: 'off'});
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(500);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
@@ -131,8 +131,8 @@ describe('the permission prompt', () => {
   ])('names %s as the permission to allow', async (label, scenario) => {
     await checkRadios({...scenario, permissionDialog: 'refuse'}, 0);
     if (scenario.phone) {
-      await press(`Continue to the ${label.toLowerCase()} permission`);
-      await press('Ask again');
+      await pressControl(`Continue to the ${label.toLowerCase()} permission`);
+      await pressControl('Ask again');
     }
 
     expect(screen.getByText(`${label} access is off`)).toBeOnTheScreen();
@@ -151,7 +151,7 @@ describe('the permission prompt', () => {
 
   it('scans on Android 11 once location is allowed', async () => {
     await checkRadios({...ANDROID_11, locationPermission: 'notAsked'}, 0);
-    await press('Continue to the location permission');
+    await pressControl('Continue to the location permission');
     await advanceTime(2500);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 
 const SLIDE_NAMES = ['White', 'Black', 'Red', 'Green', 'Blue', 'Grey'];
 
@@ -13,7 +13,7 @@ function openSlides() {
 
 async function advanceThroughSlides() {
   for (const name of SLIDE_NAMES) {
-    await press(new RegExp(`^${name} slide`));
+    await pressControl(new RegExp(`^${name} slide`));
   }
 }
 
@@ -58,8 +58,8 @@ describe('DeadPixelsStep', () => {
   it('shows one colour again on request', async () => {
     await openSlides();
     await advanceThroughSlides();
-    await press('Show Green again');
-    await press(/^Green slide/);
+    await pressControl('Show Green again');
+    await pressControl(/^Green slide/);
     expect(screen.getByText('Was every colour clean?')).toBeOnTheScreen();
   });
 });

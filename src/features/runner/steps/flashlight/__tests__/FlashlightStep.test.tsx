@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {press} from '../../../../../../test/userActions';
+import {pressControl} from '../../../../../../test/userActions';
 
 function openStep(scenario = {}) {
   return resumeInspection(
@@ -23,13 +23,13 @@ describe('FlashlightStep', () => {
 
   it('turns the torch off on request', async () => {
     const {camera} = await openLitStep();
-    await press('Turn it off');
+    await pressControl('Turn it off');
     expect(camera.getActiveView().isTorchOn).toBe(false);
   });
 
   it('releases the camera after the answer', async () => {
     const {camera} = await openLitStep();
-    await press('Pass');
+    await pressControl('Pass');
     expect(camera.getOpenHandleCount()).toBe(0);
   });
 

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {openSensorStep} from '../../sensors/__tests__/openSensorStep';
 
 async function searchForFix(scenario, durationMs) {
@@ -84,7 +84,7 @@ describe('GpsStep', () => {
 
   it('starts by itself once the permission is granted', async () => {
     await searchForFix({locationPermission: 'notAsked'}, 0);
-    await press('Continue to the location permission');
+    await pressControl('Continue to the location permission');
     await advanceTime(3000);
 
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {
   HAPTIC_PATTERN_INTERVAL_MS,
   HAPTIC_START_DELAY_MS,
@@ -45,7 +45,7 @@ describe('HapticsStep', () => {
   it('plays a tapped pattern in place of the rest of the sequence', async () => {
     const app = await openHapticsStep();
     await advanceTime(HAPTIC_START_DELAY_MS);
-    await press('Play Buzz');
+    await pressControl('Play Buzz');
     await advanceTime(SEQUENCE_DURATION_MS);
 
     expect(app.getPlaybackCalls()).toEqual(['light', 'buzz']);
@@ -79,7 +79,7 @@ describe('HapticsStep', () => {
   it('stops the motor when the step is left', async () => {
     const app = await openHapticsStep();
     await advanceTime(HAPTIC_START_DELAY_MS);
-    await press('Pass');
+    await pressControl('Pass');
     await advanceTime(SEQUENCE_DURATION_MS);
 
     expect(app.getPlaybackCalls()).toEqual(['light', 'cancel']);
@@ -88,7 +88,7 @@ describe('HapticsStep', () => {
   it('starts the sequence again on Retry', async () => {
     const app = await openHapticsStep();
     await advanceTime(SEQUENCE_DURATION_MS);
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(HAPTIC_START_DELAY_MS);
 
     expect(app.getPlaybackCalls().slice(-2)).toEqual(['cancel', 'light']);

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {openSensorStep} from '../../sensors/__tests__/openSensorStep';
 
 async function measureMotion(scenario, durationMs) {
@@ -67,7 +67,7 @@ describe('MotionStep', () => {
     ).toBeOnTheScreen();
 
     await app.updateScenario({accelerometer: 'healthy', gyroscope: 'healthy'});
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(4200);
     expect(screen.getByText('Result: Pass')).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('MotionStep', () => {
 
   it('measures both sensors again on Retry after a pass', async () => {
     await measureMotion({}, 4200);
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.queryByText(/: Pass$/)).toBeNull();
   });

@@ -5,7 +5,7 @@ import {
   swipeRows,
 } from '../../../../../../test/driver/gridActions';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
-import {advanceTime, press} from '../../../../../../test/userActions';
+import {advanceTime, pressControl} from '../../../../../../test/userActions';
 import {
   GRID_ROW_COUNT,
   NO_PROGRESS_TIMEOUT_MS,
@@ -46,7 +46,7 @@ describe('MultitouchStep', () => {
     await openGrid();
     swipeRows(GRID_ROW_COUNT / 2);
     await advanceTime(RELEASE_TIMEOUT_MS);
-    await press('Keep painting');
+    await pressControl('Keep painting');
     expect(screen.getByText('50%')).toBeOnTheScreen();
   });
 

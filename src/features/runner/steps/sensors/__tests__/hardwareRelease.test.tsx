@@ -1,7 +1,7 @@
 import {
   advanceTime,
   openCheck,
-  press,
+  pressControl,
 } from '../../../../../../test/userActions';
 import {openSensorStep} from './openSensorStep';
 
@@ -51,7 +51,7 @@ describe.each([
 
   it('leaks no handle on Retry', async () => {
     const {countHandles, initialHandleCount} = await openStep();
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(countHandles()).toBe(initialHandleCount);
   });
