@@ -1,6 +1,7 @@
-import {fireEvent} from '@testing-library/react-native';
+import {act, fireEvent} from '@testing-library/react-native';
 import {findControl, getScreenName, hasText} from '../driver/controls';
 import {createDriver} from '../driver/createDriver';
+import {getOpenHandles} from '../driver/deviceState';
 import {renderApp} from '../renderApp';
 import {resumeInspection} from '../resumeInspection';
 import {
@@ -104,6 +105,22 @@ describe('a second tap on the control that replaced the first', () => {
     await doubleTap('Cancel', 'Back');
 
     expect(getScreenName()).toBe('Report');
+  });
+
+  it('does not resume the draft while Setup slides in', async () => {
+    const app = await resumeInspection({checks: {imei: 'pending'}});
+    await app.pressAndroidBack();
+    await advanceTime(1000);
+    const draftRow = findControl(/^Continue “/);
+    const newInspectionButton = findControl('New Inspection');
+
+    act(() => {
+      fireEvent.press(newInspectionButton);
+      fireEvent.press(draftRow);
+    });
+    await advanceTime(0);
+
+    expect(getOpenHandles(app.services)).toEqual({});
   });
 
   it('does not open the verdict after a failed lock', async () => {
