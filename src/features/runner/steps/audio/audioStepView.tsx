@@ -30,21 +30,22 @@ export const INTRODUCTION_HEADING = {
     'It plays a rising tone for 10 seconds. Keep the phone away from your ear.',
 };
 
+/** In the order of Fail and Pass, which they replace without a tap. */
 function getListeningActions(test: AudioTest): ButtonProps[] {
   return [
-    {
-      label: 'Yes',
-      icon: Check,
-      variant: 'tinted',
-      tone: 'pass',
-      onPress: () => test.answerListeningCheck(true),
-    },
     {
       label: 'No',
       icon: X,
       variant: 'tinted',
       tone: 'fail',
       onPress: () => test.answerListeningCheck(false),
+    },
+    {
+      label: 'Yes',
+      icon: Check,
+      variant: 'tinted',
+      tone: 'pass',
+      onPress: () => test.answerListeningCheck(true),
     },
   ];
 }

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {getLabel} from '../../../../../../test/driver/controls';
 import {resumeInspection} from '../../../../../../test/resumeInspection';
 import {pressControl} from '../../../../../../test/userActions';
 
@@ -109,6 +110,14 @@ describe('measuring', () => {
 
     expect(screen.getByText(/could hide a faint rattle/)).toBeOnTheScreen();
     expect(screen.queryByText('Clean')).toBeNull();
+  });
+
+  it('puts No where Fail was, and Yes where Pass was', async () => {
+    await runAudioStep({speaker: 'distorted'});
+
+    const answers = screen.getAllByRole('button', {name: /^(Yes|No)$/});
+
+    expect(answers.map(getLabel)).toEqual(['No', 'Yes']);
   });
 
   it('asks about a finding, and proposes Warn after No', async () => {
