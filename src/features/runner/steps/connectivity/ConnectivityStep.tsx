@@ -31,6 +31,12 @@ export function ConnectivityStep(): React.JSX.Element {
   useAnnouncement(proposal ? null : title);
   const needsPermission =
     !permission.isGranted && permission.state !== 'checking';
+  const permissionPrompt = needsPermission && (
+    <PermissionPrompt
+      permission={permission}
+      reason={permission.group === 'location' ? LOCATION_REASON : SCAN_REASON}
+    />
+  );
   return (
     <StepFrame
       title={title}
@@ -43,17 +49,11 @@ export function ConnectivityStep(): React.JSX.Element {
           ? undefined
           : () => test.dispatch({type: 'retried'})
       }>
-      {needsPermission ? (
-        <PermissionPrompt
-          permission={permission}
-          reason={
-            permission.group === 'location' ? LOCATION_REASON : SCAN_REASON
-          }
-        />
-      ) : (
-        <RadioDiagram grades={test.grades} />
-      )}
+      {!needsPermission && <RadioDiagram grades={test.grades} />}
+      {!proposal && permissionPrompt}
       <RadioRows test={test} />
+      {/* A result scrolls to the end, so the prompt moves beside it. */}
+      {proposal && permissionPrompt}
       {endWaitLabel && (
         <Button
           label={endWaitLabel}
