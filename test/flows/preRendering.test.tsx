@@ -124,6 +124,15 @@ describe('an upcoming page that throws while it renders', () => {
     expect(hasText('How worn is the battery?')).toBe(true);
   });
 
+  it('opens if it no longer throws', async () => {
+    await openCheckBefore('haptics');
+    MEASURED_STEPS.haptics = HapticsStep;
+
+    await pressControl('Skip');
+
+    expect(getScreenName()).toBe('haptics');
+  });
+
   it('shows the error screen once it opens', async () => {
     await openCheckBefore('haptics');
 

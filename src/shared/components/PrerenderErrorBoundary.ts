@@ -8,17 +8,28 @@ interface PrerenderErrorBoundaryProps {
 
 interface FailureState {
   failure: {error: unknown} | null;
+  wasShown: boolean;
 }
 
-/** Holds the render error of a hidden page until `isShown`, so that the visible page stays usable. */
+/**
+ * Catches the render error of a hidden page, so that the visible page stays usable. The
+ * page renders again once `isShown`, and only an error from then on is rethrown.
+ */
 export class PrerenderErrorBoundary extends Component<
   PrerenderErrorBoundaryProps,
   FailureState
 > {
-  state: FailureState = {failure: null};
+  state: FailureState = {failure: null, wasShown: false};
 
-  static getDerivedStateFromError(error: unknown): FailureState {
+  static getDerivedStateFromError(error: unknown): Partial<FailureState> {
     return {failure: {error}};
+  }
+
+  static getDerivedStateFromProps(
+    {isShown}: PrerenderErrorBoundaryProps,
+    {wasShown}: FailureState,
+  ): FailureState | null {
+    return isShown === wasShown ? null : {failure: null, wasShown: isShown};
   }
 
   render(): ReactNode {
