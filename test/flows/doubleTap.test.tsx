@@ -1,4 +1,4 @@
-import {act, fireEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {findControl, getScreenName, hasText} from '../driver/controls';
 import {createDriver} from '../driver/createDriver';
 import {getOpenHandles} from '../driver/deviceState';
@@ -121,6 +121,21 @@ describe('a second tap on the control that replaced the first', () => {
     await advanceTime(0);
 
     expect(getOpenHandles(app.services)).toEqual({});
+  });
+
+  it('shows the second of two reports that were tapped', async () => {
+    await renderApp({scenario: {savedData: 'few'}});
+    await advanceTime(1000);
+    const rows = [/^iPhone 13 Pro/, /^Pixel 8, blue/].map(findControl);
+    rows.forEach(row => fireEvent(row, 'pressIn'));
+    await advanceTime(0);
+
+    for (const row of rows) {
+      fireEvent.press(row);
+      await advanceTime(0);
+    }
+
+    expect(screen.getByRole('heading', {name: /^Pixel 8/})).toBeOnTheScreen();
   });
 
   it('does not open the verdict after a failed lock', async () => {

@@ -9,7 +9,12 @@ import type {ScreenProps} from '../../shared/routes';
 import {SavedReport} from './SavedReport';
 import {useSavedRecord} from './useSavedRecord';
 
-export function ReportScreen({
+export function ReportScreen(props: ScreenProps<'Report'>): React.JSX.Element {
+  // A tap on a second row while the screen slides in changes the route's params.
+  return <ReportLoader key={props.route.params.inspectionId} {...props} />;
+}
+
+function ReportLoader({
   navigation,
   route,
 }: ScreenProps<'Report'>): React.JSX.Element | null {

@@ -20,6 +20,7 @@ export function useSavedRecord(
       ? {status: 'loaded', record: initialRecord}
       : {status: 'loading'},
   );
+  const hasInitialRecord = initialRecord !== null;
   const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
@@ -38,11 +39,11 @@ export function useSavedRecord(
         () => setState({status: 'failed'}),
       );
     }
-    if (!initialRecord || attemptIndex > 0) {
+    if (!hasInitialRecord || attemptIndex > 0) {
       loadRecord();
     }
     return store.subscribe(loadRecord);
-  }, [store, inspectionId, initialRecord, attemptIndex]);
+  }, [store, inspectionId, hasInitialRecord, attemptIndex]);
 
   return {
     state,
