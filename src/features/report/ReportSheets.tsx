@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import React, {useContext, useEffect, useState} from 'react';
+import React, {useState} from 'react';
 import {
   MAX_NOTES_CHARACTER_COUNT,
   MAX_TITLE_CHARACTER_COUNT,
@@ -12,8 +12,8 @@ import {BottomSheet} from '../../shared/components/BottomSheet';
 import {ConfirmSheet} from '../../shared/components/ConfirmSheet';
 import {ListRow} from '../../shared/components/ListRow';
 import {RowGroup} from '../../shared/components/RowGroup';
+import {SheetSequence} from '../../shared/components/SheetModal';
 import {useAsyncAction} from '../../shared/hooks/useAsyncAction';
-import {RestartGuardContext} from '../../shared/hooks/useDoubleTapGuard';
 import {useInspectionStore} from '../../shared/providers/StorageProvider';
 import {useSubscription} from '../../shared/providers/SubscriptionProvider';
 import {EditTextSheet} from './EditTextSheet';
@@ -27,16 +27,11 @@ interface ReportSheetsProps {
   onDeleted: () => void;
 }
 
-function ignoreGuardRestart(): void {}
-
-/** One sheet replaces another without uncovering the screen, so only the last restarts its guard. */
 export function ReportSheets(props: ReportSheetsProps): React.JSX.Element {
-  const restartScreenGuard = useContext(RestartGuardContext);
-  useEffect(() => restartScreenGuard, [restartScreenGuard]);
   return (
-    <RestartGuardContext value={ignoreGuardRestart}>
+    <SheetSequence>
       <CurrentSheet {...props} />
-    </RestartGuardContext>
+    </SheetSequence>
   );
 }
 

@@ -1,9 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import React, {useContext, useEffect} from 'react';
+import React from 'react';
 import type {ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -20,6 +19,7 @@ import {useThemedStyles} from '../theme/useThemedStyles';
 import {AppText} from './AppText';
 import {Entrance} from './Entrance';
 import {IconButton} from './IconButton';
+import {SheetModal} from './SheetModal';
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -42,17 +42,10 @@ export function BottomSheet({
   if (!isVisible) {
     return null;
   }
-  // No native animation: iOS cannot present a picker or a second sheet during one.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={contentProps.title}
-      onRequestClose={contentProps.onClose}>
+    <SheetModal title={contentProps.title} onClose={contentProps.onClose}>
       <SheetContent {...contentProps} />
-    </Modal>
+    </SheetModal>
   );
 }
 
@@ -67,9 +60,6 @@ function SheetContent({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const {pointerEvents, restartGuard} = useDoubleTapGuard();
-  const restartScreenGuard = useContext(RestartGuardContext);
-  // Closing uncovers the screen's footer under the finger.
-  useEffect(() => restartScreenGuard, [restartScreenGuard]);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildSampleRecord} from '../../../../dev/fakes/sampleRecords';
 import {seedRecords} from '../../../../dev/fakes/seedSavedData';
+import {getOpenSheet} from '../../../../test/driver/controls';
 import {renderApp} from '../../../../test/renderApp';
 import {
   advanceTime,
@@ -226,4 +227,14 @@ describe('a report whose row was touched', () => {
       screen.getByRole('heading', {name: 'Spare phone'}),
     ).toBeOnTheScreen();
   });
+});
+
+it('replaces the menu with the rename sheet in the same modal', async () => {
+  await openReport();
+  await pressControl('Rename or delete');
+  const {instance: menuModal} = getOpenSheet();
+
+  await pressControl('Rename');
+
+  expect(getOpenSheet().instance === menuModal).toBe(true);
 });
