@@ -27,6 +27,12 @@ async function openReport(record) {
   return app;
 }
 
+function failNextQuery({database}) {
+  jest
+    .spyOn(database, 'query')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+}
+
 async function openMenuItem(name) {
   await pressControl('Rename or delete');
   await pressControl(name);
@@ -88,9 +94,7 @@ describe('a saved report', () => {
 
   it('opens on Retry after a failed read', async () => {
     const app = await launchWithReport();
-    jest
-      .spyOn(app.services.database, 'query')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
+    failNextQuery(app.services);
     await pressControl(REPORT_ROW);
     await pressControl('Retry');
     expect(screen.getByRole('heading', {name: 'Negotiate'})).toBeOnTheScreen();
@@ -202,9 +206,7 @@ describe('a report whose row was touched', () => {
 
   it('opens although the early read failed', async () => {
     const app = await launchWithReport();
-    jest
-      .spyOn(app.services.database, 'query')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
+    failNextQuery(app.services);
     await pressButtonIn(REPORT_ROW);
 
     await pressControl(REPORT_ROW);
